@@ -1,0 +1,112 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import {strFromU8, strToU8} from 'fflate';
+
+// Paths are relative to this folder, because iOS moves the app's container.
+export const libraryFolder = `${fs.DocumentDirectoryPath}/library`;
+
+// A file is written here and then renamed, so that it is whole or absent.
+const STAGING = 'staging';
+const thisRun = `${Date.now()}-`;
+let stagedCount = 0;
+let lastRename = Promise.resolve();
+
+const absolute = (path) => `${libraryFolder}/${path}`;
+const parentOf = (path) => path.slice(0, path.lastIndexOf('/') + 1);
+
+// iOS gives NSFileWriteOutOfSpaceError or ENOSPC as a code, Android as text.
+export const isStorageFull = (error) =>
+  /^NS(CocoaErrorDomain:640|POSIXErrorDomain:28)$/.test(error?.code) ||
+  /\bENOSPC\b/.test(error?.message);
+
+export const prepareStorage = () =>
+  fs.mkdir(libraryFolder, {NSURLIsExcludedFromBackupKey: true});
+
+export const exists = (path) => fs.exists(absolute(path));
+
+export async function remove(path) {
+  try {
+    await fs.unlink(absolute(path));
+  } catch (error) {
+    if (await exists(path)) throw error;
+  }
+}
+
+// iOS won't rename over a file, so renames take turns to clear the way.
+export function move(from, to) {
+  const renamed = lastRename.then(async () => {
+    await fs.mkdir(absolute(parentOf(to)));
+    if (await exists(to)) await remove(to);
+    await fs.moveFile(absolute(from), absolute(to));
+  });
+  lastRename = renamed.catch(() => {});
+  return renamed;
+}
+
+async function writeWhole(path, write) {
+  const staged = `${STAGING}/${thisRun}${stagedCount++}`;
+  try {
+    await fs.mkdir(absolute(STAGING));
+    await write(absolute(staged));
+    await move(staged, path);
+  } catch (error) {
+    await remove(staged);
+    throw error;
+  }
+}
+
+/** Removes what earlier runs left half written. */
+export async function clearStaging() {
+  if (!(await exists(STAGING))) return;
+  const entries = await fs.readDir(absolute(STAGING));
+  for (const {name} of entries) {
+    if (!name.startsWith(thisRun)) await remove(`${STAGING}/${name}`);
+  }
+}
+
+/** Phone only: base64 is what crosses both the WebView and the native bridge. */
+export const writeBase64 = (path, text) =>
+  writeWhole(path, (staged) => fs.writeFile(staged, text, 'base64'));
+
+/** Phone only. Android throws when asked to read from the end of a file. */
+export async function readBase64(path, start = 0, end = Infinity) {
+  const {size} = await fs.stat(absolute(path));
+  const length = Math.min(end, size) - start;
+  return length > 0 ? fs.read(absolute(path), length, start, 'base64') : '';
+}
+
+export const writeBytes = (path, bytes) =>
+  writeBase64(path, btoa(strFromU8(bytes, true)));
+
+export const readBytes = async (path, start, end) =>
+  strToU8(atob(await readBase64(path, start, end)), true);
+
+/** A `temporary` source is a picker's own copy, which is moved instead. */
+export function copyIn({bytes, uri, temporary}, path) {
+  if (bytes) return writeBytes(path, bytes);
+  const transfer = temporary ? fs.moveFile : fs.copyFile;
+  return writeWhole(path, (staged) => transfer(uri, staged));
+}
+
+/** Lets go of a source that was not copied in. */
+export async function releaseSource({uri, temporary}) {
+  if (temporary && (await fs.exists(uri))) await fs.unlink(uri);
+}
+
+export async function urlOf(path) {
+  if (!(await exists(path))) throw new Error(`No such file: ${path}`);
+  return `file://${encodeURI(absolute(path))}`;
+}
+
+// A file URL holds nothing to release.
+export function releaseUrl() {}
+
+export async function sizeOf(folder) {
+  if (!(await exists(folder))) return 0;
+  let total = 0;
+  for (const entry of await fs.readDir(absolute(folder))) {
+    total += entry.isDirectory()
+      ? await sizeOf(`${folder}/${entry.name}`)
+      : entry.size;
+  }
+  return total;
+}
