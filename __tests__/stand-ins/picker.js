@@ -1,0 +1,61 @@
+// @react-native-documents/picker in import mode, after DocPicker.swift and
+// MetadataGetter.kt.
+const disk = require('node:fs');
+const nodePath = require('node:path');
+const {pathToFileURL} = require('node:url');
+const {Platform} = require('react-native');
+const {TemporaryDirectoryPath, device} = require('@dr.pogodin/react-native-fs');
+
+const errorCodes = {
+  OPERATION_CANCELED: 'OPERATION_CANCELED',
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+  UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE',
+  NULL_PRESENTER: 'NULL_PRESENTER',
+};
+const CANCELLED = {code: errorCodes.OPERATION_CANCELED};
+let answer = CANCELLED;
+
+// iOS hands over a copy in the app's temporary folder.
+function iosUri({name, bytes}) {
+  const inbox = nodePath.join(TemporaryDirectoryPath, 'com.example.app-Inbox');
+  disk.mkdirSync(inbox, {recursive: true});
+  disk.writeFileSync(`${inbox}/${name}`, bytes);
+  return pathToFileURL(`${inbox}/${name}`).href;
+}
+
+// Android hands over the user's own file.
+function androidUri({name, bytes}) {
+  const id = encodeURIComponent(`primary:Pictures/${name}`);
+  const uri = `content://com.android.externalstorage.documents/document/${id}`;
+  device.provide(uri, bytes);
+  return uri;
+}
+
+async function pick({mode = 'import', allowMultiSelection = false} = {}) {
+  if (mode !== 'import') throw new Error(`The stand-in has no ${mode} mode`);
+  const {files, code} = answer;
+  answer = CANCELLED;
+  if (!files) throw Object.assign(new Error(code), {code});
+  return files.slice(0, allowMultiSelection ? undefined : 1).map((file) => ({
+    uri: Platform.OS === 'ios' ? iosUri(file) : androidUri(file),
+    name: file.withoutDetails ? null : file.name,
+    size: file.withoutDetails ? null : file.bytes.length,
+    error: file.withoutDetails ? 'Could not read file metadata' : null,
+  }));
+}
+
+module.exports = {
+  errorCodes,
+  pick,
+
+  // Not part of the library: what happens in the next pick. Unset, it cancels.
+  documents: {
+    /** Takes a list of {name, bytes, withoutDetails?}. */
+    willPick(files) {
+      answer = {files};
+    },
+    willFail(code) {
+      answer = {code};
+    },
+  },
+};

@@ -1,0 +1,81 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import {errorCodes, pick} from '@react-native-documents/picker';
+import {launchImageLibrary} from 'react-native-image-picker';
+
+// Any other choice makes one of the phones re-encode the picture.
+const UNCONVERTED = {
+  mediaType: 'mixed',
+  selectionLimit: 0,
+  assetRepresentationMode: 'current',
+  quality: 1,
+};
+
+// iOS names a photo with a UUID, and Android's picker with its row number.
+const MACHINE_NAME = /^([\dA-F]{8}(-[\dA-F]{4}){3}-[\dA-F]{12}|100\d{7})\./;
+const ANDROID_COPY = /^rn_image_picker_lib_temp_/;
+const IOS_COPY = /^[\dA-F-]{36}\.(jpg|png|gif)$|\.(mov|mp4|m4v)$|-Inbox$/i;
+
+// A file URL is the picker's own copy. react-native-fs doesn't decode URLs.
+const locate = (uri) =>
+  uri.startsWith('file://')
+    ? {uri: decodeURIComponent(uri.slice('file://'.length)), temporary: true}
+    : {uri};
+
+const listTemporary = () => fs.readDir(fs.TemporaryDirectoryPath);
+
+// The system empties its temporary folder in the end, so a failure is harmless.
+const discard = (entries) =>
+  Promise.allSettled(entries.map(({path}) => fs.unlink(path)));
+
+/** Resolves to sources, none when cancelled. `unnamed` marks a made-up name. */
+export async function pickFromGallery() {
+  const before = await listTemporary();
+  const response = await launchImageLibrary(UNCONVERTED);
+  const sources = (response.assets ?? []).map((asset) => ({
+    name: asset.fileName,
+    size: asset.fileSize,
+    unnamed: MACHINE_NAME.test(asset.fileName),
+    ...locate(asset.uri),
+  }));
+
+  // Android makes more copies of each asset than the one that it returns.
+  const wanted = new Set([
+    ...before.map(({name}) => name),
+    ...sources.map(({uri}) => uri.split('/').pop()),
+  ]);
+  await discard(
+    (await listTemporary()).filter(
+      ({name}) => ANDROID_COPY.test(name) && !wanted.has(name),
+    ),
+  );
+
+  if (response.errorCode) {
+    throw new Error(response.errorMessage ?? response.errorCode);
+  }
+  return sources;
+}
+
+/** Resolves to sources, none when cancelled. */
+export async function pickFiles() {
+  try {
+    const files = await pick({mode: 'import', allowMultiSelection: true});
+    // Name and size are null when the file's provider gives no details.
+    return files.map(({uri, name, size}) => ({
+      name: name ?? decodeURIComponent(uri).split('/').pop(),
+      size: size ?? undefined,
+      ...locate(uri),
+    }));
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) return [];
+    throw error;
+  }
+}
+
+/** Removes the copies of picks that a kill cut off. Call before any pick. */
+export async function clearPickerCopies() {
+  await discard(
+    (await listTemporary()).filter(
+      ({name}) => ANDROID_COPY.test(name) || IOS_COPY.test(name),
+    ),
+  );
+}

@@ -1,0 +1,33 @@
+// Systems that have no media type for these would grey them out.
+const GALLERY_TYPES = 'image/*,video/*,.heic,.heif,.avif,.jxl,.jp2';
+
+function choose(accept) {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    const finish = () => {
+      input.remove();
+      resolve(
+        [...input.files].map((blob) => ({
+          name: blob.name,
+          size: blob.size,
+          blob,
+        })),
+      );
+    };
+    Object.assign(input, {type: 'file', multiple: true, hidden: true, accept});
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    // Safari may collect an input that is not in the page before it answers.
+    document.body.append(input);
+    input.click();
+  });
+}
+
+/** Resolves to sources, none when cancelled. */
+export const pickFromGallery = () => choose(GALLERY_TYPES);
+
+/** Resolves to sources, none when cancelled. */
+export const pickFiles = () => choose('');
+
+// The browser's pickers make no copies.
+export const clearPickerCopies = () => Promise.resolve();
