@@ -1,0 +1,54 @@
+import {readUrl} from './assets';
+
+// A multiple of three, so that chunks of base64 can simply be joined.
+const CHUNK_BYTES = 384 * 1024;
+
+const toBase64 = (blob) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result.split(',')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+
+/** The library folder as the phone's WebView reaches it. `ask` calls the app. */
+export function createBridgeStorage(ask) {
+  let lastTicket = 0;
+
+  async function readRange(path, start, end) {
+    const bytes = new Uint8Array(end - start);
+    for (let at = start; at < end; at += CHUNK_BYTES) {
+      const range = {start: at, end: Math.min(end, at + CHUNK_BYTES)};
+      const text = atob(await ask('read', {path, ...range}));
+      for (let i = 0; i < text.length; i++) {
+        bytes[at - start + i] = text.charCodeAt(i);
+      }
+    }
+    return bytes;
+  }
+
+  return {
+    async open(path) {
+      const {size, modified, url} = await ask('stat', {path});
+      return {
+        size,
+        modified,
+        read: (start, end) => readRange(path, start, end),
+        readAll: () => readUrl(url),
+        hashInSlices: () => ask('hash', {path}),
+      };
+    },
+
+    exists: (path) => ask('exists', {path}),
+
+    async write(path, blob) {
+      const ticket = ++lastTicket;
+      let end = 0;
+      do {
+        const base64 = await toBase64(blob.slice(end, end + CHUNK_BYTES));
+        end += CHUNK_BYTES;
+        await ask('write', {ticket, path, base64, last: end >= blob.size});
+      } while (end < blob.size);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import {MediaError, unreadable} from '../../media-error';
+import {avif} from './avif';
+import {bmp} from './bmp';
+import {gif} from './gif';
+import {jpeg} from './jpeg';
+import {png} from './png';
+import {webp} from './webp';
+
+export const HEAD_BYTES = 4096;
+
+/**
+ * The first row that matches wins. A row is
+ * `{format, kind, extensions, matches(head, extension), open(file, job)}`.
+ */
+const FORMATS = [
+  jpeg,
+  png,
+  gif,
+  webp,
+  avif,
+  bmp,
+  // One row a line, so that additions stay apart.
+];
+
+/** The row for a file's first bytes. Its name only decides between failures. */
+export function identify(head, name) {
+  if (head.length === 0) {
+    throw unreadable('The file is empty');
+  }
+  const extension = /\.([^./]+)$/.exec(name)?.[1].toLowerCase() ?? '';
+  const row = FORMATS.find(({matches}) => matches(head, extension));
+  if (row) {
+    return row;
+  }
+  throw FORMATS.some(({extensions}) => extensions.includes(extension))
+    ? unreadable('The contents are not what the name says')
+    : new MediaError('unsupported', {extension});
+}

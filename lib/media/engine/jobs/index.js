@@ -1,0 +1,6 @@
+import {inspect} from './inspect';
+import {preview, thumbnail} from './scaled-picture';
+import {tile} from './tile';
+
+/** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
+export const JOBS = {inspect, preview, thumbnail, tile};

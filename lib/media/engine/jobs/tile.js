@@ -1,0 +1,62 @@
+import {unreadable} from '../../media-error';
+import {levelSize, tileRect} from '../../picture-sizes';
+import {encodeDetail} from '../cached-picture';
+import {paint, release} from '../canvas';
+import {withSource} from '../with-source';
+
+const KEEP_MILLISECONDS = 20000;
+
+// The levels decoded so far, of one picture. Tile jobs run one at a time.
+let held = null;
+let releaseTimer;
+
+function releaseLevels() {
+  held?.levels.forEach(({decoded}) => release(decoded.image));
+  held = null;
+}
+
+const decodeLevel = (level, job) =>
+  withSource(job, async (source) => {
+    const {opaque, lossless} = source;
+    const {width, height} = source.pictureSize ?? source;
+    const size = levelSize({width, height}, level);
+    let decoded = await source.decode(size);
+    // Scaled once here, so that a tile is only a copy.
+    if (level > 0 || decoded.image.displayWidth) {
+      const {image} = decoded;
+      decoded = {image: paint(decoded, size)};
+      release(image);
+    }
+    return {decoded, width, height, opaque, lossless};
+  });
+
+async function levelOf({level}, job) {
+  const {size, modified} = await job.openFile(job.args.path);
+  const {tile: place, outPath, ...decoderArgs} = job.args;
+  const key = JSON.stringify([decoderArgs, size, modified]);
+  if (held?.key !== key) {
+    releaseLevels();
+    held = {key, levels: new Map()};
+  }
+  if (!held.levels.has(level)) {
+    held.levels.set(level, await decodeLevel(level, job));
+  }
+  return held.levels.get(level);
+}
+
+export async function tile({tile: place, outPath}, job) {
+  clearTimeout(releaseTimer);
+  try {
+    const picture = await levelOf(place, job);
+    const rect = tileRect(picture, place);
+    if (!rect) {
+      throw unreadable('The picture has no such tile');
+    }
+    const size = levelSize(picture, place.level);
+    const canvas = paint(picture.decoded, size, rect);
+    await job.write(outPath, await encodeDetail(canvas, picture));
+    return {width: rect.width, height: rect.height};
+  } finally {
+    releaseTimer = setTimeout(releaseLevels, KEEP_MILLISECONDS);
+  }
+}

@@ -1,0 +1,86 @@
+const GRID = 32;
+const WAVES = 8;
+
+// In grey levels. Weaker waves are compression noise.
+const NOISE = 0.02;
+const FLAT = 0.1;
+
+const COSINES = Array.from({length: WAVES}, (_, wave) =>
+  Float64Array.from(
+    {length: GRID},
+    (__, i) => Math.cos(((2 * i + 1) * wave * Math.PI) / (2 * GRID)) / GRID,
+  ),
+);
+
+const onWhite = (value, alpha) => 255 - ((255 - value) * alpha) / 255;
+
+/** The weight of each of `length` pixels in each wave, by the area it covers. */
+function waveWeights(length) {
+  const weights = new Float64Array(length * WAVES);
+  for (let pixel = 0; pixel < length; pixel++) {
+    const from = (pixel * GRID) / length;
+    const to = ((pixel + 1) * GRID) / length;
+    for (let cell = Math.floor(from); cell < to; cell++) {
+      const covered = Math.min(to, cell + 1) - Math.max(from, cell);
+      for (let wave = 0; wave < WAVES; wave++) {
+        weights[pixel * WAVES + wave] += covered * COSINES[wave][cell];
+      }
+    }
+  }
+  return weights;
+}
+
+/** The lowest DCT waves of the picture, averaged by area onto the grid. */
+function lowWaves({data, width, height}) {
+  const across = waveWeights(width);
+  const down = waveWeights(height);
+  const columns = new Float64Array(WAVES);
+  const waves = new Float64Array(WAVES * WAVES);
+  for (let y = 0, i = 0; y < height; y++) {
+    columns.fill(0);
+    for (let x = 0; x < width; x++, i += 4) {
+      const luma = 0.299 * data[i] + 0.587 * data[i + 1] + 0.114 * data[i + 2];
+      const grey = onWhite(luma, data[i + 3]);
+      for (let u = 0; u < WAVES; u++) {
+        columns[u] += grey * across[x * WAVES + u];
+      }
+    }
+    for (let v = 0; v < WAVES; v++) {
+      for (let u = 0; u < WAVES; u++) {
+        waves[v * WAVES + u] += columns[u] * down[y * WAVES + v];
+      }
+    }
+  }
+  return Array.from(waves);
+}
+
+// A picture with no light and shade has only its colour to be told apart by.
+// Multiplying spreads that colour over all the bits.
+function flatColorHash({data}) {
+  const sums = [0, 0, 0];
+  for (let i = 0; i < data.length; i += 4) {
+    for (let channel = 0; channel < 3; channel++) {
+      sums[channel] += onWhite(data[i + channel], data[i + 3]);
+    }
+  }
+  const color = sums.reduce(
+    (code, sum) => code * 16 + Math.round(sum / (data.length / 4) / 17),
+    1,
+  );
+  return BigInt.asUintN(64, BigInt(color) * 0x9e3779b97f4a7c15n);
+}
+
+function waveHash(waves) {
+  const median = [...waves].sort((a, b) => a - b)[waves.length / 2 - 1];
+  // Half the waves of a symmetric picture are zero, which is then the median.
+  const bits = waves.map((wave) => Number(wave > median + NOISE));
+  return BigInt(`0b${bits.join('')}`);
+}
+
+/** A 64-bit DCT hash, in hex, of the picture as it is seen on white. */
+export function perceptualHash(pixels) {
+  const waves = lowWaves(pixels);
+  const flat = waves.slice(1).every((wave) => Math.abs(wave) < FLAT);
+  const hash = flat ? flatColorHash(pixels) : waveHash(waves);
+  return hash.toString(16).padStart(16, '0');
+}

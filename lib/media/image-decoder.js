@@ -1,0 +1,25 @@
+import {lanes} from './host';
+import {createScheduler} from './scheduler';
+
+const schedule = createScheduler(lanes);
+
+/** Options other than the scheduler's reach the job, and the file's decoder. */
+const run = (job, args, {signal, urgent, pinned, ...options} = {}) =>
+  schedule(job, {...options, ...args}, {signal, urgent, pinned});
+
+/** Paths are relative to the library folder. See docs/media-engine.md. */
+export const ImageDecoder = {
+  /** How many background jobs run at once. */
+  parallelism: lanes.length - 1,
+
+  inspect: (path, args, options) =>
+    run('inspect', {path}, {...args, ...options}),
+
+  thumbnail: (path, outPath, options) =>
+    run('thumbnail', {path, outPath}, options),
+
+  preview: (path, outPath, options) => run('preview', {path, outPath}, options),
+
+  tile: (path, tile, outPath, options) =>
+    run('tile', {path, tile, outPath}, {...options, pinned: true}),
+};

@@ -1,0 +1,13 @@
+export {previewPath, thumbnailPath, tilePath} from './cache-paths';
+export {mediaPageUrl} from './host';
+export {ImageDecoder} from './image-decoder';
+export {MAX_BYTES} from './limits';
+export {MediaError} from './media-error';
+export {default as MediaHost} from './MediaHost';
+export {
+  levelSize,
+  PREVIEW_SIDE,
+  THUMBNAIL_SIDE,
+  TILE_SIDE,
+  tileRect,
+} from './picture-sizes';
