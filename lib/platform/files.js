@@ -87,6 +87,9 @@ export function copyIn({bytes, uri, temporary}, path) {
   return writeWhole(path, (staged) => transfer(uri, staged));
 }
 
+export const readSourceStart = async ({uri}, length) =>
+  strToU8(atob(await fs.read(uri, length, 0, 'base64')), true);
+
 /** Lets go of a source that was not copied in. */
 export async function releaseSource({uri, temporary}) {
   if (temporary && (await fs.exists(uri))) await fs.unlink(uri);

@@ -1,77 +1,80 @@
 // The library folder is the origin's private file system. This module also
 // runs in Workers.
+import {
+  atPlace,
+  fileAt,
+  folderAt,
+  inTurn,
+  whenAbsent,
+  withAccess,
+} from './opfs.web';
+import {writeInWorker} from './write-in-worker.web';
 
 // A file is written here and then renamed, so that it is whole or absent.
 const STAGING = 'staging';
 const startedAt = Date.now();
 
-const namesOf = (path) => path.split('/').filter(Boolean);
+// A video is never held whole in memory.
+const SLICE_BYTES = 16 * 2 ** 20;
 
-async function folderAt(names, options) {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names) {
-    folder = await folder.getDirectoryHandle(name, options);
-  }
-  return folder;
-}
-
-async function placeOf(path, options) {
-  const names = namesOf(path);
-  const name = names.pop();
-  return {folder: await folderAt(names, options), name};
-}
-
-async function handleOf(path, options) {
-  const {folder, name} = await placeOf(path, options);
-  return folder.getFileHandle(name, options);
-}
-
-const whenAbsent = (value) => (error) => {
-  if (error.name === 'NotFoundError') return value;
-  throw error;
-};
+const onPage = typeof document !== 'undefined';
 
 export const isStorageFull = (error) => error?.name === 'QuotaExceededError';
 
 export async function prepareStorage() {
-  await navigator.storage.getDirectory();
+  await folderAt('');
   // Not awaited: Firefox asks the user, and the app works either way.
   navigator.storage.persist();
 }
 
 /** Browser only: the stored file as a Blob, with nothing read yet. */
-export const blobOf = async (path) => (await handleOf(path)).getFile();
+export const blobOf = async (path) => (await fileAt(path)).getFile();
 
 export const exists = (path) =>
-  handleOf(path).then(
+  fileAt(path).then(
     () => true,
-    // The second name means that a folder is there.
+    // This name means that a folder is there.
     (error) => error.name === 'TypeMismatchError' || whenAbsent(false)(error),
   );
 
 export const remove = (path) =>
-  placeOf(path)
-    .then(({folder, name}) => folder.removeEntry(name, {recursive: true}))
-    .catch(whenAbsent());
+  inTurn(path, () =>
+    atPlace(path, (folder, name) =>
+      folder.removeEntry(name, {recursive: true}),
+    ),
+  ).catch(whenAbsent());
 
-// A rename locks its target, so two renames to one path must take turns.
-async function moveHandle(handle, to) {
-  const {folder, name} = await placeOf(to, {create: true});
-  await navigator.locks.request(`file:${to}`, () => handle.move(folder, name));
+const moveHandle = (handle, to) =>
+  inTurn(to, () =>
+    atPlace(to, (folder, name) => handle.move(folder, name), {create: true}),
+  );
+
+export const move = async (from, to) => moveHandle(await fileAt(from), to);
+
+async function fill(access, blob, flush) {
+  for (let at = 0; at < blob.size; at += SLICE_BYTES) {
+    const slice = await blob.slice(at, at + SLICE_BYTES).arrayBuffer();
+    if (access.write(slice) < slice.byteLength) {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    }
+  }
+  if (flush) access.flush();
 }
 
-export const move = async (from, to) => moveHandle(await handleOf(from), to);
-
-export async function writeBytes(path, bytes) {
+/** Takes bytes or a Blob. The page hands the job to a Worker. */
+export async function writeBytes(path, bytes, {flush} = {}) {
+  const blob = bytes instanceof Blob ? bytes : new Blob([bytes]);
+  if (onPage) {
+    await writeInWorker(path, blob);
+    return;
+  }
   const staged = `${STAGING}/${startedAt}-${crypto.randomUUID()}`;
   try {
-    const handle = await handleOf(staged, {create: true});
-    const stream = await handle.createWritable();
-    await stream.write(bytes);
-    await stream.close();
+    const handle = await fileAt(staged, {create: true});
+    await withAccess(handle, (access) => fill(access, blob, flush));
     await moveHandle(handle, path);
   } catch (error) {
-    // Whatever is still locked here goes at the next start.
+    // What can't be removed now goes at the next start.
     await remove(staged).catch(() => {});
     throw error;
   }
@@ -79,20 +82,33 @@ export async function writeBytes(path, bytes) {
 
 /** Removes what earlier runs left half written. Workers start after the page. */
 export async function clearStaging() {
-  const folder = await folderAt([STAGING], {create: true});
-  for await (const name of folder.keys()) {
+  if (!(await exists(STAGING))) return;
+  for await (const name of (await folderAt(STAGING)).keys()) {
     if (parseInt(name, 10) < startedAt) await remove(`${STAGING}/${name}`);
   }
 }
 
 export const copyIn = ({blob, bytes}, path) => writeBytes(path, blob ?? bytes);
 
+const readBlob = async (blob, start, end) =>
+  new Uint8Array(await blob.slice(start, end).arrayBuffer());
+
+export const readSourceStart = ({blob}, length) => readBlob(blob, 0, length);
+
 // The browser's pickers make no copies to let go of.
 export const releaseSource = () => Promise.resolve();
 
-export async function readBytes(path, start, end) {
-  const blob = await blobOf(path);
-  return new Uint8Array(await blob.slice(start, end).arrayBuffer());
+export async function readBytes(path, start = 0, end = undefined) {
+  if (onPage) return readBlob(await blobOf(path), start, end);
+  const handle = await fileAt(path);
+  return inTurn(path, () =>
+    withAccess(handle, (access) => {
+      const length = Math.min(end ?? Infinity, access.getSize()) - start;
+      const bytes = new Uint8Array(Math.max(0, length));
+      access.read(bytes, {at: start});
+      return bytes;
+    }),
+  );
 }
 
 export const urlOf = async (path) => URL.createObjectURL(await blobOf(path));
@@ -109,4 +125,4 @@ async function sizeOfEntry(entry) {
 }
 
 export const sizeOf = (folder) =>
-  folderAt(namesOf(folder)).then(sizeOfEntry).catch(whenAbsent(0));
+  folderAt(folder).then(sizeOfEntry).catch(whenAbsent(0));

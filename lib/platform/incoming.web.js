@@ -30,8 +30,8 @@ async function sourcesIn(entry, folders) {
       await Promise.all(children.map((child) => sourcesIn(child, inside)))
     ).flat();
   } catch {
-    // An empty source is listed as unreadable, and the rest go on.
-    return [{name: entry.name, size: 0, folders}];
+    // It is listed with the skipped files, and the rest go on.
+    return [{name: entry.name, unreadable: true, folders}];
   }
 }
 

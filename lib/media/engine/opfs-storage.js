@@ -1,14 +1,13 @@
 import {createSHA256} from 'hash-wasm';
 
-import {blobOf, exists, writeBytes} from '../../platform/files.web';
+import {blobOf, exists, readBytes, writeBytes} from '../../platform/files.web';
 import {reportFullDisk} from '../full-disk';
 
 const HASH_SLICE = 8 * 2 ** 20;
 
 async function open(path) {
   const blob = await blobOf(path);
-  const read = async (start, end) =>
-    new Uint8Array(await blob.slice(start, end).arrayBuffer());
+  const read = (start, end) => readBytes(path, start, end);
   return {
     size: blob.size,
     modified: blob.lastModified,
