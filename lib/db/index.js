@@ -1,0 +1,18 @@
+export {onChange} from './connection';
+export * from './folders';
+export {newId} from './ids';
+export {LibraryError} from './library-error';
+export {foldName, MAX_NAME_LENGTH, stripAccents} from './names';
+export {openLibrary} from './open-library';
+export * from './references';
+export * from './stray-files';
+export * from './tags';
+export * from './trash';
+export {
+  ALL,
+  countReferences,
+  listReferenceIds,
+  listReferences,
+  SORT_NAMES,
+} from './views';
+export {setLockState} from './visibility';

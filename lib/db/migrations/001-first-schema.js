@@ -1,0 +1,151 @@
+// Times are milliseconds since 1970. Lists and objects are JSON text.
+export default [
+  `CREATE TABLE folder (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 80),
+    sortName TEXT NOT NULL,
+    parentId TEXT REFERENCES folder (id),
+    locked INTEGER NOT NULL DEFAULT 0
+  )`,
+  'CREATE INDEX folder_parent ON folder (parentId)',
+
+  // seq follows the date added, and keys the search tables.
+  `CREATE TABLE reference (
+    seq INTEGER PRIMARY KEY AUTOINCREMENT,
+    id TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL CHECK (kind IN ('image', 'video', 'model3d', 'pdf')),
+    storage TEXT NOT NULL CHECK (storage IN ('copied', 'linked')),
+    uri TEXT NOT NULL,
+    contentHash TEXT NOT NULL,
+    perceptualHash TEXT,
+    fileName TEXT NOT NULL,
+    sortName TEXT NOT NULL,
+    format TEXT NOT NULL,
+    width INTEGER,
+    height INTEGER,
+    durationMs INTEGER,
+    pageCount INTEGER,
+    bytes INTEGER NOT NULL,
+    addedAt INTEGER NOT NULL,
+    favourite INTEGER NOT NULL DEFAULT 0,
+    hidden INTEGER NOT NULL DEFAULT 0,
+    missing INTEGER NOT NULL DEFAULT 0,
+    trashedAt INTEGER,
+    folderId TEXT REFERENCES folder (id),
+    parentId TEXT REFERENCES reference (id) ON DELETE SET NULL,
+    sourceFrame INTEGER,
+    sourceUrl TEXT,
+    palette TEXT NOT NULL,
+    editRecipe TEXT,
+    details TEXT NOT NULL,
+    note TEXT NOT NULL DEFAULT ''
+  )`,
+  'CREATE INDEX reference_name ON reference (sortName)',
+  'CREATE INDEX reference_size ON reference (bytes)',
+  'CREATE INDEX reference_hash ON reference (contentHash)',
+  'CREATE INDEX reference_folder ON reference (folderId)',
+  'CREATE INDEX reference_parent ON reference (parentId) WHERE parentId IS NOT NULL',
+  'CREATE INDEX reference_favourite ON reference (favourite) WHERE favourite = 1',
+  'CREATE INDEX reference_hidden ON reference (hidden) WHERE hidden = 1',
+  'CREATE INDEX reference_trash ON reference (trashedAt) WHERE trashedAt IS NOT NULL',
+
+  `CREATE TABLE tag (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    foldedName TEXT NOT NULL UNIQUE,
+    sortName TEXT NOT NULL
+  )`,
+  `CREATE TABLE reference_tag (
+    tagId TEXT NOT NULL REFERENCES tag (id) ON DELETE CASCADE,
+    seq INTEGER NOT NULL REFERENCES reference (seq) ON DELETE CASCADE,
+    PRIMARY KEY (tagId, seq)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX reference_tag_reference ON reference_tag (seq)',
+
+  `CREATE TABLE smart_folder (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    "match" TEXT NOT NULL CHECK ("match" IN ('all', 'any')),
+    rules TEXT NOT NULL
+  )`,
+
+  // extractedText is what was read from the file: null until it is indexed.
+  `CREATE TABLE index_entry (
+    seq INTEGER PRIMARY KEY REFERENCES reference (seq) ON DELETE CASCADE,
+    colorBins TEXT NOT NULL,
+    extractedText TEXT
+  )`,
+  `CREATE VIRTUAL TABLE search_index USING fts5 (
+    words, variants, tokenize = 'ascii', prefix = '1 2 3'
+  )`,
+  `CREATE TRIGGER reference_unindex AFTER DELETE ON reference BEGIN
+    DELETE FROM search_index WHERE rowid = old.seq;
+  END`,
+
+  // Files that belong to no row: being imported, or being deleted.
+  'CREATE TABLE stray_file (path TEXT PRIMARY KEY) WITHOUT ROWID',
+
+  `CREATE TABLE board (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    locked INTEGER NOT NULL DEFAULT 0,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    viewport TEXT
+  )`,
+  // refId has no foreign key: an item outlives its reference as a placeholder.
+  `CREATE TABLE canvas_item (
+    id TEXT PRIMARY KEY,
+    boardId TEXT NOT NULL REFERENCES board (id) ON DELETE CASCADE,
+    type TEXT NOT NULL,
+    x REAL NOT NULL,
+    y REAL NOT NULL,
+    w REAL NOT NULL,
+    h REAL NOT NULL,
+    rotation REAL NOT NULL DEFAULT 0,
+    z INTEGER NOT NULL,
+    groupId TEXT,
+    refId TEXT,
+    text TEXT,
+    colors TEXT,
+    shape TEXT,
+    fromId TEXT,
+    toId TEXT,
+    points TEXT,
+    strokeColor TEXT,
+    strokeWidth REAL
+  )`,
+  'CREATE INDEX canvas_item_board ON canvas_item (boardId, z)',
+  'CREATE INDEX canvas_item_reference ON canvas_item (refId) WHERE refId IS NOT NULL',
+
+  `CREATE TABLE practice_session (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    sourceScope TEXT NOT NULL,
+    "plan" TEXT NOT NULL,
+    aids TEXT NOT NULL,
+    startedAt INTEGER NOT NULL,
+    endedAt INTEGER,
+    localDate TEXT NOT NULL,
+    shownRefIds TEXT NOT NULL,
+    completed INTEGER NOT NULL DEFAULT 0,
+    totalSec INTEGER NOT NULL DEFAULT 0
+  )`,
+  `CREATE TABLE goal (
+    id TEXT PRIMARY KEY,
+    metric TEXT NOT NULL CHECK (metric IN ('minutes', 'sessions')),
+    target INTEGER NOT NULL,
+    period TEXT NOT NULL DEFAULT 'week'
+  )`,
+  `CREATE TABLE routine (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    type TEXT NOT NULL,
+    sourceScope TEXT NOT NULL,
+    aids TEXT NOT NULL,
+    presetPlan TEXT NOT NULL,
+    days TEXT NOT NULL,
+    time TEXT NOT NULL,
+    reminderOn INTEGER NOT NULL DEFAULT 0
+  )`,
+];

@@ -1,0 +1,5 @@
+import firstSchema from './001-first-schema';
+
+// A database's user_version is how many of these it has had.
+// Add to the end; never change one that is on main.
+export const MIGRATIONS = [firstSchema];

@@ -1,0 +1,108 @@
+import {query, transaction} from './connection';
+import {IN_LIST} from './ids';
+import {sortName} from './names';
+import {toReference} from './reference-rows';
+import {reindex} from './search-index';
+
+const GIVEN_COLUMNS = [
+  'id',
+  'kind',
+  'storage',
+  'uri',
+  'contentHash',
+  'perceptualHash',
+  'fileName',
+  'format',
+  'width',
+  'height',
+  'durationMs',
+  'pageCount',
+  'bytes',
+  'sourceUrl',
+  'sourceFrame',
+];
+
+const keep = (value) => value;
+const EDITABLE = {
+  note: keep,
+  folderId: keep,
+  favourite: Number,
+  hidden: Number,
+  editRecipe: (recipe) => recipe && JSON.stringify(recipe),
+};
+
+async function insert(tx, {folderId, parentId, palette, colorBins, ...facts}) {
+  // What only some kinds of file have (hasAlpha, codec) is kept together.
+  const details = Object.entries(facts).filter(
+    ([key]) => !GIVEN_COLUMNS.includes(key),
+  );
+  // The folder may have been deleted while its files were being read.
+  const [{seq}] = await tx.query(
+    `INSERT INTO reference (${GIVEN_COLUMNS}, sortName, addedAt, palette, details, folderId, parentId)
+    VALUES (${GIVEN_COLUMNS.map(() => '?')}, ?, ?, ?, ?,
+      (SELECT id FROM folder WHERE id = ?), (SELECT id FROM reference WHERE id = ?))
+    RETURNING seq`,
+    [
+      ...GIVEN_COLUMNS.map((column) => facts[column] ?? null),
+      sortName(facts.fileName),
+      Date.now(),
+      JSON.stringify(palette ?? []),
+      JSON.stringify(Object.fromEntries(details)),
+      folderId ?? null,
+      parentId ?? null,
+    ],
+  );
+  await tx.exec('INSERT INTO index_entry (seq, colorBins) VALUES (?, ?)', [
+    seq,
+    JSON.stringify(colorBins ?? []),
+  ]);
+}
+
+/** Adds the rows and claims their files from the stray list, all or nothing. */
+export const addReferences = (references) =>
+  transaction(['library'], async (tx) => {
+    for (const reference of references) await insert(tx, reference);
+    await reindex(
+      tx,
+      references.map(({id}) => id),
+    );
+    await tx.exec(`DELETE FROM stray_file WHERE path ${IN_LIST}`, [
+      JSON.stringify(references.map(({uri}) => uri)),
+    ]);
+  });
+
+/** The visible ones among `ids`, in that order. */
+export async function getReferences(ids) {
+  const rows = await query(
+    `SELECT r.* FROM json_each(?) wanted
+    CROSS JOIN visible_reference r ON r.id = wanted.value ORDER BY wanted.key`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(toReference);
+}
+
+export const getReference = async (id) =>
+  (await getReferences([id]))[0] ?? null;
+
+/** The frames and pages that were saved from a reference. */
+export async function listSavedFrom(parentId) {
+  const rows = await query(
+    `SELECT * FROM visible_reference WHERE parentId = ? AND shelf = 'library'
+    ORDER BY sourceFrame, seq`,
+    [parentId],
+  );
+  return rows.map(toReference);
+}
+
+/** Sets any of note, folderId, favourite, hidden and editRecipe. */
+export const updateReferences = (ids, changes) =>
+  transaction(['library'], async (tx) => {
+    const columns = Object.keys(changes);
+    const values = columns.map((column) => EDITABLE[column](changes[column]));
+    await tx.exec(
+      `UPDATE reference SET ${columns.map((column) => `${column} = ?`)}
+      WHERE id ${IN_LIST}`,
+      [...values, JSON.stringify(ids)],
+    );
+    if ('note' in changes) await reindex(tx, ids);
+  });

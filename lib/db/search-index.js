@@ -1,0 +1,29 @@
+import {IN_LIST} from './ids';
+import {indexColumns} from './search-words';
+
+const BATCH = 500;
+
+/** Rebuilds what these references are found by, in the change that altered it. */
+export async function reindex(tx, ids) {
+  for (let start = 0; start < ids.length; start += BATCH) {
+    const rows = await tx.query(
+      `SELECT r.seq, fileName, note, extractedText, (
+        SELECT group_concat(tag.name, ' ') FROM reference_tag
+        JOIN tag ON tag.id = tagId WHERE reference_tag.seq = r.seq
+      ) AS tags
+      FROM reference r JOIN index_entry USING (seq)
+      WHERE r.id ${IN_LIST} ORDER BY r.seq`,
+      [JSON.stringify(ids.slice(start, start + BATCH))],
+    );
+    const entries = rows.map(({seq, fileName, tags, note, extractedText}) => ({
+      seq,
+      ...indexColumns([fileName, tags, note, extractedText].join(' ')),
+    }));
+    await tx.exec(
+      `INSERT OR REPLACE INTO search_index (rowid, words, variants)
+      SELECT value ->> 'seq', value ->> 'words', value ->> 'variants'
+      FROM json_each(?)`,
+      [JSON.stringify(entries)],
+    );
+  }
+}

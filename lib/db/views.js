@@ -1,0 +1,81 @@
+// A view is what a grid shows: {scope: {kind, id}, text, sort}.
+import {query} from './connection';
+import {toReference} from './reference-rows';
+import {matchQuery} from './search-words';
+
+export const ALL = {kind: 'all'};
+
+const IN_LIBRARY = "shelf = 'library'";
+const SCOPES = {
+  all: () => [IN_LIBRARY],
+  favourites: () => [`${IN_LIBRARY} AND favourite = 1`],
+  hidden: () => ['hidden = 1 AND trashedAt IS NULL'],
+  trash: () => ['trashedAt IS NOT NULL'],
+  tag: (id) => [
+    `${IN_LIBRARY} AND r.seq IN (SELECT seq FROM reference_tag WHERE tagId = ?)`,
+    id,
+  ],
+  folder: (id) => [
+    `${IN_LIBRARY} AND folderId IN (
+      WITH RECURSIVE tree (id) AS (
+        VALUES (?) UNION SELECT folder.id FROM folder JOIN tree ON parentId = tree.id
+      ) SELECT id FROM tree
+    )`,
+    id,
+  ],
+};
+
+const SORTS = {
+  newest: {keys: ['seq'], descending: true},
+  oldest: {keys: ['seq']},
+  name: {keys: ['sortName', 'seq']},
+  nameReversed: {keys: ['sortName', 'seq'], descending: true},
+  largest: {keys: ['bytes', 'seq'], descending: true},
+  smallest: {keys: ['bytes', 'seq']},
+};
+export const SORT_NAMES = Object.keys(SORTS);
+
+/** The FROM and WHERE clauses of a view, over `visible_reference r`. */
+export function viewClauses({scope = ALL, text = ''}) {
+  const [condition, ...params] = SCOPES[scope.kind](scope.id);
+  const match = matchQuery(text);
+  if (!match) {
+    return {
+      sql: `FROM visible_reference r WHERE ${condition}`,
+      params,
+      seq: 'r.seq',
+    };
+  }
+  return {
+    sql: `FROM search_index CROSS JOIN visible_reference r ON r.seq = search_index.rowid
+      WHERE search_index MATCH ? AND ${condition}`,
+    params: [match, ...params],
+    // Ordered by its own rowid, FTS5 stops at the end of the page.
+    seq: 'search_index.rowid',
+  };
+}
+
+function selectSorted(columns, view, {after, limit = -1} = {}) {
+  const {sql, params, seq} = viewClauses(view);
+  const {keys, descending} = SORTS[view.sort ?? 'newest'];
+  const terms = keys.map((key) => (key === 'seq' ? seq : `r.${key}`));
+  const beyond = `AND (${terms}) ${descending ? '<' : '>'} (${keys.map(() => '?')})`;
+  return query(
+    `SELECT ${columns} ${sql} ${after ? beyond : ''}
+    ORDER BY ${terms.map((term) => (descending ? `${term} DESC` : term))} LIMIT ?`,
+    [...params, ...(after ? keys.map((key) => after[key]) : []), limit],
+  );
+}
+
+/** Up to `limit` references that follow the reference `after`. */
+export const listReferences = async (view, page) =>
+  (await selectSorted('r.*', view, page)).map(toReference);
+
+export const listReferenceIds = async (view) =>
+  (await selectSorted('r.id', view)).map(({id}) => id);
+
+export async function countReferences(view) {
+  const {sql, params} = viewClauses(view);
+  const [{count}] = await query(`SELECT count(*) AS count ${sql}`, params);
+  return count;
+}
