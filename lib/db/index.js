@@ -11,6 +11,7 @@ export * from './trash';
 export {
   ALL,
   countReferences,
+  getScopeName,
   listReferenceIds,
   listReferences,
   SORT_NAMES,

@@ -1,0 +1,3 @@
+import App from './lib/app';
+
+export default App;

@@ -1,0 +1,1 @@
+export const NavigationBar = {setBarStyle: jest.fn()};

@@ -1,0 +1,30 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTheme} from 'react-native-paper';
+
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// These are drawn over the screen that opened them, and bring their own fade.
+const OVER = {
+  presentation: 'containedTransparentModal',
+  animation: 'none',
+  contentStyle: {backgroundColor: 'transparent'},
+};
+
+const ROUTES = [
+  {name: 'Tabs', component: Tabs},
+];
+
+export default function Routes() {
+  return (
+    <NavigationContainer theme={useTheme().navigation} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {ROUTES.map(({name, component, over}) => (
+          <Stack.Screen key={name} name={name} component={component} options={over && OVER} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,7 @@
+import {openLibrary} from '../db';
+import {prepareStorage} from '../platform/files';
+
+export async function startLibrary() {
+  await prepareStorage();
+  await openLibrary();
+}

@@ -1,0 +1,23 @@
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+
+import library from '../library/strings.json';
+import settings from '../settings/strings.json';
+import ui from '../ui/strings.json';
+import app from './strings.json';
+
+// One namespace a folder.
+const en = {
+  app,
+  library,
+  settings,
+  ui,
+};
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en},
+  initAsync: false,
+  // React shows text as text. Escaping here would show "&amp;" in a file name.
+  interpolation: {escapeValue: false},
+});

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {changeSettings} from '../state/settings';
+import Choice from '../ui/Choice';
+import Heading from '../ui/Heading';
+import Screen from '../ui/Screen';
+
+const THEMES = ['system', 'light', 'dark'];
+const styles = {
+  content: {padding: 16, gap: 24, width: '100%', maxWidth: 640, alignSelf: 'center'},
+  section: {gap: 8},
+};
+
+export default function SettingsScreen() {
+  const {t} = useTranslation('settings');
+  const dispatch = useDispatch();
+  const theme = useSelector(({settings}) => settings.theme);
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text role="heading" aria-level={1} variant="titleLarge">
+          {t('title')}
+        </Text>
+        <View style={styles.section}>
+          <Heading>{t('theme.title')}</Heading>
+          <Choice
+            label={t('theme.title')}
+            options={THEMES.map((value) => ({value, label: t(`theme.${value}`)}))}
+            value={theme}
+            onChange={(value) => dispatch(changeSettings({theme: value}))}
+          />
+          <Text variant="bodyMedium">{t('theme.hint')}</Text>
+        </View>
+        <View style={styles.section}>
+          <Heading>{t('data.title')}</Heading>
+          <Text variant="bodyMedium">{t('data.hint')}</Text>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import {useEffect, useMemo, useState} from 'react';
+
+import {onChange} from '../db';
+import {createLatestRunner} from './latest-runner';
+
+const SLOW_MS = 250;
+
+/**
+ * The result of `read(...args)`, read again whenever the database changes.
+ * `args` are compared by value. While a read is under way the last `data` stays:
+ * `fresh` is false when it is for other `args`, and `slow` asks for a spinner.
+ */
+export function useQuery(read, args, {topics = ['library'], paused = false} = {}) {
+  const key = JSON.stringify(args);
+  const topicKey = topics.join();
+  const run = useMemo(createLatestRunner, []);
+  const [result, setResult] = useState({});
+  const [slow, setSlow] = useState(false);
+
+  useEffect(() => {
+    if (paused) return undefined;
+    let wanted = true;
+    let timer;
+    const job = async () => {
+      if (!wanted) return;
+      timer = setTimeout(() => setSlow(true), SLOW_MS);
+      const outcome = await read(...JSON.parse(key)).then(
+        (data) => ({data, key, error: null}),
+        (error) => ({error}),
+      );
+      clearTimeout(timer);
+      setSlow(false);
+      if (wanted) setResult((last) => ({...last, ...outcome}));
+    };
+    run(job);
+    const stop = onChange(topicKey.split(','), () => run(job));
+    return () => {
+      wanted = false;
+      stop();
+    };
+  }, [read, key, topicKey, paused, run]);
+
+  return {data: result.data, error: result.error, fresh: result.key === key, slow};
+}

@@ -1,0 +1,63 @@
+import {useCallback, useMemo, useState} from 'react';
+
+import {listReferences, onChange} from '../db';
+import {useQuery} from './use-query';
+
+const PAGE = 60;
+const NONE = [];
+
+let changes = 0;
+onChange(['library'], () => {
+  changes += 1;
+});
+
+/** Keeps an unchanged reference's object, so that its tile is not drawn again. */
+function reuse(old, fresh) {
+  const known = new Map(old.map((reference) => [reference.id, reference]));
+  return fresh.map((reference) => {
+    const same = known.get(reference.id);
+    return JSON.stringify(same) === JSON.stringify(reference) ? same : reference;
+  });
+}
+
+/** Reads a view's first `limit` references: only the new ones, when it can. */
+function createReader() {
+  let last = {references: NONE};
+  return async (view, limit) => {
+    const viewKey = JSON.stringify(view);
+    const version = changes;
+    const kept = last.viewKey === viewKey && last.version === version ? last.references : NONE;
+    const page = await listReferences(view, {after: kept.at(-1), limit: Math.max(0, limit - kept.length)});
+    const references = [...kept, ...(kept === NONE ? reuse(last.references, page) : page)];
+    last = {view, viewKey, version, references, more: references.length >= limit};
+    return last;
+  };
+}
+
+/** The references of a view, a page at a time, kept up to date. */
+export function useReferenceList(view, {paused} = {}) {
+  const viewKey = JSON.stringify(view);
+  const [wanted, setWanted] = useState({});
+  const read = useMemo(createReader, []);
+  const limit = wanted.viewKey === viewKey ? wanted.limit : PAGE;
+  const {data, error, slow} = useQuery(read, [view, limit], {paused});
+  const more = data?.viewKey === viewKey && data.more;
+  const count = data?.references.length;
+
+  // Pages grow with the list, so that going far takes few steps.
+  const loadMore = useCallback(() => {
+    if (more) setWanted({viewKey, limit: count + Math.max(PAGE, count >> 2)});
+  }, [more, viewKey, count]);
+
+  return {
+    references: data?.references ?? NONE,
+    // The view that `references` belong to, which can lag the one asked for.
+    shownView: data?.view,
+    shownKey: data?.viewKey,
+    loaded: Boolean(data),
+    complete: data?.viewKey === viewKey && !data.more,
+    error,
+    slow,
+    loadMore,
+  };
+}

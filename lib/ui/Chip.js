@@ -1,0 +1,34 @@
+import {Text, useTheme} from 'react-native-paper';
+
+import Icon from './Icon';
+import {TARGET} from './theme';
+import Touchable from './Touchable';
+
+const styles = {
+  chip: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+  },
+  label: {flexShrink: 1},
+};
+
+export default function Chip({icon, trailingIcon, children, ...props}) {
+  const {colors} = useTheme();
+  const borderColor = props.selected ? colors.accent : colors.divider;
+  return (
+    <Touchable style={[styles.chip, {backgroundColor: colors.raised, borderColor}]} {...props}>
+      {icon && <Icon name={icon} size={16} color={colors.accent} />}
+      <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
+        {children}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={colors.secondaryText} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,51 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import Button from './Button';
+import {explainFailure} from './failures';
+import Sheet from './Sheet';
+import TextField from './TextField';
+
+/**
+ * Asks for one line of text. It closes when `onSubmit(text)` resolves; when that
+ * rejects, the reason shows beside the field and the text stays.
+ */
+export default function PromptDialog({title, action, initial = '', explain = explainFailure, onSubmit, onClose, ...field}) {
+  const {t} = useTranslation('ui');
+  const text = useRef(initial);
+  const [error, setError] = useState(null);
+  const submit = async () => {
+    try {
+      await onSubmit(text.current);
+      onClose();
+    } catch (failure) {
+      setError(explain(failure));
+    }
+  };
+  const actions = (
+    <>
+      <Button onPress={onClose}>{t('cancel')}</Button>
+      <Button primary onPress={submit}>
+        {action}
+      </Button>
+    </>
+  );
+  return (
+    <Sheet dialog title={title} actions={actions} onClose={onClose}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={t('name')}
+        defaultValue={initial}
+        error={error}
+        onChangeText={(typed) => {
+          text.current = typed;
+        }}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={submit}
+        {...field}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import {ThemeProvider as NavigationTheme} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {Portal, ThemeProvider} from 'react-native-paper';
+
+import ToastHost from './ToastHost';
+import {useReducedMotion} from './use-reduced-motion';
+
+/** Everything inside takes `theme`, its dialogs, menus and toasts included. */
+export default function ThemeScope({theme, children}) {
+  const reduced = useReducedMotion();
+  const paperTheme = useMemo(
+    () => ({...theme, animation: {scale: reduced ? 0 : 1}}),
+    [theme, reduced],
+  );
+  return (
+    <ThemeProvider theme={paperTheme}>
+      <NavigationTheme value={theme.navigation}>
+        <Portal.Host>{children}</Portal.Host>
+        <ToastHost />
+      </NavigationTheme>
+    </ThemeProvider>
+  );
+}

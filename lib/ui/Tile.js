@@ -1,0 +1,59 @@
+import {mdiCubeOutline, mdiFileDocumentOutline, mdiHeart, mdiPlay} from '@mdi/js';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, Text, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import Icon from './Icon';
+import {RADIUS} from './theme';
+import Thumbnail from './Thumbnail';
+
+const LINE_HEIGHT = 15;
+const CAPTION_GAP = 4;
+const KIND_ICONS = {video: mdiPlay, pdf: mdiFileDocumentOutline, model3d: mdiCubeOutline};
+
+const styles = {
+  tile: {borderRadius: RADIUS},
+  pressed: {opacity: 0.7},
+  name: {fontSize: 12, lineHeight: LINE_HEIGHT, marginTop: CAPTION_GAP},
+  facts: {fontSize: 11, lineHeight: LINE_HEIGHT},
+  marks: {position: 'absolute', top: 4, right: 4, flexDirection: 'row', gap: 4, padding: 3, borderRadius: RADIUS},
+};
+
+export const captionHeight = (fontScale) =>
+  CAPTION_GAP + Math.ceil(2 * LINE_HEIGHT * fontScale);
+
+function Tile({reference, width, height, onPress, ref}) {
+  const {t} = useTranslation('ui');
+  const {colors, fonts} = useTheme();
+  const {fontFamily} = fonts.bodySmall;
+  const {fileName, favourite, kind, format} = reference;
+  const storage = t(`storage.${reference.storage}`);
+  const marks = [KIND_ICONS[kind], favourite && mdiHeart].filter(Boolean);
+  return (
+    <Pressable
+      ref={ref}
+      testID="tile"
+      role="button"
+      aria-label={t('tile.label', {fileName, storage})}
+      onPress={() => onPress(reference)}
+      style={({pressed}) => [styles.tile, {width}, pressed && styles.pressed]}>
+      <Thumbnail reference={reference} width={width} height={height} />
+      <Text numberOfLines={1} style={[styles.name, {fontFamily, color: colors.text}]}>
+        {fileName}
+      </Text>
+      <Text numberOfLines={1} style={[styles.facts, {fontFamily, color: colors.secondaryText}]}>
+        {t('tile.facts', {storage, format: format.toUpperCase()})}
+      </Text>
+      {marks.length > 0 && (
+        <View style={[styles.marks, {backgroundColor: colors.badge}]}>
+          {marks.map((mark) => (
+            <Icon key={mark} name={mark} size={14} color={colors.onBadge} />
+          ))}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+export default memo(Tile);

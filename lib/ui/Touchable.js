@@ -1,0 +1,24 @@
+import {Pressable} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import {RADIUS} from './theme';
+
+const styles = {base: {borderRadius: RADIUS}};
+
+/** A button of any content, which shows that it is hovered, pressed or `selected`. */
+export default function Touchable({selected, style, ...props}) {
+  const {colors} = useTheme();
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({pressed, hovered}) => [
+        styles.base,
+        style,
+        (selected || ((pressed || hovered) && !props.disabled)) && {
+          backgroundColor: colors.selected,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import i18next from 'i18next';
+
+import {LibraryError, MAX_NAME_LENGTH} from '../db';
+import {isStorageFull} from '../platform/files';
+import {showToast} from './toasts';
+
+/** Says why a change was not saved. */
+export function explainFailure(error) {
+  if (error instanceof LibraryError) {
+    return i18next.t(`ui:failure.${error.code}`, {limit: MAX_NAME_LENGTH});
+  }
+  const full = isStorageFull(error) || /disk is full/.test(error.message);
+  return i18next.t(full ? 'ui:failure.storage-full' : 'ui:failure.not-saved');
+}
+
+/** Waits for a write. Resolves to true, or shows a toast and resolves to false. */
+export const saving = (write) =>
+  write.then(
+    () => true,
+    (error) => {
+      showToast(explainFailure(error));
+      return false;
+    },
+  );

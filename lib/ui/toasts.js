@@ -1,0 +1,33 @@
+// One toast at a time, shown by the host that was mounted last. So a toast that
+// the app raises while a dark scope is open is dark too.
+import {useEffect, useId, useSyncExternalStore} from 'react';
+
+let state = {toast: null, hosts: []};
+const listeners = new Set();
+
+function update(changes) {
+  state = {...state, ...changes};
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** `action`, such as Undo, is `{label, onPress}`. */
+export const showToast = (message, action) => update({toast: {message, action}});
+
+export const hideToast = () => update({toast: null});
+
+/** Makes the caller a host. Returns the toast when it is this host's to show. */
+export function useHostedToast() {
+  const id = useId();
+  useEffect(() => {
+    update({hosts: [...state.hosts, id]});
+    return () => update({hosts: state.hosts.filter((host) => host !== id)});
+  }, [id]);
+  return useSyncExternalStore(subscribe, () =>
+    state.hosts.at(-1) === id ? state.toast : null,
+  );
+}

@@ -1,0 +1,10 @@
+import {useTranslation} from 'react-i18next';
+
+import {getScopeName} from '../db';
+import {useQuery} from '../state/use-query';
+
+export function useScopeName(scope) {
+  const {t} = useTranslation('ui');
+  const {data} = useQuery(getScopeName, [scope]);
+  return scope.id ? (data ?? '') : t(`scope.${scope.kind}`);
+}

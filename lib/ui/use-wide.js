@@ -1,0 +1,5 @@
+import {useWindowDimensions} from 'react-native';
+
+import {WIDE} from './theme';
+
+export const useWide = () => useWindowDimensions().width >= WIDE;

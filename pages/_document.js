@@ -1,0 +1,16 @@
+import {Head, Html, Main, NextScript} from 'next/document';
+
+export default function Document() {
+  return (
+    <Html lang="en">
+      <Head>
+        <link rel="icon" href="/icon.svg" />
+        <link rel="stylesheet" href="/page.css" />
+      </Head>
+      <body>
+        <Main />
+        <NextScript />
+      </body>
+    </Html>
+  );
+}

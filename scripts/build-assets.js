@@ -1,0 +1,26 @@
+// Writes what the browser build loads by URL: the media engine, SQLite and Skia.
+const {copyFile} = require('node:fs/promises');
+const path = require('node:path');
+
+const esbuild = require('esbuild');
+
+const {buildMedia} = require('./build-media');
+
+const root = path.join(__dirname, '..');
+const vendor = path.join(root, 'public', 'vendor');
+const WASM = ['@sqlite.org/sqlite-wasm/sqlite3.wasm', 'canvaskit-wasm/bin/full/canvaskit.wasm'];
+
+async function buildVendor() {
+  await esbuild.build({
+    entryPoints: [path.join(root, 'lib/platform/sqlite.worker.js')],
+    outdir: vendor,
+    bundle: true,
+    format: 'esm',
+    minify: true,
+  });
+  for (const file of WASM) {
+    await copyFile(require.resolve(file), path.join(vendor, path.basename(file)));
+  }
+}
+
+Promise.all([buildVendor(), buildMedia()]);
