@@ -124,7 +124,7 @@ module.exports = {
           ...missingInHermes,
           ...colourLiterals,
         ],
-        'react/jsx-no-literals': 'error',
+        'react/jsx-no-literals': ['error', {ignoreProps: true}],
       },
     },
     {files: [...WEB_ENGINE, 'pages/**'], env: {browser: true, worker: true}},

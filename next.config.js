@@ -11,15 +11,23 @@ module.exports = {
     Object.assign(config.resolve.alias, {
       'react-native$': 'react-native-web',
       // Paper's own icons ignore its icon setting, and try these three packages.
-      '@react-native-vector-icons/material-design-icons': require.resolve('./lib/ui/Icon'),
+      '@react-native-vector-icons/material-design-icons':
+        require.resolve('./lib/ui/Icon'),
       '@expo/vector-icons/MaterialCommunityIcons': false,
       'react-native-vector-icons/MaterialCommunityIcons': false,
     });
     config.resolve.extensions.unshift('.web.js');
     // CanvasKit's loader also has a path for Node.
-    config.resolve.fallback = {...config.resolve.fallback, fs: false, path: false};
+    config.resolve.fallback = {
+      ...config.resolve.fallback,
+      fs: false,
+      path: false,
+    };
     config.plugins.push(
-      new webpack.DefinePlugin({__DEV__: JSON.stringify(dev), global: 'globalThis'}),
+      new webpack.DefinePlugin({
+        __DEV__: JSON.stringify(dev),
+        global: 'globalThis',
+      }),
     );
     // Without the worklets plugin, gestures run and nothing moves.
     config.module.rules.push({
@@ -34,7 +42,10 @@ module.exports = {
         babelrc: false,
         configFile: false,
         parserOpts: {plugins: ['jsx']},
-        plugins: [require.resolve('./scripts/babel-inline-icons'), 'react-native-worklets/plugin'],
+        plugins: [
+          require.resolve('./scripts/babel-inline-icons'),
+          'react-native-worklets/plugin',
+        ],
       },
     });
     return config;

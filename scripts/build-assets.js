@@ -8,18 +8,25 @@ const {buildMedia} = require('./build-media');
 
 const root = path.join(__dirname, '..');
 const vendor = path.join(root, 'public', 'vendor');
-const WASM = ['@sqlite.org/sqlite-wasm/sqlite3.wasm', 'canvaskit-wasm/bin/full/canvaskit.wasm'];
+const WORKERS = ['files.worker.js', 'sqlite.worker.js'];
+const WASM = [
+  '@sqlite.org/sqlite-wasm/sqlite3.wasm',
+  'canvaskit-wasm/bin/full/canvaskit.wasm',
+];
 
 async function buildVendor() {
   await esbuild.build({
-    entryPoints: [path.join(root, 'lib/platform/sqlite.worker.js')],
+    entryPoints: WORKERS.map((file) => path.join(root, 'lib/platform', file)),
     outdir: vendor,
     bundle: true,
     format: 'esm',
     minify: true,
   });
   for (const file of WASM) {
-    await copyFile(require.resolve(file), path.join(vendor, path.basename(file)));
+    await copyFile(
+      require.resolve(file),
+      path.join(vendor, path.basename(file)),
+    );
   }
 }
 

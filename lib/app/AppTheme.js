@@ -11,7 +11,8 @@ const styles = {app: {flex: 1}};
 export default function AppTheme({children}) {
   const chosen = useSelector(({settings}) => settings.theme);
   const system = useColorScheme();
-  const theme = (chosen === 'system' ? system : chosen) === 'dark' ? darkTheme : lightTheme;
+  const theme =
+    (chosen === 'system' ? system : chosen) === 'dark' ? darkTheme : lightTheme;
   useEffect(() => paintSystemChrome(theme), [theme]);
   return (
     <View style={[styles.app, {backgroundColor: theme.colors.ground}]}>

@@ -13,16 +13,21 @@ const OVER = {
   contentStyle: {backgroundColor: 'transparent'},
 };
 
-const ROUTES = [
-  {name: 'Tabs', component: Tabs},
-];
+const ROUTES = [{name: 'Tabs', component: Tabs}];
 
 export default function Routes() {
   return (
-    <NavigationContainer theme={useTheme().navigation} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      theme={useTheme().navigation}
+      documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {ROUTES.map(({name, component, over}) => (
-          <Stack.Screen key={name} name={name} component={component} options={over && OVER} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={over && OVER}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

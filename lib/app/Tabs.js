@@ -24,7 +24,10 @@ export default function Tabs() {
   const {colors} = useTheme();
   return (
     <Tab.Navigator
-      screenOptions={{headerShown: false, tabBarInactiveTintColor: colors.secondaryText}}>
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+      }}>
       {TABS.map(({name, component, icon}) => (
         <Tab.Screen
           key={name}

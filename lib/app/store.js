@@ -25,7 +25,8 @@ export function createStore() {
   );
   const store = configureStore({
     reducer,
-    middleware: (defaults) => defaults({serializableCheck: false, immutableCheck: false}),
+    middleware: (defaults) =>
+      defaults({serializableCheck: false, immutableCheck: false}),
   });
   return new Promise((resolve) => {
     persistStore(store, null, () => resolve(store));

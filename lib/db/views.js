@@ -85,6 +85,9 @@ const NAMED_SCOPES = {folder: 'visible_folder', tag: 'tag'};
 /** The name of a folder or tag scope, or null when there is no such thing. */
 export async function getScopeName({kind, id}) {
   if (!NAMED_SCOPES[kind]) return null;
-  const rows = await query(`SELECT name FROM ${NAMED_SCOPES[kind]} WHERE id = ?`, [id]);
+  const rows = await query(
+    `SELECT name FROM ${NAMED_SCOPES[kind]} WHERE id = ?`,
+    [id],
+  );
   return rows[0]?.name ?? null;
 }

@@ -20,7 +20,10 @@ export default function ArrangeMenu() {
   const {t} = useTranslation('library');
   const dispatch = useDispatch();
   const {sort, tileSize} = useSelector(({libraryView}) => libraryView);
-  const sizes = Object.keys(ROW_HEIGHTS).map((value) => ({value, label: t(`tileSize.${value}`)}));
+  const sizes = Object.keys(ROW_HEIGHTS).map((value) => ({
+    value,
+    label: t(`tileSize.${value}`),
+  }));
   return (
     <Menu icon={mdiSort} label={t('arrange')}>
       {(close) => (
@@ -44,7 +47,9 @@ export default function ArrangeMenu() {
               label={t('tileSize.title')}
               options={sizes}
               value={tileSize}
-              onChange={(value) => dispatch(changeLibraryView({tileSize: value}))}
+              onChange={(value) =>
+                dispatch(changeLibraryView({tileSize: value}))
+              }
             />
           </View>
         </>

@@ -27,7 +27,13 @@ const DOCKED_SIDEBAR_FROM = 900;
 const styles = {
   screen: {flexDirection: 'row'},
   main: {flex: 1},
-  bar: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4, paddingVertical: 8},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+  },
   barBesideSidebar: {paddingLeft: 12},
   search: {flex: 1},
 };
@@ -45,7 +51,9 @@ export default function LibraryScreen({navigation}) {
   const view = useMemo(() => ({scope, text, sort}), [scope, text, sort]);
   const list = useReferenceList(view, {paused: !focused});
   // Asked after the list, so that tiles never wait for a count.
-  const {data: count} = useQuery(countReferences, [{scope, text}], {paused: !focused});
+  const {data: count} = useQuery(countReferences, [{scope, text}], {
+    paused: !focused,
+  });
   const reveal = useReveal(list, focused);
 
   // In a ref, so that typing does not draw every tile again.
@@ -66,16 +74,39 @@ export default function LibraryScreen({navigation}) {
 
   return (
     <Screen style={styles.screen}>
-      <ScopePicker docked={docked} open={drawerOpen} paused={!focused} onClose={closeDrawer} />
+      <ScopePicker
+        docked={docked}
+        open={drawerOpen}
+        paused={!focused}
+        onClose={closeDrawer}
+      />
       <View role="main" style={styles.main}>
         <View style={[styles.bar, docked && styles.barBesideSidebar]}>
-          {!docked && <IconButton icon={mdiMenu} label={t('browse')} onPress={() => setDrawerOpen(true)} />}
-          <SearchField style={styles.search} value={text} onChangeText={setText} />
+          {!docked && (
+            <IconButton
+              icon={mdiMenu}
+              label={t('browse')}
+              onPress={() => setDrawerOpen(true)}
+            />
+          )}
+          <SearchField
+            style={styles.search}
+            value={text}
+            onChangeText={setText}
+          />
           <ArrangeMenu />
         </View>
         <ViewTitle scope={scope} count={count} slow={list.slow} />
-        {list.error && <EmptyState icon={mdiAlertCircleOutline} title={t('readFailed')} hint={list.error.message} />}
-        {list.loaded && !hasTiles && <EmptyLibrary view={list.shownView} onImport={startImport} />}
+        {list.error && (
+          <EmptyState
+            icon={mdiAlertCircleOutline}
+            title={t('readFailed')}
+            hint={list.error.message}
+          />
+        )}
+        {list.loaded && !hasTiles && (
+          <EmptyLibrary view={list.shownView} onImport={startImport} />
+        )}
         {hasTiles && (
           <>
             <TileGrid

@@ -33,12 +33,21 @@ function ScopePicker({docked, open, paused, onClose}) {
     onClose();
   };
   const sidebar = (
-    <Sidebar scope={scope} paused={paused} onChoose={choose} onNewFolder={() => setNaming(true)} />
+    <Sidebar
+      scope={scope}
+      paused={paused}
+      onChoose={choose}
+      onNewFolder={() => setNaming(true)}
+    />
   );
   return (
     <>
       {docked && (
-        <View style={[styles.docked, {backgroundColor: colors.panel, borderColor: colors.divider}]}>
+        <View
+          style={[
+            styles.docked,
+            {backgroundColor: colors.panel, borderColor: colors.divider},
+          ]}>
           {sidebar}
         </View>
       )}
@@ -46,15 +55,26 @@ function ScopePicker({docked, open, paused, onClose}) {
         <Overlay
           label={t('browse')}
           onClose={onClose}
-          style={[styles.drawer, {paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left}]}>
+          style={[
+            styles.drawer,
+            {
+              paddingTop: insets.top,
+              paddingBottom: insets.bottom,
+              paddingLeft: insets.left,
+            },
+          ]}>
           {sidebar}
         </Overlay>
       )}
       {naming && (
         <PromptDialog
-          title={parentId ? t('newFolderIn', {name: scopeName}) : t('newFolder')}
+          title={
+            parentId ? t('newFolderIn', {name: scopeName}) : t('newFolder')
+          }
           action={t('ui:create')}
-          onSubmit={async (name) => choose({kind: 'folder', id: await createFolder(name, parentId)})}
+          onSubmit={async (name) =>
+            choose({kind: 'folder', id: await createFolder(name, parentId)})
+          }
           onClose={() => setNaming(false)}
         />
       )}

@@ -52,10 +52,21 @@ export default function Sidebar({scope, paused, onChoose, onNewFolder}) {
     {
       title: t('folders'),
       hint: t('noFolders'),
-      action: <IconButton icon={mdiFolderPlusOutline} label={t('newFolder')} color={colors.secondaryText} onPress={onNewFolder} />,
+      action: (
+        <IconButton
+          icon={mdiFolderPlusOutline}
+          label={t('newFolder')}
+          color={colors.secondaryText}
+          onPress={onNewFolder}
+        />
+      ),
       data: folders.map((folder) => ({...folder, kind: 'folder'})),
     },
-    {title: t('tags'), hint: t('noTags'), data: tags.map((tag) => ({...tag, kind: 'tag'}))},
+    {
+      title: t('tags'),
+      hint: t('noTags'),
+      data: tags.map((tag) => ({...tag, kind: 'tag'})),
+    },
   ];
   return (
     <SectionList
@@ -86,7 +97,9 @@ export default function Sidebar({scope, paused, onChoose, onNewFolder}) {
       }
       renderSectionFooter={({section: {data, hint}}) =>
         data.length === 0 && (
-          <Text variant="bodySmall" style={[styles.hint, {color: colors.secondaryText}]}>
+          <Text
+            variant="bodySmall"
+            style={[styles.hint, {color: colors.secondaryText}]}>
             {hint}
           </Text>
         )
@@ -94,4 +107,3 @@ export default function Sidebar({scope, paused, onChoose, onNewFolder}) {
     />
   );
 }
-

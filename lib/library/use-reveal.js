@@ -7,7 +7,10 @@ import {revealReference} from '../state/library-view';
 export function useReveal({references, complete, loadMore}, focused) {
   const dispatch = useDispatch();
   const revealId = useSelector(({reveal}) => (focused ? reveal : null));
-  const onRevealed = useCallback(() => dispatch(revealReference(null)), [dispatch]);
+  const onRevealed = useCallback(
+    () => dispatch(revealReference(null)),
+    [dispatch],
+  );
   useEffect(() => {
     if (!revealId || references.some(({id}) => id === revealId)) return;
     if (complete) onRevealed();

@@ -1,4 +1,5 @@
 export {ensurePicture} from './cache';
 export {usePicture} from './use-picture';
 
-export const aspectOf = ({width, height}) => (width && height ? width / height : 1);
+export const aspectOf = ({width, height}) =>
+  width && height ? width / height : 1;

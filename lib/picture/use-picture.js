@@ -8,7 +8,10 @@ export function usePicture(reference, size) {
   const path = picturePath(reference, size);
   const [outcome, setOutcome] = useState({});
   const url = knownUrl(path);
-  const acquire = useEffectEvent(() => ({...acquireUrl(reference, size), shown: url}));
+  const acquire = useEffectEvent(() => ({
+    ...acquireUrl(reference, size),
+    shown: url,
+  }));
 
   useEffect(() => {
     let wanted = true;

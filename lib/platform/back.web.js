@@ -7,7 +7,8 @@ const current = () => window.history.state?.layers ?? 0;
 
 function settle() {
   if (rewinding) return;
-  while (current() < wanted) window.history.pushState({layers: current() + 1}, '');
+  while (current() < wanted)
+    window.history.pushState({layers: current() + 1}, '');
   if (current() > wanted) {
     rewinding = true;
     window.history.go(wanted - current());

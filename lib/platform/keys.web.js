@@ -11,7 +11,8 @@ export function onKey(listener) {
     const {target, key, ctrlKey, metaKey, shiftKey, altKey} = event;
     if (!key || event.isComposing || altKey) return;
     const usedByControl =
-      (ACTIVATES_CONTROL.includes(key) && target.matches('button:focus-visible, [role=switch], [role=radio]')) ||
+      (ACTIVATES_CONTROL.includes(key) &&
+        target.matches('button:focus-visible, [role=switch], [role=radio]')) ||
       (key.startsWith('Arrow') && target.matches('[role=slider]'));
     if (usedByControl) return;
     const name = key.length === 1 ? key.toLowerCase() : key;

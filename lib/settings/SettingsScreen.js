@@ -10,7 +10,13 @@ import Screen from '../ui/Screen';
 
 const THEMES = ['system', 'light', 'dark'];
 const styles = {
-  content: {padding: 16, gap: 24, width: '100%', maxWidth: 640, alignSelf: 'center'},
+  content: {
+    padding: 16,
+    gap: 24,
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+  },
   section: {gap: 8},
 };
 
@@ -28,7 +34,10 @@ export default function SettingsScreen() {
           <Heading>{t('theme.title')}</Heading>
           <Choice
             label={t('theme.title')}
-            options={THEMES.map((value) => ({value, label: t(`theme.${value}`)}))}
+            options={THEMES.map((value) => ({
+              value,
+              label: t(`theme.${value}`),
+            }))}
             value={theme}
             onChange={(value) => dispatch(changeSettings({theme: value}))}
           />

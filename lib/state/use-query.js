@@ -10,7 +10,11 @@ const SLOW_MS = 250;
  * `args` are compared by value. While a read is under way the last `data` stays:
  * `fresh` is false when it is for other `args`, and `slow` asks for a spinner.
  */
-export function useQuery(read, args, {topics = ['library'], paused = false} = {}) {
+export function useQuery(
+  read,
+  args,
+  {topics = ['library'], paused = false} = {},
+) {
   const key = JSON.stringify(args);
   const topicKey = topics.join();
   const run = useMemo(createLatestRunner, []);
@@ -40,5 +44,10 @@ export function useQuery(read, args, {topics = ['library'], paused = false} = {}
     };
   }, [read, key, topicKey, paused, run]);
 
-  return {data: result.data, error: result.error, fresh: result.key === key, slow};
+  return {
+    data: result.data,
+    error: result.error,
+    fresh: result.key === key,
+    slow,
+  };
 }

@@ -16,7 +16,9 @@ function reuse(old, fresh) {
   const known = new Map(old.map((reference) => [reference.id, reference]));
   return fresh.map((reference) => {
     const same = known.get(reference.id);
-    return JSON.stringify(same) === JSON.stringify(reference) ? same : reference;
+    return JSON.stringify(same) === JSON.stringify(reference)
+      ? same
+      : reference;
   });
 }
 
@@ -26,10 +28,25 @@ function createReader() {
   return async (view, limit) => {
     const viewKey = JSON.stringify(view);
     const version = changes;
-    const kept = last.viewKey === viewKey && last.version === version ? last.references : NONE;
-    const page = await listReferences(view, {after: kept.at(-1), limit: Math.max(0, limit - kept.length)});
-    const references = [...kept, ...(kept === NONE ? reuse(last.references, page) : page)];
-    last = {view, viewKey, version, references, more: references.length >= limit};
+    const kept =
+      last.viewKey === viewKey && last.version === version
+        ? last.references
+        : NONE;
+    const page = await listReferences(view, {
+      after: kept.at(-1),
+      limit: Math.max(0, limit - kept.length),
+    });
+    const references = [
+      ...kept,
+      ...(kept === NONE ? reuse(last.references, page) : page),
+    ];
+    last = {
+      view,
+      viewKey,
+      version,
+      references,
+      more: references.length >= limit,
+    };
     return last;
   };
 }

@@ -27,7 +27,14 @@ function inkOf(colors, {disabled, danger, primary}) {
 }
 
 /** `primary` is the one filled button of a screen or dialog. */
-export default function Button({icon, primary, danger, style, children, ...props}) {
+export default function Button({
+  icon,
+  primary,
+  danger,
+  style,
+  children,
+  ...props
+}) {
   const {colors} = useTheme();
   const {disabled} = props;
   const color = inkOf(colors, {disabled, danger, primary});

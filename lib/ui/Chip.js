@@ -23,12 +23,16 @@ export default function Chip({icon, trailingIcon, children, ...props}) {
   const {colors} = useTheme();
   const borderColor = props.selected ? colors.accent : colors.divider;
   return (
-    <Touchable style={[styles.chip, {backgroundColor: colors.raised, borderColor}]} {...props}>
+    <Touchable
+      style={[styles.chip, {backgroundColor: colors.raised, borderColor}]}
+      {...props}>
       {icon && <Icon name={icon} size={16} color={colors.accent} />}
       <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
         {children}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={colors.secondaryText} />}
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={16} color={colors.secondaryText} />
+      )}
     </Touchable>
   );
 }

@@ -5,7 +5,13 @@ import Button from './Button';
 import Sheet from './Sheet';
 
 /** Asks before something that cannot be undone. `action` names the button. */
-export default function ConfirmDialog({title, message, action, onConfirm, onClose}) {
+export default function ConfirmDialog({
+  title,
+  message,
+  action,
+  onConfirm,
+  onClose,
+}) {
   const {t} = useTranslation('ui');
   const confirm = () => {
     onClose();

@@ -4,7 +4,13 @@ import {Text, useTheme} from 'react-native-paper';
 import Icon from './Icon';
 
 const styles = {
-  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: 24},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    padding: 24,
+  },
   text: {textAlign: 'center', maxWidth: 340},
 };
 
@@ -14,11 +20,17 @@ export default function EmptyState({icon, title, hint, children}) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Icon name={icon} size={48} color={colors.outline} />
-      <Text role="heading" aria-level={2} variant="titleMedium" style={styles.text}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="titleMedium"
+        style={styles.text}>
         {title}
       </Text>
       {hint && (
-        <Text variant="bodyMedium" style={[styles.text, {color: colors.secondaryText}]}>
+        <Text
+          variant="bodyMedium"
+          style={[styles.text, {color: colors.secondaryText}]}>
           {hint}
         </Text>
       )}

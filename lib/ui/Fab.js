@@ -2,7 +2,14 @@ import Button from './Button';
 import {SHADOW} from './theme';
 
 const styles = {
-  fab: {position: 'absolute', right: 16, bottom: 16, minHeight: 52, paddingHorizontal: 20, ...SHADOW},
+  fab: {
+    position: 'absolute',
+    right: 16,
+    bottom: 16,
+    minHeight: 52,
+    paddingHorizontal: 20,
+    ...SHADOW,
+  },
 };
 
 /** The room that a list leaves at its end so that the button covers nothing. */

@@ -4,7 +4,11 @@ import {Text, useTheme} from 'react-native-paper';
 export default function Heading({style, children}) {
   const {colors} = useTheme();
   return (
-    <Text role="heading" aria-level={3} variant="labelMedium" style={[{color: colors.secondaryText}, style]}>
+    <Text
+      role="heading"
+      aria-level={3}
+      variant="labelMedium"
+      style={[{color: colors.secondaryText}, style]}>
       {children}
     </Text>
   );

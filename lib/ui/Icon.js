@@ -14,7 +14,12 @@ const PAPER_ICONS = {
 /** `name` is an icon from @mdi/js. */
 export default function Icon({name, color, size = 24}) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      style={styles.icon}>
       <Path d={PAPER_ICONS[name] ?? name} fill={color} />
     </Svg>
   );

@@ -9,11 +9,24 @@ import Touchable from './Touchable';
 
 const HOVER_MS = 600;
 const styles = {
-  button: {width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center'},
+  button: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 };
 
 /** `label` is its accessible name and its tooltip. Give `active` for a toggle. */
-export default function IconButton({icon, label, active, color, style, onPress, ...props}) {
+export default function IconButton({
+  icon,
+  label,
+  active,
+  color,
+  style,
+  onPress,
+  ...props
+}) {
   const {colors} = useTheme();
   const anchorRef = useRef(null);
   const timer = useRef(null);
@@ -43,7 +56,9 @@ export default function IconButton({icon, label, active, color, style, onPress, 
         {...props}>
         <Icon name={icon} color={props.disabled ? colors.disabledText : ink} />
       </Touchable>
-      {explained && !props.disabled && <Tooltip anchorRef={anchorRef}>{label}</Tooltip>}
+      {explained && !props.disabled && (
+        <Tooltip anchorRef={anchorRef}>{label}</Tooltip>
+      )}
     </View>
   );
 }

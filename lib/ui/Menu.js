@@ -27,7 +27,10 @@ export default function Menu({label, children, ...button}) {
   const placement = () => [
     {
       paddingVertical: MARGIN,
-      paddingLeft: Math.max(MARGIN, Math.min(anchor.right, screen.width - MARGIN) - WIDTH),
+      paddingLeft: Math.max(
+        MARGIN,
+        Math.min(anchor.right, screen.width - MARGIN) - WIDTH,
+      ),
     },
     anchor.top < screen.height / 2
       ? {paddingTop: anchor.bottom}
@@ -35,7 +38,12 @@ export default function Menu({label, children, ...button}) {
   ];
   return (
     <View ref={anchorRef} collapsable={false}>
-      <IconButton label={label} aria-expanded={Boolean(anchor)} onPress={open} {...button} />
+      <IconButton
+        label={label}
+        aria-expanded={Boolean(anchor)}
+        onPress={open}
+        {...button}
+      />
       {anchor && (
         <Overlay
           label={label}
@@ -43,7 +51,9 @@ export default function Menu({label, children, ...button}) {
           onClose={close}
           frameStyle={placement()}
           style={[styles.menu, {backgroundColor: colors.raised}]}>
-          <ScrollView contentContainerStyle={styles.items}>{children(close)}</ScrollView>
+          <ScrollView contentContainerStyle={styles.items}>
+            {children(close)}
+          </ScrollView>
         </Overlay>
       )}
     </View>

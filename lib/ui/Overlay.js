@@ -18,7 +18,15 @@ const styles = StyleSheet.create({
  * holds the focus, clears the keyboard, and closes on Back, Esc or a tap outside.
  * Mount it to open it. When not `modal`, the screen behind stays in use.
  */
-export default function Overlay({label, onClose, modal = true, dim = true, frameStyle, style, children}) {
+export default function Overlay({
+  label,
+  onClose,
+  modal = true,
+  dim = true,
+  frameStyle,
+  style,
+  children,
+}) {
   const {colors} = useTheme();
   useLayer(onClose, {modal});
   return (
@@ -29,7 +37,10 @@ export default function Overlay({label, onClose, modal = true, dim = true, frame
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
-            style={[StyleSheet.absoluteFill, dim && {backgroundColor: colors.backdrop}]}
+            style={[
+              StyleSheet.absoluteFill,
+              dim && {backgroundColor: colors.backdrop},
+            ]}
           />
         )}
         <KeyboardAvoidingView behavior="padding" style={styles.frame}>

@@ -10,7 +10,15 @@ import TextField from './TextField';
  * Asks for one line of text. It closes when `onSubmit(text)` resolves; when that
  * rejects, the reason shows beside the field and the text stays.
  */
-export default function PromptDialog({title, action, initial = '', explain = explainFailure, onSubmit, onClose, ...field}) {
+export default function PromptDialog({
+  title,
+  action,
+  initial = '',
+  explain = explainFailure,
+  onSubmit,
+  onClose,
+  ...field
+}) {
   const {t} = useTranslation('ui');
   const text = useRef(initial);
   const [error, setError] = useState(null);

@@ -20,10 +20,20 @@ const styles = {
 };
 
 /** One choice in a list or menu. `detail` goes under the label, `aside` after it. */
-export default function Row({icon, label, detail, aside, depth = 0, danger, style, ...props}) {
+export default function Row({
+  icon,
+  label,
+  detail,
+  aside,
+  depth = 0,
+  danger,
+  style,
+  ...props
+}) {
   const {colors} = useTheme();
   const secondary = {color: colors.secondaryText};
-  const special = (props.disabled && colors.disabledText) || (danger && colors.danger);
+  const special =
+    (props.disabled && colors.disabledText) || (danger && colors.danger);
   const iconColor = props.selected ? colors.accent : colors.secondaryText;
   return (
     <Touchable
@@ -31,11 +41,18 @@ export default function Row({icon, label, detail, aside, depth = 0, danger, styl
       aria-current={props.selected || undefined}
       accessibilityState={{selected: props.selected}}
       accessibilityHint={detail}
-      style={[styles.row, {paddingLeft: 12 + Math.min(depth, MAX_DEPTH) * INDENT}, style]}
+      style={[
+        styles.row,
+        {paddingLeft: 12 + Math.min(depth, MAX_DEPTH) * INDENT},
+        style,
+      ]}
       {...props}>
       {icon && <Icon name={icon} size={20} color={special || iconColor} />}
       <View style={styles.texts}>
-        <Text variant="bodyMedium" numberOfLines={2} style={special && {color: special}}>
+        <Text
+          variant="bodyMedium"
+          numberOfLines={2}
+          style={special && {color: special}}>
           {label}
         </Text>
         {detail && (

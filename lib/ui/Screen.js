@@ -7,7 +7,12 @@ const styles = {screen: {flex: 1}};
 export default function Screen({style, children}) {
   const {top, left, right} = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, {paddingTop: top, paddingLeft: left, paddingRight: right}, style]}>
+    <View
+      style={[
+        styles.screen,
+        {paddingTop: top, paddingLeft: left, paddingRight: right},
+        style,
+      ]}>
       {children}
     </View>
   );

@@ -7,7 +7,11 @@ import TextField from './TextField';
 export default function SearchField({value, onChangeText, ...props}) {
   const {t} = useTranslation('ui');
   const clear = (
-    <IconButton icon={mdiClose} label={t('clear')} onPress={() => onChangeText('')} />
+    <IconButton
+      icon={mdiClose}
+      label={t('clear')}
+      onPress={() => onChangeText('')}
+    />
   );
   return (
     <TextField

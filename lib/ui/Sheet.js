@@ -30,7 +30,14 @@ const styles = {
  * A titled sheet at the bottom of a phone, and a card on a wider screen or when
  * it is a `dialog`. Its content scrolls; its `actions` stay in view.
  */
-export default function Sheet({title, actions, dialog, modal = true, onClose, children}) {
+export default function Sheet({
+  title,
+  actions,
+  dialog,
+  modal = true,
+  onClose,
+  children,
+}) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const floating = useWide() || dialog;
@@ -40,12 +47,19 @@ export default function Sheet({title, actions, dialog, modal = true, onClose, ch
       label={title}
       modal={modal}
       onClose={onClose}
-      frameStyle={[floating ? place : styles.bottom, {paddingTop: insets.top + MARGIN}]}
+      frameStyle={[
+        floating ? place : styles.bottom,
+        {paddingTop: insets.top + MARGIN},
+      ]}
       style={[
         floating ? styles.card : [styles.sheet, {paddingBottom: insets.bottom}],
         dialog && {backgroundColor: colors.raised},
       ]}>
-      <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="titleMedium"
+        style={styles.title}>
         {title}
       </Text>
       <ScrollView

@@ -5,5 +5,11 @@ import {useTheme} from 'react-native-paper';
 export default function Spinner(props) {
   const {t} = useTranslation('ui');
   const {colors} = useTheme();
-  return <ActivityIndicator aria-label={t('loading')} color={colors.accent} {...props} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      color={colors.accent}
+      {...props}
+    />
+  );
 }

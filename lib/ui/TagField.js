@@ -3,7 +3,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {addTag, foldName, listSharedTags, listTags, removeTag, stripAccents} from '../db';
+import {
+  addTag,
+  foldName,
+  listSharedTags,
+  listTags,
+  removeTag,
+  stripAccents,
+} from '../db';
 import {useQuery} from '../state/use-query';
 import Chip from './Chip';
 import {explainFailure, saving} from './failures';
@@ -27,10 +34,15 @@ export default function TagField({ids}) {
 
   const name = typed.trim();
   const suggestions = known
-    .filter((tag) => !own.some(({id}) => id === tag.id) && loose(tag.name).includes(loose(name)))
+    .filter(
+      (tag) =>
+        !own.some(({id}) => id === tag.id) &&
+        loose(tag.name).includes(loose(name)),
+    )
     .sort((a, b) => b.count - a.count)
     .slice(0, MAX_SUGGESTIONS);
-  const isNew = name !== '' && !known.some((tag) => foldName(tag.name) === foldName(name));
+  const isNew =
+    name !== '' && !known.some((tag) => foldName(tag.name) === foldName(name));
 
   const add = (tagName) => {
     if (!tagName) return;

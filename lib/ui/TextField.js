@@ -7,7 +7,12 @@ import {RADIUS, TARGET} from './theme';
 
 const styles = {
   field: {gap: 4},
-  box: {flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
   icon: {paddingLeft: 10},
   input: {
     flex: 1,
@@ -25,7 +30,16 @@ const styles = {
 };
 
 /** `label` is the accessible name, and the placeholder unless there is another. */
-export default function TextField({label, icon, trailing, error, style, onFocus, onBlur, ...props}) {
+export default function TextField({
+  label,
+  icon,
+  trailing,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const {colors, dark, fonts} = useTheme();
   const [focused, setFocused] = useState(false);
   const edge = (error && colors.danger) || (focused && colors.accent);

@@ -7,7 +7,12 @@ import Icon from './Icon';
 import {RADIUS} from './theme';
 
 const styles = {
-  box: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS, overflow: 'hidden'},
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
 };
 
 /** The whole picture of a reference, centred in a box of this size. */
@@ -17,8 +22,16 @@ export default function Thumbnail({reference, width, height}) {
   const aspect = aspectOf(reference);
   const fitted = Math.min(width, height * aspect);
   return (
-    <View testID="thumbnail" style={[styles.box, {width, height}, !url && {backgroundColor: colors.divider}]}>
-      {error && <Icon name={mdiImageBrokenVariant} color={colors.secondaryText} />}
+    <View
+      testID="thumbnail"
+      style={[
+        styles.box,
+        {width, height},
+        !url && {backgroundColor: colors.divider},
+      ]}>
+      {error && (
+        <Icon name={mdiImageBrokenVariant} color={colors.secondaryText} />
+      )}
       {url && (
         <Image
           source={{uri: url}}

@@ -1,4 +1,9 @@
-import {mdiCubeOutline, mdiFileDocumentOutline, mdiHeart, mdiPlay} from '@mdi/js';
+import {
+  mdiCubeOutline,
+  mdiFileDocumentOutline,
+  mdiHeart,
+  mdiPlay,
+} from '@mdi/js';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, Text, View} from 'react-native';
@@ -10,14 +15,26 @@ import Thumbnail from './Thumbnail';
 
 const LINE_HEIGHT = 15;
 const CAPTION_GAP = 4;
-const KIND_ICONS = {video: mdiPlay, pdf: mdiFileDocumentOutline, model3d: mdiCubeOutline};
+const KIND_ICONS = {
+  video: mdiPlay,
+  pdf: mdiFileDocumentOutline,
+  model3d: mdiCubeOutline,
+};
 
 const styles = {
   tile: {borderRadius: RADIUS},
   pressed: {opacity: 0.7},
   name: {fontSize: 12, lineHeight: LINE_HEIGHT, marginTop: CAPTION_GAP},
   facts: {fontSize: 11, lineHeight: LINE_HEIGHT},
-  marks: {position: 'absolute', top: 4, right: 4, flexDirection: 'row', gap: 4, padding: 3, borderRadius: RADIUS},
+  marks: {
+    position: 'absolute',
+    top: 4,
+    right: 4,
+    flexDirection: 'row',
+    gap: 4,
+    padding: 3,
+    borderRadius: RADIUS,
+  },
 };
 
 export const captionHeight = (fontScale) =>
@@ -39,10 +56,14 @@ function Tile({reference, width, height, onPress, ref}) {
       onPress={() => onPress(reference)}
       style={({pressed}) => [styles.tile, {width}, pressed && styles.pressed]}>
       <Thumbnail reference={reference} width={width} height={height} />
-      <Text numberOfLines={1} style={[styles.name, {fontFamily, color: colors.text}]}>
+      <Text
+        numberOfLines={1}
+        style={[styles.name, {fontFamily, color: colors.text}]}>
         {fileName}
       </Text>
-      <Text numberOfLines={1} style={[styles.facts, {fontFamily, color: colors.secondaryText}]}>
+      <Text
+        numberOfLines={1}
+        style={[styles.facts, {fontFamily, color: colors.secondaryText}]}>
         {t('tile.facts', {storage, format: format.toUpperCase()})}
       </Text>
       {marks.length > 0 && (

@@ -14,7 +14,11 @@ const styles = {
 };
 
 function layOut(references, width, rowHeight, fontScale) {
-  const rows = justifiedRows(references.map(aspectOf), {width: width - 2 * MARGIN, rowHeight, gap: GAP});
+  const rows = justifiedRows(references.map(aspectOf), {
+    width: width - 2 * MARGIN,
+    rowHeight,
+    gap: GAP,
+  });
   let offset = 0;
   return rows.map((row, index) => {
     const length = row.height + captionHeight(fontScale) + GAP;
@@ -45,7 +49,8 @@ export default function TileGrid({
   const scrolled = useRef(0);
   const [box, setBox] = useState({width: 0, height: 0});
   const rows = useMemo(
-    () => (box.width ? layOut(references, box.width, rowHeight, fontScale) : []),
+    () =>
+      box.width ? layOut(references, box.width, rowHeight, fontScale) : [],
     [references, box.width, rowHeight, fontScale],
   );
 
@@ -54,11 +59,16 @@ export default function TileGrid({
   }, [resetKey]);
 
   useEffect(() => {
-    const row = revealId && rows.find(({items}) => items.some(({id}) => id === revealId));
+    const row =
+      revealId && rows.find(({items}) => items.some(({id}) => id === revealId));
     if (!row) return;
     const top = row.offset - scrolled.current;
     if (top < 0 || top + row.length > box.height) {
-      list.current.scrollToIndex({index: row.index, viewPosition: 0.5, animated: false});
+      list.current.scrollToIndex({
+        index: row.index,
+        viewPosition: 0.5,
+        animated: false,
+      });
     }
   }, [revealId, rows, box.height]);
 
@@ -106,7 +116,9 @@ export default function TileGrid({
       onScroll={({nativeEvent}) => {
         scrolled.current = nativeEvent.contentOffset.y;
       }}
-      onContentSizeChange={(width) => width && setBox((old) => (old.width === width ? old : {...old, width}))}
+      onContentSizeChange={(width) =>
+        width && setBox((old) => (old.width === width ? old : {...old, width}))
+      }
       onLayout={({nativeEvent: {layout}}) =>
         // A covered screen measures as nothing in the browser.
         layout.height && setBox((old) => ({...old, height: layout.height}))

@@ -14,7 +14,13 @@ const SHOWN_WITH_ACTION_MS = 8000;
 const LIFT = 140;
 
 const styles = StyleSheet.create({
-  frame: {position: 'absolute', left: 12, right: 12, alignItems: 'center', pointerEvents: 'box-none'},
+  frame: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     minHeight: TARGET,
     maxWidth: '100%',
@@ -32,7 +38,10 @@ export default function ToastHost() {
   const {bottom} = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
   if (!toast) return null;

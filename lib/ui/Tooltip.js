@@ -31,11 +31,19 @@ export default function Tooltip({anchorRef, children}) {
   const {x, y, width, height} = anchor;
   const place = [
     x < screen.width / 2 ? {left: x} : {right: screen.width - x - width},
-    y < screen.height / 2 ? {top: y + height + GAP} : {bottom: screen.height - y + GAP},
+    y < screen.height / 2
+      ? {top: y + height + GAP}
+      : {bottom: screen.height - y + GAP},
   ];
   return (
     <Portal>
-      <View role="tooltip" style={[styles.tooltip, place, {backgroundColor: colors.inverseSurface}]}>
+      <View
+        role="tooltip"
+        style={[
+          styles.tooltip,
+          place,
+          {backgroundColor: colors.inverseSurface},
+        ]}>
         <Text variant="labelMedium" style={{color: colors.inverseOnSurface}}>
           {children}
         </Text>

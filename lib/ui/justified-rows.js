@@ -11,9 +11,14 @@ export function justifiedRows(aspects, {width, rowHeight, gap}) {
   let start = 0;
   let pending = [];
   const heightOf = (row) =>
-    (width - gap * (row.length - 1)) / row.reduce((sum, aspect) => sum + aspect, 0);
+    (width - gap * (row.length - 1)) /
+    row.reduce((sum, aspect) => sum + aspect, 0);
   const close = (height) => {
-    rows.push({start, height: Math.round(height), widths: pending.map((aspect) => Math.floor(aspect * height))});
+    rows.push({
+      start,
+      height: Math.round(height),
+      widths: pending.map((aspect) => Math.floor(aspect * height)),
+    });
     start += pending.length;
     pending = [];
   };
@@ -21,7 +26,10 @@ export function justifiedRows(aspects, {width, rowHeight, gap}) {
   for (const given of aspects) {
     const aspect = Math.min(MAX_ASPECT, Math.max(MIN_ASPECT, given));
     const squeezed = heightOf([...pending, aspect]);
-    if (pending.length > 0 && heightOf(pending) * Math.max(squeezed, 0) < rowHeight ** 2) {
+    if (
+      pending.length > 0 &&
+      heightOf(pending) * Math.max(squeezed, 0) < rowHeight ** 2
+    ) {
       close(heightOf(pending));
     }
     pending.push(aspect);

@@ -22,7 +22,9 @@ function handleKey({key, typing}) {
     return true;
   }
   if (typing) return false;
-  const owner = [...layers].reverse().find(({current}) => current.keys[key] || current.modal);
+  const owner = [...layers]
+    .reverse()
+    .find(({current}) => current.keys[key] || current.modal);
   const action = owner?.current.keys[key];
   action?.();
   return Boolean(action);
@@ -39,7 +41,10 @@ function setLayers(next) {
  * Makes the caller a layer, closed by Back and (unless `escape` is false) Esc.
  * `keys` maps key names to actions. Keys pass through a layer that is not `modal`.
  */
-export function useLayer(onDismiss, {active = true, modal = true, escape = true, keys = {}} = {}) {
+export function useLayer(
+  onDismiss,
+  {active = true, modal = true, escape = true, keys = {}} = {},
+) {
   const layer = useRef(null);
   useEffect(() => {
     layer.current = {onDismiss, modal, escape, keys};

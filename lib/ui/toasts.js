@@ -16,7 +16,8 @@ function subscribe(listener) {
 }
 
 /** `action`, such as Undo, is `{label, onPress}`. */
-export const showToast = (message, action) => update({toast: {message, action}});
+export const showToast = (message, action) =>
+  update({toast: {message, action}});
 
 export const hideToast = () => update({toast: null});
 

@@ -13,23 +13,31 @@ const TIMEOUT_MS = 30_000;
 
 /** What a user of the built app does most, on whichever page is open. */
 function actionsOf(app) {
-  const button = (name, within = app.page) => within.getByRole('button', {name, exact: true});
+  const button = (name, within = app.page) =>
+    within.getByRole('button', {name, exact: true});
   const tiles = () => app.page.getByTestId('tile').filter({visible: true});
   return {
     button,
     tiles,
     tile: (fileName) =>
-      tiles().and(app.page.getByLabel(`${fileName}, `)).filter({has: app.page.getByText(fileName, {exact: true})}),
+      tiles()
+        .and(app.page.getByLabel(`${fileName}, `))
+        .filter({has: app.page.getByText(fileName, {exact: true})}),
     /** The file names in the grid, in order. */
     tileNames: () =>
-      tiles().evaluateAll((all) => all.map((tile) => tile.ariaLabel.replace(/, [^,]*$/, ''))),
+      tiles().evaluateAll((all) =>
+        all.map((tile) => tile.ariaLabel.replace(/, [^,]*$/, '')),
+      ),
     openTab: (name) => app.page.getByRole('tab', {name}).click(),
-    search: (text) => app.page.getByRole('textbox', {name: 'Search'}).fill(text),
+    search: (text) =>
+      app.page.getByRole('textbox', {name: 'Search'}).fill(text),
     /** `files` are paths, or `{name, mimeType, buffer}`. Leaves the sheet open. */
     async chooseFiles(files, source = 'Files') {
       await button('Import').click();
       const chooser = app.page.waitForEvent('filechooser');
-      await app.page.getByRole('button', {name: new RegExp(`^${source}`)}).click();
+      await app.page
+        .getByRole('button', {name: new RegExp(`^${source}`)})
+        .click();
       await (await chooser).setFiles(files);
     },
     async importFiles(files, source) {
@@ -44,9 +52,15 @@ function actionsOf(app) {
  * `problems` collects console errors and requests to any other origin.
  */
 async function launchApp(options = TABLET) {
-  const server = await serve({dir: path.join(__dirname, '../../../out'), port: 0});
+  const server = await serve({
+    dir: path.join(__dirname, '../../../out'),
+    port: 0,
+  });
   const profile = fs.mkdtempSync(path.join(os.tmpdir(), 'moodboard-'));
-  const app = {origin: `http://localhost:${server.address().port}`, problems: []};
+  const app = {
+    origin: `http://localhost:${server.address().port}`,
+    problems: [],
+  };
 
   async function start() {
     app.context = await chromium.launchPersistentContext(profile, {
@@ -58,10 +72,13 @@ async function launchApp(options = TABLET) {
     app.context.on('console', (message) => {
       if (message.type() === 'error') app.problems.push(message.text());
     });
-    app.context.on('weberror', (error) => app.problems.push(error.error().stack));
+    app.context.on('weberror', (error) =>
+      app.problems.push(error.error().stack),
+    );
     app.context.on('request', (request) => {
       const {protocol, origin} = new URL(request.url());
-      if (protocol !== 'data:' && origin !== app.origin) app.problems.push(`Requested ${request.url()}`);
+      if (protocol !== 'data:' && origin !== app.origin)
+        app.problems.push(`Requested ${request.url()}`);
     });
     [app.page] = app.context.pages();
     await app.page.goto(app.origin);
