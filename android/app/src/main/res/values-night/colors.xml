@@ -1,3 +1,4 @@
 <resources>
-    <color name="ground">#121212</color>
+    <color name="ground">#101010</color>
+    <color name="accent">#70c1b3</color>
 </resources>
