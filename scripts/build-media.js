@@ -58,12 +58,7 @@ function writeBuildId(outDir) {
   fs.writeFileSync(path.join(outDir, 'build-id.txt'), hash.digest('hex'));
 }
 
-async function buildMedia({
-  outDir = path.join(ROOT, 'public/media'),
-  bundleFolders = [BUNDLES],
-} = {}) {
-  const inBundleFolders = (suffix) =>
-    bundleFolders.flatMap((folder) => filesIn(folder, suffix));
+async function buildMedia({outDir = path.join(ROOT, 'public/media')} = {}) {
   fs.rmSync(outDir, {recursive: true, force: true});
   await Promise.all([
     esbuild.build({
@@ -71,12 +66,12 @@ async function buildMedia({
       entryPoints: filesIn(PAGES, '.js'),
       outdir: outDir,
     }),
-    ...inBundleFolders('.js').map((file) => buildBundle(file, outDir)),
+    ...filesIn(BUNDLES, '.js').map((file) => buildBundle(file, outDir)),
   ]);
   filesIn(PAGES, '.html').forEach((page) =>
     fs.copyFileSync(page, path.join(outDir, path.basename(page))),
   );
-  inBundleFolders('.assets.json').forEach((list) => copyAssets(list, outDir));
+  filesIn(BUNDLES, '.assets.json').forEach((list) => copyAssets(list, outDir));
   writeBuildId(outDir);
 }
 

@@ -39,13 +39,15 @@ export function readHeifHeader(bytes) {
     ofType(boxes, type).flatMap(({start, end}) =>
       boxesIn(bytes, start + skip, end),
     );
-  const properties = inside(inside(inside(top, 'meta', 4), 'iprp'), 'ipco');
+  const meta = inside(top, 'meta', 4);
+  const properties = inside(inside(meta, 'iprp'), 'ipco');
   const [size] = ofType(properties, 'ispe')
     .map(({start}) => ({
       width: view.getUint32(start + 4),
       height: view.getUint32(start + 8),
     }))
     .sort((a, b) => b.width * b.height - a.width * a.height);
-  const whole = ofType(top, 'mdat').every(({end}) => end <= bytes.length);
+  const data = [...ofType(top, 'mdat'), ...ofType(meta, 'idat')];
+  const whole = data.length > 0 && data.every(({end}) => end <= bytes.length);
   return {...size, whole};
 }

@@ -1,8 +1,10 @@
 import {builtInFormat} from './built-in';
-import {cutOff, hasText, viewOf} from './bytes';
+import {hasText, viewOf} from './bytes';
 import {clearOrientation, readOrientation} from './exif';
+import {decodeJpeg} from './jpeg-decoder';
 
 const APP1 = 0xe1;
+const APP2 = 0xe2;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 
@@ -20,7 +22,7 @@ function hasEnd(bytes, scan) {
 
 export function readJpegHeader(bytes) {
   const view = viewOf(bytes);
-  let size;
+  const header = {opaque: true, whole: false};
   let exif;
   // Stray and fill bytes between segments are passed over, as decoders do.
   for (let at = 2; at >= 0 && at + 4 <= bytes.length;) {
@@ -28,21 +30,22 @@ export function readJpegHeader(bytes) {
     if (bytes[at] !== 0xff || marker === 0xff || marker === 0) {
       at = bytes.indexOf(0xff, at + 1);
     } else if (marker === START_OF_SCAN) {
-      return {...size, ...exif, opaque: true, whole: hasEnd(bytes, at)};
+      return {...header, ...exif, whole: hasEnd(bytes, at)};
     } else {
       const end = at + 2 + view.getUint16(at + 2);
       if (isFrameHeader(marker)) {
-        size = {height: view.getUint16(at + 5), width: view.getUint16(at + 7)};
+        header.height = view.getUint16(at + 5);
+        header.width = view.getUint16(at + 7);
+        header.cmyk = bytes[at + 9] === 4;
+      } else if (marker === APP2) {
+        header.hasProfile ||= hasText(bytes, 'ICC_PROFILE', at + 4);
       } else if (marker === APP1 && hasText(bytes, 'Exif\0', at + 4)) {
         exif ??= readOrientation(bytes, at + 4, end);
       }
       at = end;
     }
   }
-  if (!size) {
-    throw cutOff();
-  }
-  return {...size, whole: false};
+  return header;
 }
 
 export const jpeg = builtInFormat({
@@ -51,4 +54,5 @@ export const jpeg = builtInFormat({
   matches: (head) => hasText(head, '\xff\xd8\xff'),
   readHeader: readJpegHeader,
   clearOrientation,
+  decodeBytes: decodeJpeg,
 });

@@ -12,46 +12,45 @@ const COSINES = Array.from({length: WAVES}, (_, wave) =>
   ),
 );
 
-const onWhite = (value, alpha) => 255 - ((255 - value) * alpha) / 255;
+const onWhite = (value, alpha) => 255 - (255 - value) * alpha * (1 / 255);
 
-/** The weight of each of `length` pixels in each wave, by the area it covers. */
-function waveWeights(length) {
-  const weights = new Float64Array(length * WAVES);
+/** Calls `add(pixel, cell, share)` for each overlap of a pixel and a cell. */
+function overlaps(length, add) {
   for (let pixel = 0; pixel < length; pixel++) {
     const from = (pixel * GRID) / length;
     const to = ((pixel + 1) * GRID) / length;
     for (let cell = Math.floor(from); cell < to; cell++) {
-      const covered = Math.min(to, cell + 1) - Math.max(from, cell);
-      for (let wave = 0; wave < WAVES; wave++) {
-        weights[pixel * WAVES + wave] += covered * COSINES[wave][cell];
-      }
+      add(pixel, cell, Math.min(to, cell + 1) - Math.max(from, cell));
     }
   }
-  return weights;
 }
 
-/** The lowest DCT waves of the picture, averaged by area onto the grid. */
-function lowWaves({data, width, height}) {
-  const across = waveWeights(width);
-  const down = waveWeights(height);
-  const columns = new Float64Array(WAVES);
-  const waves = new Float64Array(WAVES * WAVES);
-  for (let y = 0, i = 0; y < height; y++) {
-    columns.fill(0);
-    for (let x = 0; x < width; x++, i += 4) {
+/** The grid's rows of grey, each cell the mean of the area that it covers. */
+function averageByArea({data, width, height}) {
+  const bands = Array.from({length: GRID}, () => new Float64Array(width));
+  overlaps(height, (y, cell, share) => {
+    const band = bands[cell];
+    for (let x = 0, i = y * width * 4; x < width; x++, i += 4) {
       const luma = 0.299 * data[i] + 0.587 * data[i + 1] + 0.114 * data[i + 2];
-      const grey = onWhite(luma, data[i + 3]);
-      for (let u = 0; u < WAVES; u++) {
-        columns[u] += grey * across[x * WAVES + u];
-      }
+      band[x] += onWhite(luma, data[i + 3]) * share;
     }
-    for (let v = 0; v < WAVES; v++) {
-      for (let u = 0; u < WAVES; u++) {
-        waves[v * WAVES + u] += columns[u] * down[y * WAVES + v];
-      }
-    }
-  }
-  return Array.from(waves);
+  });
+  return bands.map((band) => {
+    const row = new Float64Array(GRID);
+    overlaps(width, (x, cell, share) => {
+      row[cell] += band[x] * share;
+    });
+    return row;
+  });
+}
+
+const transform = (values) =>
+  COSINES.map((wave) => values.reduce((sum, n, i) => sum + n * wave[i], 0));
+
+/** The lowest 8 × 8 terms of the grid's cosine transform. */
+function lowWaves(pixels) {
+  const rows = averageByArea(pixels).map(transform);
+  return COSINES.flatMap((_, u) => transform(rows.map((row) => row[u])));
 }
 
 // A picture with no light and shade has only its colour to be told apart by.

@@ -1,0 +1,62 @@
+const sharp = require('sharp');
+
+const {HOST_NAMES, setUpEngine} = require('./support/engine');
+const {
+  describeSamples,
+  readSample,
+  samplesWhere,
+} = require('./support/manifest');
+const {bitsApart, colorError} = require('./support/pictures');
+
+jest.setTimeout(180000);
+
+const BUILT_IN = ['jpeg', 'png', 'gif', 'webp', 'avif', 'bmp'];
+const images = samplesWhere(
+  ({file, format}) => file.startsWith('images/') && BUILT_IN.includes(format),
+);
+const photos = samplesWhere(({file}) => file.startsWith('photos/'));
+
+describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
+  const engine = setUpEngine(host);
+
+  test.each(images)('$file matches the manifest', async (sample) => {
+    const found = await engine.inspect(readSample(sample.file));
+    expect(found).toMatchObject({
+      kind: 'image',
+      format: sample.format,
+      bytes: sample.bytes,
+      contentHash: sample.sha256,
+      width: sample.width,
+      height: sample.height,
+      animated: sample.frames > 1,
+    });
+    expect(await colorError(found.thumbnail, sample.quadrants)).toBeLessThan(8);
+    const preview = await engine.output('preview', [found.path]);
+    expect(await colorError(preview, sample.quadrants)).toBeLessThan(8);
+  });
+
+  test('a photo is near its small copy, and far from other photos', async () => {
+    const hashes = [];
+    const distances = [];
+    for (const {file, width, height, sha256, quadrants} of photos) {
+      const bytes = readSample(file);
+      const smaller = await sharp(bytes)
+        .rotate()
+        .resize(Math.round(width / 2))
+        .jpeg({quality: 60})
+        .toBuffer();
+      const [found, copy] = await Promise.all(
+        [bytes, smaller].map((picture) => engine.inspect(picture)),
+      );
+      expect(found).toMatchObject({width, height, contentHash: sha256});
+      expect(await colorError(found.thumbnail, quadrants)).toBeLessThan(8);
+      distances.push(bitsApart(found.perceptualHash, copy.perceptualHash));
+      hashes.push(found.perceptualHash);
+    }
+    const betweenPhotos = hashes.flatMap((hash, i) =>
+      hashes.slice(0, i).map((other) => bitsApart(hash, other)),
+    );
+    expect(Math.max(...distances)).toBeLessThanOrEqual(5);
+    expect(Math.min(...betweenPhotos)).toBeGreaterThan(5);
+  });
+});

@@ -1,0 +1,93 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const {pathToFileURL} = require('node:url');
+const vm = require('node:vm');
+const esbuild = require('esbuild');
+
+const STAND_INS = path.join(__dirname, '../../../stand-ins');
+
+const APP_SIDE = `
+  export {ImageDecoder} from './media/image-decoder';
+  export {pageLink} from './media/host';
+  export {libraryFolder} from './platform/files';
+  export {device} from '@dr.pogodin/react-native-fs';`;
+
+/** The phone's side of the bridge, on the stand-ins for its native modules. */
+async function loadAppSide(os) {
+  const {outputFiles} = await esbuild.build({
+    stdin: {contents: APP_SIDE, resolveDir: `${__dirname}/../../../../lib`},
+    bundle: true,
+    platform: 'node',
+    write: false,
+    external: ['react-native'],
+    alias: {
+      '@dr.pogodin/react-native-fs': `${STAND_INS}/react-native-fs.js`,
+      'react-native-file-access': `${STAND_INS}/react-native-file-access.js`,
+    },
+  });
+  const app = {};
+  const cleanUps = [];
+  const load = (name) =>
+    name === 'react-native' ? {Platform: {OS: os}} : jest.requireActual(name);
+  vm.compileFunction(outputFiles[0].text, ['module', 'require', 'afterAll'])(
+    app,
+    load,
+    (cleanUp) => cleanUps.push(cleanUp),
+  );
+  return {...app.exports, close: () => cleanUps.forEach((run) => run())};
+}
+
+function removeNewerFeatures() {
+  ['ImageDecoder', 'VideoDecoder', 'VideoFrame', 'OffscreenCanvas'].forEach(
+    (name) => delete window[name],
+  );
+  const {toBlob} = HTMLCanvasElement.prototype;
+  HTMLCanvasElement.prototype.toBlob = function toJpegOrPng(done, type, q) {
+    toBlob.call(this, done, type === 'image/jpeg' ? type : 'image/png', q);
+  };
+}
+
+/** The phone's host: the engine's page from a file URL, and the app in Node. */
+async function startWebViewHost({browser, folder}, {os, bare}) {
+  const app = await loadAppSide(os);
+  const page = await browser.newPage();
+  const post = (text) =>
+    page
+      .evaluate(
+        ([data, target]) => {
+          window[target].dispatchEvent(new MessageEvent('message', {data}));
+        },
+        [text, os === 'android' ? 'document' : 'window'],
+      )
+      // As on a phone, a message to a page that has gone is lost.
+      .catch(() => {});
+  await page.exposeFunction('postToApp', (text) => {
+    app.pageLink.receive(text, post);
+  });
+  await page.addInitScript(() => {
+    window.ReactNativeWebView = {postMessage: window.postToApp};
+  });
+  if (bare) {
+    await page.addInitScript(removeNewerFeatures);
+  }
+  const url = pathToFileURL(path.join(folder, 'media/engine.html')).href;
+  await page.goto(url);
+  app.pageLink.subscribe(() => page.goto(url));
+
+  const absolute = (stored) => path.join(app.libraryFolder, stored);
+  return {
+    ...app,
+    page,
+    call: (method, ...args) => app.ImageDecoder[method](...args),
+    async write(stored, bytes) {
+      fs.mkdirSync(path.dirname(absolute(stored)), {recursive: true});
+      fs.writeFileSync(absolute(stored), bytes);
+    },
+    read: async (stored) =>
+      fs.existsSync(absolute(stored))
+        ? fs.readFileSync(absolute(stored))
+        : null,
+  };
+}
+
+module.exports = {startWebViewHost};
