@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 
+import {ImportMenu} from '../import';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -13,7 +14,10 @@ const OVER = {
   contentStyle: {backgroundColor: 'transparent'},
 };
 
-const ROUTES = [{name: 'Tabs', component: Tabs}];
+const ROUTES = [
+  {name: 'Tabs', component: Tabs},
+  {name: 'Import', component: ImportMenu, over: true},
+];
 
 export default function Routes() {
   return (

@@ -3,6 +3,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
 
+import {ImportHost} from '../import';
 import {LibraryScreen} from '../library';
 import {SettingsScreen} from '../settings';
 import Icon from '../ui/Icon';
@@ -23,23 +24,26 @@ export default function Tabs() {
   const {t} = useTranslation('app');
   const {colors} = useTheme();
   return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: colors.secondaryText,
-      }}>
-      {TABS.map(({name, component, icon}) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: t(`tabs.${name}`),
-            tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: tabIcon(icon),
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: colors.secondaryText,
+        }}>
+        {TABS.map(({name, component, icon}) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(`tabs.${name}`),
+              tabBarAccessibilityLabel: t(`tabs.${name}`),
+              tabBarIcon: tabIcon(icon),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+      <ImportHost />
+    </>
   );
 }

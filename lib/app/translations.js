@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
+import importing from '../import/strings.json';
 import library from '../library/strings.json';
 import settings from '../settings/strings.json';
 import ui from '../ui/strings.json';
@@ -9,6 +10,7 @@ import app from './strings.json';
 // One namespace a folder.
 const en = {
   app,
+  import: importing,
   library,
   settings,
   ui,

@@ -1,3 +1,5 @@
+export const acceptsDrops = true;
+
 const sourceOf = (blob, folders) => ({
   name: blob.name,
   size: blob.size,

@@ -1,5 +1,5 @@
 import {mdiClose, mdiPlus, mdiTagOutline} from '@mdi/js';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -24,8 +24,11 @@ const styles = {
 
 const loose = (name) => foldName(stripAccents(name));
 
-/** Shows and edits the tags that the references in `ids` share. */
-export default function TagField({ids}) {
+/**
+ * Shows and edits the tags that the references in `ids` share. `onDraft` hears
+ * the name that is typed but not added yet.
+ */
+export default function TagField({ids, onDraft}) {
   const {t} = useTranslation('ui');
   const [typed, setTyped] = useState('');
   const [error, setError] = useState(null);
@@ -33,6 +36,9 @@ export default function TagField({ids}) {
   const {data: known = []} = useQuery(listTags, []);
 
   const name = typed.trim();
+  useEffect(() => {
+    onDraft?.(name);
+  }, [name, onDraft]);
   const suggestions = known
     .filter(
       (tag) =>

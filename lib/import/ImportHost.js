@@ -1,0 +1,47 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {listenForFiles} from '../platform/incoming';
+import {selectOpenFolderId} from '../state/library-view';
+import {showToast} from '../ui/toasts';
+import DropHighlight from './DropHighlight';
+import {getImport, startImport, subscribeToImport} from './import-session';
+import ImportSheet from './ImportSheet';
+
+/**
+ * Takes dropped and pasted files, and shows the progress of any import. Mount it
+ * once, beside the tabs: the sheet steps aside while a route covers them.
+ */
+export default function ImportHost() {
+  const {t} = useTranslation('import');
+  const focused = useIsFocused();
+  const navigation = useNavigation();
+  const folderId = useSelector(selectOpenFolderId);
+  const progress = useSyncExternalStore(subscribeToImport, getImport);
+  const [hovering, setHovering] = useState(false);
+
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = (sources) => {
+      startImport(sources, folderId);
+      if (!navigation.isFocused()) showToast(t('started'));
+    };
+  });
+  useEffect(
+    () =>
+      listenForFiles({
+        onFiles: (sources) => latest.current(sources),
+        onHover: setHovering,
+      }),
+    [],
+  );
+
+  return (
+    <>
+      {progress && focused && <ImportSheet progress={progress} />}
+      {hovering && <DropHighlight />}
+    </>
+  );
+}

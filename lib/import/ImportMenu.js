@@ -1,0 +1,82 @@
+import {mdiFolderOutline, mdiImageMultipleOutline} from '@mdi/js';
+import {useCallback, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text, useTheme} from 'react-native-paper';
+
+import {acceptsDrops} from '../platform/incoming';
+import {pickFiles, pickFromGallery} from '../platform/pickers';
+import Button from '../ui/Button';
+import Row from '../ui/Row';
+import Sheet from '../ui/Sheet';
+import Spinner from '../ui/Spinner';
+import {onImportStart, startImport} from './import-session';
+import {withReadableNames} from './readable-names';
+
+const SOURCES = [
+  {name: 'gallery', icon: mdiImageMultipleOutline, pick: pickFromGallery},
+  {name: 'files', icon: mdiFolderOutline, pick: pickFiles},
+];
+
+const styles = {
+  // The rows' own padding then lines their icons up with the title.
+  rows: {marginHorizontal: -12},
+  row: {minHeight: 56},
+};
+
+/** The route `Import`. It stays open when a picker is cancelled or fails. */
+export default function ImportMenu({navigation, route}) {
+  const {t} = useTranslation('import');
+  const {colors} = useTheme();
+  const [status, setStatus] = useState('idle');
+  const close = useCallback(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
+  // Files may also be dropped or pasted while the menu is open.
+  useEffect(() => onImportStart(close), [close]);
+
+  async function importFrom(pick) {
+    setStatus('picking');
+    try {
+      const sources = withReadableNames(await pick(), t('gallery'));
+      setStatus('idle');
+      if (sources.length > 0) startImport(sources, route.params?.folderId);
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  // A phone's picker copies its files after it has closed, which takes a while.
+  const actions = (
+    <>
+      {status === 'picking' && <Spinner />}
+      <Button onPress={close}>{t('ui:cancel')}</Button>
+    </>
+  );
+  return (
+    <Sheet title={t('title')} actions={actions} onClose={close}>
+      <View style={styles.rows}>
+        {SOURCES.map(({name, icon, pick}) => (
+          <Row
+            key={name}
+            icon={icon}
+            label={t(name)}
+            detail={t('copies')}
+            style={styles.row}
+            onPress={() => importFrom(pick)}
+          />
+        ))}
+      </View>
+      {status === 'failed' && (
+        <Text role="alert" variant="bodyMedium" style={{color: colors.danger}}>
+          {t('pickFailed')}
+        </Text>
+      )}
+      {acceptsDrops && (
+        <Text variant="bodySmall" style={{color: colors.secondaryText}}>
+          {t('dropHint')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,93 @@
+// What the progress sheet shows. It lives outside React, since an import
+// outlasts the menu that starts it.
+import {importFiles, withoutSystemFiles} from '../intake';
+
+// The sheet shares its thread with the grid, so it is not drawn for each file.
+const REDRAW_MS = 200;
+
+const listeners = new Set();
+const startListeners = new Set();
+let session = null;
+let snapshot = null;
+let redraw = null;
+
+function publish() {
+  clearTimeout(redraw);
+  redraw = null;
+  snapshot = session && {
+    running: session.batches.length > 0,
+    cancelled: session.controller.signal.aborted,
+    done: session.done,
+    total: Math.max(session.total, session.done),
+    elapsedMs: Date.now() - session.startedAt,
+    added: session.added,
+    skipped: session.skipped,
+  };
+  listeners.forEach((listener) => listener());
+}
+
+function onProgress({skipped}) {
+  session.done += 1;
+  if (skipped) session.skipped = [...session.skipped, skipped];
+  redraw ??= setTimeout(publish, REDRAW_MS);
+}
+
+async function runBatches() {
+  while (session.batches.length > 0) {
+    const {sources, folderId, signal} = session.batches[0];
+    const skippedBefore = session.skipped;
+    const result = await importFiles(sources, {folderId, signal, onProgress});
+    session.added = [...session.added, ...result.added];
+    session.skipped = [...skippedBefore, ...result.skipped];
+    session.batches.shift();
+    publish();
+  }
+}
+
+/** Starts an import, or adds to the one that is running. */
+export function startImport(sources, folderId) {
+  const joining = session?.batches.length > 0;
+  if (!joining) {
+    session = {
+      batches: [],
+      done: 0,
+      total: 0,
+      added: [],
+      skipped: [],
+      startedAt: Date.now(),
+    };
+  }
+  // Files that arrive after Cancel are still wanted.
+  if (!joining || session.controller.signal.aborted) {
+    session.controller = new AbortController();
+    session.total = session.done;
+  }
+  session.total += withoutSystemFiles(sources).length;
+  session.batches.push({sources, folderId, signal: session.controller.signal});
+  publish();
+  startListeners.forEach((listener) => listener());
+  if (!joining) runBatches();
+}
+
+export function cancelImport() {
+  session.controller.abort();
+  publish();
+}
+
+/** Closes the sheet of a finished import. */
+export function dismissImport() {
+  if (session?.batches.length === 0) session = null;
+  publish();
+}
+
+export const getImport = () => snapshot;
+
+export function subscribeToImport(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function onImportStart(listener) {
+  startListeners.add(listener);
+  return () => startListeners.delete(listener);
+}

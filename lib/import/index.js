@@ -1,0 +1,2 @@
+export {default as ImportHost} from './ImportHost';
+export {default as ImportMenu} from './ImportMenu';

@@ -1,0 +1,137 @@
+import {
+  addReferences,
+  ensureFolderPath,
+  expectFiles,
+  forgetStrayFiles,
+} from '../db';
+import {ImageDecoder, MediaError} from '../media';
+import {isStorageFull, releaseSource} from '../platform/files';
+import {createOrderedBatches} from './ordered-batches';
+import {withoutSystemFiles} from './screening';
+import {discardStrayFiles} from './stray-files';
+import {planItem, takeIn} from './take-in';
+
+// Each commit makes the grid read its page again.
+const REST_BETWEEN_COMMITS_MS = 400;
+
+function causeOf(error, otherwise) {
+  if (error.name === 'MediaError') {
+    return {code: error.code, details: error.details};
+  }
+  // The second is SQLite's text for SQLITE_FULL.
+  const full = isStorageFull(error) || /disk is full/.test(error.message);
+  return {
+    code: full ? 'storage-full' : otherwise,
+    details: {reason: error.message},
+  };
+}
+
+// A folder is made when its first file is ready, so that a tree of other
+// things leaves no empty folders.
+function createFolderFinder(rootId) {
+  const ids = new Map([['', rootId]]);
+  return async (names = []) => {
+    const key = names.join('/');
+    if (!ids.has(key)) ids.set(key, await ensureFolderPath(rootId, names));
+    return ids.get(key);
+  };
+}
+
+/**
+ * Copies sources into the library, and resolves to `{added, skipped}`: ids,
+ * and `{name, code, details}`, both in the order given. It never rejects.
+ * Cancelling keeps what was finished. `onProgress` gets `{done, total}`, and
+ * `skipped` when that file was. `fields` go into every row.
+ */
+export async function importFiles(
+  sources,
+  {folderId, fields, signal, onProgress} = {},
+) {
+  const items = withoutSystemFiles(sources).map(planItem);
+  const folderIdOf = createFolderFinder(folderId);
+  const added = [];
+  let done = 0;
+
+  function skip(item, cause) {
+    if (cause.code === 'cancelled') return;
+    const {folders = [], name} = item.source;
+    item.skipped = {name: [...folders, name].join('/'), ...cause};
+  }
+
+  async function commit(batch) {
+    const ready = batch.filter(({row}) => row);
+    try {
+      const rows = [];
+      for (const {row, source} of ready) {
+        rows.push({
+          ...row,
+          ...fields,
+          folderId: await folderIdOf(source.folders),
+        });
+      }
+      if (rows.length > 0) await addReferences(rows);
+      ready.forEach((item) => {
+        added.push(item.id);
+        item.strays = item.strays.filter((path) => path !== item.row.uri);
+        item.row = null;
+      });
+    } catch (error) {
+      ready.forEach((item) => skip(item, causeOf(error, 'not-saved')));
+    }
+    // At once, since a refused file may be what filled the disk.
+    await discardStrayFiles(batch.flatMap((item) => item.strays.splice(0)));
+  }
+
+  const batches = createOrderedBatches(commit, REST_BETWEEN_COMMITS_MS);
+  let started = 0;
+
+  async function work() {
+    while (started < items.length && !signal?.aborted) {
+      const index = started++;
+      const item = items[index];
+      try {
+        item.row = await takeIn(item, signal);
+      } catch (error) {
+        skip(item, causeOf(error, 'unreadable'));
+      }
+      batches.put(index, item);
+      if (item.row || item.skipped) {
+        done += 1;
+        onProgress?.({done, total: items.length, skipped: item.skipped});
+      }
+    }
+  }
+
+  const journalled = await expectFiles(
+    items.flatMap(({strays}) => strays),
+  ).then(
+    () => true,
+    (error) => items.forEach((item) => skip(item, causeOf(error, 'not-saved'))),
+  );
+  if (journalled) {
+    // Twice the engine's width: while one file is decoded, the next is copied.
+    await Promise.all(Array.from({length: 2 * ImageDecoder.parallelism}, work));
+    await batches.close();
+    // What a cancel kept from starting has no file.
+    const unused = items.slice(started).flatMap(({strays}) => strays);
+    if (unused.length > 0) await forgetStrayFiles(unused).catch(() => {});
+  }
+  await Promise.allSettled(sources.map(releaseSource));
+  return {added, skipped: items.flatMap(({skipped}) => skipped ?? [])};
+}
+
+/**
+ * Adds one file that the app made or fetched, such as a saved frame. Resolves
+ * to its id, or rejects with a MediaError.
+ */
+export async function importBytes(
+  {name, bytes},
+  {folderId, parentId, sourceFrame, sourceUrl} = {},
+) {
+  const {added, skipped} = await importFiles(
+    [{name, size: bytes.length, bytes}],
+    {folderId, fields: {parentId, sourceFrame, sourceUrl}},
+  );
+  if (added.length > 0) return added[0];
+  throw new MediaError(skipped[0]?.code ?? 'unsupported', skipped[0]?.details);
+}

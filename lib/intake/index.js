@@ -1,0 +1,3 @@
+export {importBytes, importFiles} from './import-files';
+export {withoutSystemFiles} from './screening';
+export {sweepStrayFiles} from './stray-files';
