@@ -1,3 +1,4 @@
+import {useCallback, useRef} from 'react';
 import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {Portal, useTheme} from 'react-native-paper';
 
@@ -29,6 +30,12 @@ export default function Overlay({
 }) {
   const {colors} = useTheme();
   useLayer(onClose, {modal});
+  // The browser's View calls a ref with null, and ignores what it returns.
+  const releaseFocus = useRef(null);
+  const trapFocus = useCallback((view) => {
+    releaseFocus.current?.();
+    releaseFocus.current = view && holdFocus(view);
+  }, []);
   return (
     <Portal>
       <Fade style={styles.fill}>
@@ -46,7 +53,7 @@ export default function Overlay({
         <KeyboardAvoidingView behavior="padding" style={styles.frame}>
           <View style={[styles.frame, frameStyle]}>
             <View
-              ref={modal ? holdFocus : undefined}
+              ref={modal ? trapFocus : undefined}
               role="dialog"
               aria-label={label}
               aria-modal={modal}
