@@ -1,7 +1,7 @@
 import Head from 'next/head';
 import {useEffect, useState} from 'react';
 
-import {displayName} from '../app.json';
+import config from '../app.json';
 
 // The check is folded at build time, so the static export never loads the app.
 const loading = typeof window === 'undefined' ? null : import('../App');
@@ -14,7 +14,7 @@ export default function Page() {
   return (
     <>
       <Head>
-        <title>{displayName}</title>
+        <title>{config.displayName}</title>
         <meta
           name="viewport"
           content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"

@@ -5,6 +5,7 @@ export {LibraryError} from './library-error';
 export {foldName, MAX_NAME_LENGTH, stripAccents} from './names';
 export {openLibrary} from './open-library';
 export * from './references';
+export * from './similar';
 export * from './stray-files';
 export * from './tags';
 export * from './trash';

@@ -10,3 +10,9 @@ export function toReference({details, ...row}) {
     editRecipe: JSON.parse(row.editRecipe),
   };
 }
+
+/** A 64-bit hex hash as two numbers, since the drivers carry only doubles. */
+export const hashHalves = (hash) =>
+  hash
+    ? [parseInt(hash.slice(0, 8), 16), parseInt(hash.slice(8), 16)]
+    : [null, null];

@@ -1,7 +1,7 @@
 import {query, transaction} from './connection';
 import {IN_LIST} from './ids';
 import {sortName} from './names';
-import {toReference} from './reference-rows';
+import {hashHalves, toReference} from './reference-rows';
 import {reindex} from './search-index';
 
 const GIVEN_COLUMNS = [
@@ -38,12 +38,13 @@ async function insert(tx, {folderId, parentId, palette, colorBins, ...facts}) {
   );
   // The folder may have been deleted while its files were being read.
   const [{seq}] = await tx.query(
-    `INSERT INTO reference (${GIVEN_COLUMNS}, sortName, addedAt, palette, details, folderId, parentId)
-    VALUES (${GIVEN_COLUMNS.map(() => '?')}, ?, ?, ?, ?,
+    `INSERT INTO reference (${GIVEN_COLUMNS}, hashHigh, hashLow, sortName, addedAt, palette, details, folderId, parentId)
+    VALUES (${GIVEN_COLUMNS.map(() => '?')}, ?, ?, ?, ?, ?, ?,
       (SELECT id FROM folder WHERE id = ?), (SELECT id FROM reference WHERE id = ?))
     RETURNING seq`,
     [
       ...GIVEN_COLUMNS.map((column) => facts[column] ?? null),
+      ...hashHalves(facts.perceptualHash),
       sortName(facts.fileName),
       Date.now(),
       JSON.stringify(palette ?? []),

@@ -99,6 +99,10 @@ const buildTheme = (base, colors) => ({
   navigation: {
     ...DefaultTheme,
     dark: base.dark,
+    fonts: {
+      ...DefaultTheme.fonts,
+      medium: {fontFamily: base.fonts.labelLarge.fontFamily, fontWeight: '500'},
+    },
     colors: {
       primary: colors.accent,
       background: colors.ground,

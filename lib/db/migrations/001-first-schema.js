@@ -9,7 +9,8 @@ export default [
   )`,
   'CREATE INDEX folder_parent ON folder (parentId)',
 
-  // seq follows the date added, and keys the search tables.
+  // seq follows the date added, and keys the search tables. hashHigh and hashLow
+  // are the halves of perceptualHash, so that SQL can count differing bits.
   `CREATE TABLE reference (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
@@ -18,6 +19,8 @@ export default [
     uri TEXT NOT NULL,
     contentHash TEXT NOT NULL,
     perceptualHash TEXT,
+    hashHigh INTEGER,
+    hashLow INTEGER,
     fileName TEXT NOT NULL,
     sortName TEXT NOT NULL,
     format TEXT NOT NULL,
