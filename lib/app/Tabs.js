@@ -2,11 +2,13 @@ import {mdiCogOutline, mdiImageMultipleOutline} from '@mdi/js';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ImportHost} from '../import';
 import {LibraryScreen} from '../library';
 import {SettingsScreen} from '../settings';
 import Icon from '../ui/Icon';
+import {TAB_BAR_HEIGHT} from '../ui/theme';
 
 const Tab = createBottomTabNavigator();
 
@@ -23,11 +25,13 @@ const tabIcon = (icon) =>
 export default function Tabs() {
   const {t} = useTranslation('app');
   const {colors} = useTheme();
+  const {bottom} = useSafeAreaInsets();
   return (
     <>
       <Tab.Navigator
         screenOptions={{
           headerShown: false,
+ tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
           tabBarInactiveTintColor: colors.secondaryText,
         }}>
         {TABS.map(({name, component, icon}) => (

@@ -12,7 +12,7 @@ export default function Fade({style, ...props}) {
     const animation = Animated.timing(opacity, {
       toValue: 1,
       duration: FADE_MS * scale,
-      easing: Easing.out(Easing.exp),
+      easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.OS !== 'web',
     });
     animation.start();

@@ -3,14 +3,14 @@ import {Text, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Overlay from './Overlay';
-import {RADIUS} from './theme';
+import {RADIUS, TAB_BAR_HEIGHT} from './theme';
 import {useWide} from './use-wide';
 
 const MARGIN = 24;
 const styles = {
   bottom: {justifyContent: 'flex-end'},
   centre: {justifyContent: 'center', alignItems: 'center', padding: MARGIN},
-  corner: {justifyContent: 'flex-end', alignItems: 'flex-end', padding: MARGIN},
+  corner: {justifyContent: 'flex-end', alignItems: 'flex-end', padding: 12, paddingBottom: TAB_BAR_HEIGHT + 12},
   sheet: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
   card: {width: '100%', maxWidth: 420, borderRadius: RADIUS},
   title: {padding: 16, paddingBottom: 8},

@@ -4,6 +4,7 @@ import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 
 export const RADIUS = 3;
 export const TARGET = 44;
+export const TAB_BAR_HEIGHT = 56;
 export const FADE_MS = 300;
 /** From this width, panels stand beside the content and not over it. */
 export const WIDE = 700;
