@@ -1,3 +1,11 @@
+export {
+  listBoardItems,
+  listBoardReferences,
+  referenceItems,
+  saveBoardItems,
+} from './board-items';
+export * from './board-layout';
+export * from './boards';
 export {onChange} from './connection';
 export * from './folders';
 export {newId} from './ids';

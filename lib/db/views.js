@@ -15,6 +15,10 @@ const SCOPES = {
     `${IN_LIBRARY} AND r.seq IN (SELECT seq FROM reference_tag WHERE tagId = ?)`,
     id,
   ],
+  board: (id) => [
+    `${IN_LIBRARY} AND r.id IN (SELECT refId FROM canvas_item WHERE boardId = ?)`,
+    id,
+  ],
   folder: (id) => [
     `${IN_LIBRARY} AND folderId IN (
       WITH RECURSIVE tree (id) AS (

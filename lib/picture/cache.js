@@ -1,19 +1,24 @@
-import {ImageDecoder, previewPath, thumbnailPath} from '../media';
+import {ImageDecoder, previewPath, thumbnailPath, tilePath} from '../media';
 import {exists} from '../platform/files';
 
 const PATHS = {thumbnail: thumbnailPath, preview: previewPath};
 const building = new Map();
 
-export const picturePath = (reference, size) =>
-  PATHS[size](reference.contentHash);
+/** `size` is 'thumbnail', 'preview' or a tile's `{level, column, row}`. */
+export const picturePath = ({contentHash}, size) =>
+  PATHS[size]?.(contentHash) ?? tilePath(contentHash, size);
+
+const make = ({uri}, size, path) =>
+  PATHS[size]
+    ? ImageDecoder[size](uri, path, {urgent: true})
+    : ImageDecoder.tile(uri, size, path, {urgent: true});
 
 /** Resolves to the path of a cached picture, made again if it was cleared. */
 export async function ensurePicture(reference, size) {
   const path = picturePath(reference, size);
   if (!building.has(path)) {
     const build = async () =>
-      (await exists(path)) ||
-      ImageDecoder[size](reference.uri, path, {urgent: true});
+      (await exists(path)) || make(reference, size, path);
     building.set(
       path,
       build().finally(() => building.delete(path)),

@@ -1,0 +1,90 @@
+import {query, transaction} from './connection';
+import {IN_LIST, newId} from './ids';
+import {toReference} from './reference-rows';
+
+const COLUMNS = [
+  'id',
+  'type',
+  'x',
+  'y',
+  'w',
+  'h',
+  'rotation',
+  'z',
+  'groupId',
+  'refId',
+  'text',
+  'colors',
+  'shape',
+  'fromId',
+  'toId',
+  'points',
+  'strokeColor',
+  'strokeWidth',
+];
+const LISTS = ['colors', 'points'];
+
+/** An item has only the fields that its type uses. */
+const toItem = (row) =>
+  Object.fromEntries(
+    COLUMNS.filter((column) => row[column] !== null).map((column) => [
+      column,
+      LISTS.includes(column) ? JSON.parse(row[column]) : row[column],
+    ]),
+  );
+
+/** New items for these `{refId, x, y, w, h}`, in front of the `existing` ones. */
+export const referenceItems = (placements, existing) =>
+  placements.map((placement, index) => ({
+    id: newId(),
+    type: 'reference',
+    rotation: 0,
+    z: (existing.at(-1)?.z ?? 0) + 1 + index,
+    ...placement,
+  }));
+
+export async function readItems(reader, boardId) {
+  const rows = await reader.query(
+    `SELECT item.* FROM visible_board board
+    JOIN canvas_item item ON item.boardId = board.id
+    WHERE board.id = ? ORDER BY z`,
+    [boardId],
+  );
+  return rows.map(toItem);
+}
+
+export async function writeItems(tx, boardId, {put = [], remove = []}) {
+  await tx.exec(`DELETE FROM canvas_item WHERE boardId = ? AND id ${IN_LIST}`, [
+    boardId,
+    JSON.stringify(remove),
+  ]);
+  await tx.exec(
+    `INSERT OR REPLACE INTO canvas_item (boardId, ${COLUMNS})
+    SELECT ?, ${COLUMNS.map((column) => `json_extract(value, '$.${column}')`)}
+    FROM json_each(?)`,
+    [boardId, JSON.stringify(put)],
+  );
+  await tx.exec('UPDATE board SET updatedAt = ? WHERE id = ?', [
+    Date.now(),
+    boardId,
+  ]);
+}
+
+/** A board's items, back to front. */
+export const listBoardItems = (boardId) => readItems({query}, boardId);
+
+/** Writes the items in `put` and deletes the ids in `remove`, all or nothing. */
+export const saveBoardItems = (boardId, changes) =>
+  transaction(['boards'], (tx) => writeItems(tx, boardId, changes));
+
+/** The references that a board can show. Its other items are "missing". */
+export async function listBoardReferences(boardId) {
+  const rows = await query(
+    `SELECT * FROM visible_reference WHERE shelf = 'library' AND id IN (
+      SELECT refId FROM canvas_item
+      WHERE boardId = (SELECT id FROM visible_board WHERE id = ?)
+    )`,
+    [boardId],
+  );
+  return rows.map(toReference);
+}

@@ -1,0 +1,136 @@
+// Skia images of cached pictures, shared by their users. This file imports Skia,
+// so only code behind `loadSkia` may import it.
+//
+// A `size` is 'thumbnail', 'preview', a tile `{level, column, row}`, or a number:
+// the thumbnail scaled down to that long side, for drawing many at once.
+import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
+
+import {picturePath} from './cache';
+import {TEXTURE_BUDGET, textureBytes} from './texture-sizes';
+import {acquireUrl} from './urls';
+
+const LOADS_AT_ONCE = 3;
+// Android's Data.fromURI never settles when the file has just gone.
+const READ_TIMEOUT_MS = 20000;
+
+// Least recently released first.
+const entries = new Map();
+const waiting = [];
+let loads = 0;
+let heldBytes = 0;
+
+export const imageKey = (reference, size) =>
+  typeof size === 'number'
+    ? `${picturePath(reference, 'thumbnail')}@${size}`
+    : picturePath(reference, size);
+
+async function decode(reference, size) {
+  const {loading, release} = acquireUrl(reference, size);
+  let timer;
+  try {
+    const url = await loading;
+    const data = await new Promise((resolve, reject) => {
+      timer = setTimeout(reject, READ_TIMEOUT_MS, new Error('Read timed out'));
+      Skia.Data.fromURI(url).then(resolve, reject);
+    });
+    const image = Skia.Image.MakeImageFromEncoded(data);
+    data.dispose();
+    if (!image) throw new Error('Skia could not decode a cached picture');
+    return image;
+  } finally {
+    clearTimeout(timer);
+    release();
+  }
+}
+
+function shrink(image, side) {
+  const whole = {x: 0, y: 0, width: image.width(), height: image.height()};
+  const scale = Math.min(1, side / Math.max(whole.width, whole.height));
+  const width = Math.ceil(whole.width * scale);
+  const height = Math.ceil(whole.height * scale);
+  const surface = Skia.Surface.Make(width, height);
+  surface
+    .getCanvas()
+    .drawImageRectOptions(
+      image,
+      whole,
+      {x: 0, y: 0, width, height},
+      FilterMode.Linear,
+      MipmapMode.Nearest,
+    );
+  const small = surface.makeImageSnapshot();
+  surface.dispose();
+  image.dispose();
+  return small;
+}
+
+function forget(key) {
+  const {image, bytes} = entries.get(key);
+  entries.delete(key);
+  if (!image) return;
+  heldBytes -= bytes;
+  image.dispose();
+}
+
+function trim() {
+  for (const [key, {users, image}] of entries) {
+    if (heldBytes <= TEXTURE_BUDGET) return;
+    if (users === 0 && image) forget(key);
+  }
+}
+
+function startLoads() {
+  while (loads < LOADS_AT_ONCE && waiting.length > 0) {
+    loads += 1;
+    waiting.shift()();
+  }
+}
+
+async function load(key, entry, reference, size) {
+  await new Promise((resolve) => {
+    waiting.push(resolve);
+    startLoads();
+  });
+  try {
+    if (entry.users === 0) return null;
+    entry.image =
+      typeof size === 'number'
+        ? shrink(await decode(reference, 'thumbnail'), size)
+        : await decode(reference, size);
+    heldBytes += entry.bytes;
+    trim();
+    return entry.image;
+  } finally {
+    // One that failed, or that nobody waited for, is tried again by its next user.
+    if (!entry.image) forget(key);
+    loads -= 1;
+    startLoads();
+  }
+}
+
+/** The image if it is in memory now. Draw it at once: it is not held. */
+export const peekImage = (reference, size) =>
+  entries.get(imageKey(reference, size))?.image;
+
+/**
+ * Returns `{loading, release}`: a promise of the image, and the call that frees
+ * it. Released images stay in memory until the texture budget needs their room.
+ */
+export function acquireImage(reference, size) {
+  const key = imageKey(reference, size);
+  if (!entries.has(key)) {
+    const created = {users: 0, bytes: textureBytes(reference, size)};
+    entries.set(key, created);
+    created.loading = load(key, created, reference, size);
+  }
+  const entry = entries.get(key);
+  entry.users += 1;
+  const release = () => {
+    entry.users -= 1;
+    if (entry.users > 0 || !entry.image) return;
+    entries.delete(key);
+    entries.set(key, entry);
+    trim();
+  };
+  return {loading: entry.loading, release};
+}
