@@ -50,6 +50,30 @@ describe('the Workers', () => {
   });
 });
 
+describe('a Worker that hangs', () => {
+  const engine = setUpEngine('workers');
+
+  test('times out, and a new one takes the next job', async () => {
+    const stored = await engine.store(await photo(600));
+    await engine.output('preview', [stored]);
+    const hung = engine.page.workers().find((w) => w.url().includes('engine'));
+    await hung.evaluate(() => {
+      globalThis.onmessage = null;
+    });
+    await engine.page.clock.install();
+    await engine.page.evaluate((from) => {
+      window.job = window.app.ImageDecoder.preview(
+        from,
+        'cache/never.img',
+      ).catch(({code}) => code);
+    }, stored);
+    await engine.page.clock.runFor(61000);
+    expect(await engine.page.evaluate(() => window.job)).toBe('timeout');
+    expect(await engine.output('preview', [stored])).not.toBeNull();
+    expect(engine.page.workers()).not.toContain(hung);
+  });
+});
+
 describe('the WebView', () => {
   const engine = setUpEngine('webview');
 

@@ -13,6 +13,8 @@ async function decodeScaled(data, {width, height}) {
     type: 'image/jpeg',
     desiredWidth: width,
     desiredHeight: height,
+    // Saves a copy, unless the JPEG is only a part of its file.
+    transfer: data.length === data.buffer.byteLength ? [data.buffer] : [],
   });
   try {
     return (await decoder.decode()).image;

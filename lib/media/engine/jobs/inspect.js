@@ -40,10 +40,9 @@ async function lookAt(source) {
 
 export const inspect = ({thumbnailFolder}, job) =>
   withSource(job, async (source, {file, format, kind}) => {
-    const [picture, contentHash] = await Promise.all([
-      source.decode && lookAt(source),
-      hashFile(file, job),
-    ]);
+    // First, because a decoder may take the file's bytes for its own.
+    const contentHash = await hashFile(file, job);
+    const picture = source.decode && (await lookAt(source));
     const outPath = thumbnailPath(contentHash, thumbnailFolder);
     // Replacing an exact duplicate's thumbnail would break the URL on screen.
     if (picture && !(await job.exists(outPath))) {

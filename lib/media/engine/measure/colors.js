@@ -2,11 +2,15 @@ import {findPalette} from './palette';
 
 const CELLS = 16 ** 3;
 
+// Every third pixel of a full thumbnail gives the same shares, sooner.
+const MANY_PIXELS = 100000;
+
 /** The mean colour and share of each cell of a 16 × 16 × 16 RGB cube in use. */
-function histogram({data}) {
+function histogram({data, width, height}) {
+  const step = width * height > MANY_PIXELS ? 12 : 4;
   const sums = new Float64Array(CELLS * 4);
   let total = 0;
-  for (let i = 0; i < data.length; i += 4) {
+  for (let i = 0; i < data.length; i += step) {
     const red = data[i];
     const green = data[i + 1];
     const blue = data[i + 2];
@@ -23,7 +27,11 @@ function histogram({data}) {
   for (let at = 0; at < sums.length; at += 4) {
     const weight = sums[at + 3];
     if (weight > 0) {
-      const rgb = [0, 1, 2].map((channel) => sums[at + channel] / weight);
+      const rgb = [
+        sums[at] / weight,
+        sums[at + 1] / weight,
+        sums[at + 2] / weight,
+      ];
       cells.push({rgb, share: weight / total});
     }
   }

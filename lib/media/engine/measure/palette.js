@@ -10,8 +10,11 @@ const distance = (a, b) =>
 
 function nearest(centres, rgb) {
   let best = 0;
-  for (let i = 1; i < centres.length; i++) {
-    if (distance(centres[i].rgb, rgb) < distance(centres[best].rgb, rgb)) {
+  let least = Infinity;
+  for (let i = 0; i < centres.length; i++) {
+    const gap = distance(centres[i].rgb, rgb);
+    if (gap < least) {
+      least = gap;
       best = i;
     }
   }
