@@ -144,6 +144,9 @@ module.exports = {
     {
       files: ['__tests__/**'],
       extends: ['plugin:jest/recommended'],
+      rules: {
+        'jest/expect-expect': ['error', {assertFunctionNames: ['expect*']}],
+      },
     },
   ],
 };
