@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
-import {useColorScheme, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {paintSystemChrome} from '../platform/system-chrome';
+import {setAppTheme, useSystemScheme} from '../ui/system-look';
 import {darkTheme, lightTheme} from '../ui/theme';
 import ThemeScope from '../ui/ThemeScope';
 
@@ -10,10 +10,10 @@ const styles = {app: {flex: 1}};
 
 export default function AppTheme({children}) {
   const chosen = useSelector(({settings}) => settings.theme);
-  const system = useColorScheme();
+  const system = useSystemScheme();
   const theme =
     (chosen === 'system' ? system : chosen) === 'dark' ? darkTheme : lightTheme;
-  useEffect(() => paintSystemChrome(theme), [theme]);
+  useEffect(() => setAppTheme(theme), [theme]);
   return (
     <View style={[styles.app, {backgroundColor: theme.colors.ground}]}>
       <ThemeScope theme={theme}>{children}</ThemeScope>

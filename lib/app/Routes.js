@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 
 import {ImportMenu} from '../import';
+import {LightboxScreen} from '../lightbox';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -16,6 +17,7 @@ const OVER = {
 
 const ROUTES = [
   {name: 'Tabs', component: Tabs},
+  {name: 'Lightbox', component: LightboxScreen, over: true},
   {name: 'Import', component: ImportMenu, over: true},
 ];
 

@@ -31,7 +31,7 @@ export default function Tabs() {
       <Tab.Navigator
         screenOptions={{
           headerShown: false,
- tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
+          tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
           tabBarInactiveTintColor: colors.secondaryText,
         }}>
         {TABS.map(({name, component, icon}) => (

@@ -3,6 +3,7 @@ import {initReactI18next} from 'react-i18next';
 
 import importing from '../import/strings.json';
 import library from '../library/strings.json';
+import {lightboxStrings} from '../lightbox';
 import settings from '../settings/strings.json';
 import ui from '../ui/strings.json';
 import app from './strings.json';
@@ -12,6 +13,7 @@ const en = {
   app,
   import: importing,
   library,
+  lightbox: lightboxStrings,
   settings,
   ui,
 };

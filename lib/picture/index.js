@@ -1,4 +1,7 @@
 export {ensurePicture} from './cache';
+export {default as CameraView} from './CameraView';
+export {displaySize} from './display-size';
+export {default as PictureView} from './PictureView';
 export {usePicture} from './use-picture';
 
 export const aspectOf = ({width, height}) =>

@@ -1,5 +1,5 @@
 import {NavigationBar} from '@zoontek/react-native-navigation-bar';
-import {StatusBar} from 'react-native';
+import {Appearance, StatusBar} from 'react-native';
 
 /** Colours what the system draws around the app. */
 export function paintSystemChrome({dark}) {
@@ -7,3 +7,7 @@ export function paintSystemChrome({dark}) {
   StatusBar.setBarStyle(style);
   NavigationBar.setBarStyle(style);
 }
+
+/** Darkens the share sheet and pickers, or hands them back to the system. */
+export const forceDarkAppearance = (forced) =>
+  Appearance.setColorScheme(forced ? 'dark' : 'unspecified');

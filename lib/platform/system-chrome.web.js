@@ -10,3 +10,6 @@ export function paintSystemChrome({dark, colors}) {
   style.setProperty('--accent', colors.accent);
   themeColor.content = colors.ground;
 }
+
+/** The browser's own controls follow `color-scheme`, which is set above. */
+export const forceDarkAppearance = () => {};

@@ -1,11 +1,10 @@
-import {useCallback, useRef} from 'react';
 import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {Portal, useTheme} from 'react-native-paper';
 
-import {holdFocus} from '../platform/focus';
 import Fade from './Fade';
 import {useLayer} from './layers';
 import {SHADOW} from './theme';
+import {useFocusTrap} from './use-focus-trap';
 
 // Compiled, because the browser honours 'box-none' in no other style.
 const styles = StyleSheet.create({
@@ -30,12 +29,7 @@ export default function Overlay({
 }) {
   const {colors} = useTheme();
   useLayer(onClose, {modal});
-  // The browser's View calls a ref with null, and ignores what it returns.
-  const releaseFocus = useRef(null);
-  const trapFocus = useCallback((view) => {
-    releaseFocus.current?.();
-    releaseFocus.current = view && holdFocus(view);
-  }, []);
+  const trapFocus = useFocusTrap();
   return (
     <Portal>
       <Fade style={styles.fill}>

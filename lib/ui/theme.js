@@ -52,6 +52,11 @@ const PICTURE = {
   pictureBacking: '#ffffff',
   badge: 'rgba(16, 16, 16, 0.8)',
   onBadge: '#fafafa',
+  blackSurround: '#000000',
+  // Dark enough for secondary text to keep 4.5:1 over a pure white picture.
+  scrim: 'rgba(0, 0, 0, 0.78)',
+  scrimMiddle: 'rgba(0, 0, 0, 0.3)',
+  scrimEnd: 'rgba(0, 0, 0, 0)',
 };
 
 /** Every one of Paper's roles, so that none keeps its purple default. */

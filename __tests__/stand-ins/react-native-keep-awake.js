@@ -1,0 +1,2 @@
+export const activateKeepAwake = jest.fn();
+export const deactivateKeepAwake = jest.fn();

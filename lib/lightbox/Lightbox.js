@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ALL, updateReferences} from '../db';
+import {saving} from '../ui/failures';
+import {useLayer} from '../ui/layers';
+import Panel from '../ui/Panel';
+import PanelLayout from '../ui/PanelLayout';
+import {useKeepAwake} from '../ui/use-keep-awake';
+import Controls from './chrome/Controls';
+import {LightboxContext} from './context';
+import {PANELS} from './panels';
+import {keyMap} from './shortcuts';
+import {createSlot} from './slots';
+import Stage from './stage/Stage';
+import {useStage} from './stage/use-stage';
+import {useLook} from './use-look';
+import {useRemoval} from './use-removal';
+
+/** Joins the stage, the controls and the open panel, and gives them commands. */
+export default function Lightbox({sequence, view, onClose}) {
+  const {t} = useTranslation('lightbox');
+  const navigation = useNavigation();
+  const {reference} = sequence;
+  const look = useLook();
+  const stage = useStage(sequence);
+  const {putAway, remove} = useRemoval(sequence);
+  const [panelName, setPanelName] = useState(null);
+  const [controlsShown, setControlsShown] = useState(true);
+  const [slots] = useState(() => ({bar: createSlot(), overlay: createSlot()}));
+  const viewerCommands = useRef({});
+  useKeepAwake();
+
+  const panels = PANELS.filter(({when}) => when?.(reference) ?? true);
+  const panel = panels.find(({name}) => name === panelName);
+  const closePanel = () => setPanelName(null);
+  const toggle = ({name, route}) =>
+    route
+      ? navigation.navigate(route, {id: reference.id})
+      : setPanelName((open) => (open === name ? null : name));
+
+  const commands = {
+    ...Object.fromEntries(panels.map((row) => [row.name, () => toggle(row)])),
+    ...stage.commands,
+    previous: () => sequence.step(-1),
+    next: () => sequence.step(1),
+    favourite: () =>
+      saving(
+        updateReferences([reference.id], {favourite: !reference.favourite}),
+      ),
+    grayscale: () => look.toggleAid('grayscale'),
+    mirror: () => look.toggleAid('mirror'),
+    toggleControls: () => setControlsShown((shown) => !shown),
+    // The Delete key must not bring a reference back from Trash.
+    remove: () => !reference.trashedAt && remove(),
+    close: onClose,
+  };
+  const run = (name) => (viewerCommands.current[name] ?? commands[name])?.();
+  useLayer(onClose, {keys: keyMap(run)});
+
+  // eslint-disable-next-line react/jsx-no-constructed-context-values -- all that renders this also changes it
+  const api = {
+    reference,
+    view: {scope: ALL, ...view},
+    show: sequence.show,
+    close: onClose,
+    openPanel: setPanelName,
+    closePanel,
+    remove,
+    putAway,
+    look,
+    run,
+    slots,
+    viewerCommands,
+    setContentSize: stage.setContentSize,
+  };
+
+  return (
+    <LightboxContext value={api}>
+      <PanelLayout
+        panel={
+          panel && (
+            <Panel
+              title={t(`${panel.name}.title`)}
+              scrolls={panel.scrolls}
+              onClose={closePanel}>
+              <panel.Content reference={reference} />
+            </Panel>
+          )
+        }>
+        <Stage sequence={sequence} stage={stage} />
+        <Controls
+          shown={controlsShown}
+          sequence={sequence}
+          stage={stage}
+          panels={panels}
+          openPanel={panel}
+        />
+      </PanelLayout>
+    </LightboxContext>
+  );
+}

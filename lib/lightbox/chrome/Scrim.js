@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import {Gradient} from '../../platform/gradient';
+
+const FADE_HEIGHT = 28;
+const styles = StyleSheet.create({
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
+  top: {bottom: -FADE_HEIGHT},
+  bottom: {top: -FADE_HEIGHT},
+});
+
+/** A bar at the 'top' or 'bottom' `edge`: even under its controls, then fading. */
+export default function Scrim({edge, style, children}) {
+  const {scrim, scrimMiddle, scrimEnd} = useTheme().colors;
+  const fade =
+    edge === 'top'
+      ? {colors: [scrim, scrimMiddle, scrimEnd], locations: [0, 0.4, 1]}
+      : {colors: [scrimEnd, scrimMiddle, scrim], locations: [0, 0.6, 1]};
+  return (
+    <View testID={`${edge}-bar`} style={{backgroundColor: scrim}}>
+      <Gradient {...fade} style={[styles.fade, styles[edge]]} />
+      <View style={style}>{children}</View>
+    </View>
+  );
+}

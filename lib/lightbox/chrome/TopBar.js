@@ -1,0 +1,80 @@
+import {mdiClose, mdiDeleteRestore, mdiHeart, mdiHeartOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text, useTheme} from 'react-native-paper';
+
+import IconButton from '../../ui/IconButton';
+import {useLightbox} from '../context';
+import Scrim from './Scrim';
+
+const styles = {
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 4,
+  },
+  titles: {flex: 1, paddingHorizontal: 6, paddingVertical: 4},
+};
+
+export default function TopBar({sequence, panels, openPanel, insets}) {
+  const {t} = useTranslation('lightbox');
+  const {colors} = useTheme();
+  const {reference, run, remove} = useLightbox();
+  const {ids, index, guest, listed} = sequence;
+  const position = guest
+    ? t('outsideView')
+    : t('position', {position: index + 1, count: ids.length});
+  return (
+    <Scrim edge="top" style={insets}>
+      <View style={styles.bar}>
+        <IconButton
+          icon={mdiClose}
+          label={t('ui:close')}
+          onPress={() => run('close')}
+        />
+        <View aria-live="polite" style={styles.titles}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="titleSmall"
+            numberOfLines={1}
+            ellipsizeMode="middle">
+            {reference.fileName}
+          </Text>
+          <Text variant="bodySmall" style={{color: colors.secondaryText}}>
+            {listed ? position : '\u00a0'}
+          </Text>
+        </View>
+        {reference.trashedAt ? (
+          <IconButton
+            icon={mdiDeleteRestore}
+            label={t('restore')}
+            onPress={remove}
+          />
+        ) : (
+          <IconButton
+            icon={reference.favourite ? mdiHeart : mdiHeartOutline}
+            label={t('favourite')}
+            active={reference.favourite}
+            onPress={() => run('favourite')}
+          />
+        )}
+        {panels.map(({name, icon, Control}) =>
+          Control ? (
+            <Control key={name} reference={reference} />
+          ) : (
+            <IconButton
+              key={name}
+              icon={icon}
+              label={t(`${name}.title`)}
+              active={name === openPanel?.name}
+              onPress={() => run(name)}
+            />
+          ),
+        )}
+      </View>
+    </Scrim>
+  );
+}

@@ -1,0 +1,49 @@
+// Lets a viewer or a panel keep its state in one component, and still draw in
+// another part of the lightbox.
+import {useLayoutEffect, useSyncExternalStore} from 'react';
+
+import {useLightbox} from './context';
+
+export function createSlot() {
+  let content = null;
+  const listeners = new Set();
+  return {
+    read: () => content,
+    fill(next) {
+      content = next;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function useSlot(name) {
+  const slot = useLightbox().slots[name];
+  return useSyncExternalStore(slot.subscribe, slot.read);
+}
+
+function useFill(name, content) {
+  const slot = useLightbox().slots[name];
+  useLayoutEffect(() => {
+    slot.fill(content);
+    return () => slot.fill(null);
+  }, [slot, content]);
+}
+
+/** Shows its children on the bottom scrim, where no touch reaches the stage. */
+export function ViewerBar({children}) {
+  useFill('bar', children);
+  return null;
+}
+
+/**
+ * Lays `children({stage, fit, camera, settled})` over the stage. The touches
+ * that it catches never pan, page or close.
+ */
+export function StageOverlay({children}) {
+  useFill('overlay', children);
+  return null;
+}

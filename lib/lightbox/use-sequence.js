@@ -1,0 +1,92 @@
+import {useCallback, useEffect, useState} from 'react';
+
+import {getReferences, listReferenceIds, onChange} from '../db';
+import {useQuery} from '../state/use-query';
+import * as sequence from './sequence';
+
+// Rows are read well ahead of the pictures, so that a held key never waits.
+const ROWS_AROUND = 8;
+const PAGES = [-1, 0, 1, 2];
+// The list can be 100,000 ids, and a note is saved at every key.
+const RELIST_MS = 400;
+
+/** Keeps an unchanged row's object, so that its picture is not drawn again. */
+function createRowReader() {
+  let known = new Map();
+  return async (ids) => {
+    const rows = await getReferences(ids);
+    // Null stands for a row that is gone, or locked away.
+    const next = new Map(ids.map((id) => [id, null]));
+    rows.forEach((row) => {
+      const old = known.get(row.id);
+      next.set(row.id, JSON.stringify(old) === JSON.stringify(row) ? old : row);
+    });
+    known = next;
+    return next;
+  };
+}
+
+/** The references of a view around the one on show, and the ways to move. */
+export function useSequence(firstId, view) {
+  const [state, setState] = useState(() => sequence.startAt(firstId));
+  const {ids, index} = state;
+  const [readRows] = useState(createRowReader);
+  const {data: rows, error} = useQuery(readRows, [
+    ids.slice(Math.max(0, index - ROWS_AROUND), index + ROWS_AROUND + 1),
+  ]);
+
+  const relist = useCallback(
+    () =>
+      listReferenceIds(view).then(
+        (listed) => setState((old) => sequence.refreshed(old, listed)),
+        // The list in hand stays, and the next change tries again.
+        () => {},
+      ),
+    [view],
+  );
+  // Only once the first picture is up, which must not wait for a long list.
+  const opened = Boolean(rows);
+  useEffect(() => {
+    if (!opened) return undefined;
+    let timer = setTimeout(relist);
+    const stop = onChange(['library'], () => {
+      clearTimeout(timer);
+      timer = setTimeout(relist, RELIST_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [opened, relist]);
+
+  // Stands in while the row of a far jump is being read.
+  const [last, setLast] = useState(null);
+  const current = rows?.get(ids[index]);
+  if (current && current !== last) setLast(current);
+  const reference = current ?? last;
+
+  const show = useCallback((wanted) => {
+    setLast(wanted);
+    setState((old) => sequence.show(old, wanted.id));
+  }, []);
+
+  return {
+    ...state,
+    reference,
+    ended: ids.length === 0 || current === null || Boolean(error && !rows),
+    pages: PAGES.map((offset) => ({
+      offset,
+      reference: offset === 0 ? reference : rows?.get(ids[index + offset]),
+    })).filter(
+      (page) =>
+        page.reference &&
+        (page.offset === 0 || page.reference.id !== reference?.id),
+    ),
+    hasPrevious: index > 0,
+    hasNext: index < ids.length - 1,
+    show,
+    relist,
+    step: (direction) => setState((old) => sequence.step(old, direction)),
+    drop: (id) => setState((old) => sequence.without(old, id)),
+  };
+}

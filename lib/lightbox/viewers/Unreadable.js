@@ -1,0 +1,18 @@
+import {mdiImageBrokenVariant} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+
+import Button from '../../ui/Button';
+import EmptyState from '../../ui/EmptyState';
+
+/** Takes a viewer's place when its file cannot be shown. */
+export default function Unreadable({hint, onRetry}) {
+  const {t} = useTranslation('lightbox');
+  return (
+    <EmptyState
+      icon={mdiImageBrokenVariant}
+      title={t('unreadable.title')}
+      hint={hint ?? t('unreadable.hint')}>
+      {onRetry && <Button onPress={onRetry}>{t('ui:retry')}</Button>}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,3 @@
+import ImageViewer from './ImageViewer';
+
+export default {kind: 'image', Viewer: ImageViewer};

@@ -1,0 +1,27 @@
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useWide} from './use-wide';
+
+// A sheet at full height leaves the screen's top bar in reach.
+const TOP_BAR = 56;
+const styles = {
+  column: {flex: 1},
+  row: {flex: 1, flexDirection: 'row'},
+  content: {flex: 1, overflow: 'hidden'},
+};
+
+/** Puts a `Panel` beside or under the children, and both clear of the keyboard. */
+export default function PanelLayout({panel, children}) {
+  const {top} = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={useWide() ? styles.row : styles.column}>
+      <View style={[styles.content, {minHeight: top + TOP_BAR}]}>
+        {children}
+      </View>
+      {panel}
+    </KeyboardAvoidingView>
+  );
+}
