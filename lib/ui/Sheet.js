@@ -10,7 +10,12 @@ const MARGIN = 24;
 const styles = {
   bottom: {justifyContent: 'flex-end'},
   centre: {justifyContent: 'center', alignItems: 'center', padding: MARGIN},
-  corner: {justifyContent: 'flex-end', alignItems: 'flex-end', padding: 12, paddingBottom: TAB_BAR_HEIGHT + 12},
+  corner: {
+    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
+    padding: 12,
+    paddingBottom: TAB_BAR_HEIGHT + 12,
+  },
   sheet: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
   card: {width: '100%', maxWidth: 420, borderRadius: RADIUS},
   title: {padding: 16, paddingBottom: 8},
