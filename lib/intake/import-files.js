@@ -11,8 +11,9 @@ import {withoutSystemFiles} from './screening';
 import {discardStrayFiles} from './stray-files';
 import {planItem, takeIn} from './take-in';
 
-// Each commit makes the grid read its page again.
-const REST_BETWEEN_COMMITS_MS = 400;
+// Each commit moves every tile of the grid, which takes time from the import
+// and unsettles a user who is scrolling. So only the first come quickly.
+const restAfter = (commits) => Math.min(3000, 300 * 2 ** commits);
 
 function causeOf(error, otherwise) {
   if (error.name === 'MediaError') {
@@ -82,7 +83,7 @@ export async function importFiles(
     await discardStrayFiles(batch.flatMap((item) => item.strays.splice(0)));
   }
 
-  const batches = createOrderedBatches(commit, REST_BETWEEN_COMMITS_MS);
+  const batches = createOrderedBatches(commit, restAfter);
   let started = 0;
 
   async function work() {

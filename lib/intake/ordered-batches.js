@@ -1,18 +1,19 @@
 /**
  * Takes numbered values in any order, and hands them to `flush` in order: one
- * batch at a time, with a rest of `restMs` between batches. `flush` must not
- * reject.
+ * batch at a time, with a rest of `restAfter(batches so far)` milliseconds
+ * between batches. `flush` must not reject.
  */
-export function createOrderedBatches(flush, restMs) {
+export function createOrderedBatches(flush, restAfter) {
   const waiting = new Map();
   let next = 0;
+  let flushed = 0;
   let running = null;
   let closing = false;
   let endRest = () => {};
 
   const rest = () =>
     new Promise((resolve) => {
-      const timer = setTimeout(resolve, restMs);
+      const timer = setTimeout(resolve, restAfter(++flushed));
       endRest = () => {
         clearTimeout(timer);
         resolve();
