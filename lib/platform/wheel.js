@@ -1,0 +1,2 @@
+/** React Native reports no wheel. A pinch zooms instead. */
+export const onWheel = () => () => {};
