@@ -28,7 +28,11 @@ export default function Lightbox({sequence, view, onClose}) {
   const {putAway, remove} = useRemoval(sequence);
   const [panelName, setPanelName] = useState(null);
   const [controlsShown, setControlsShown] = useState(true);
-  const [slots] = useState(() => ({bar: createSlot(), overlay: createSlot()}));
+  const [slots] = useState(() => ({
+    bar: createSlot(),
+    overlay: createSlot(),
+    still: createSlot(),
+  }));
   const viewerCommands = useRef({});
   useKeepAwake();
 

@@ -47,3 +47,12 @@ export function StageOverlay({children}) {
   useFill('overlay', children);
   return null;
 }
+
+/** Tells the panels which frame or page the viewer has on stage. */
+export const useStillOnStage = (still) => useFill('still', still);
+
+/** The picture on stage: a paused frame or a page, or else the reference. */
+export function useShownPicture() {
+  const {reference} = useLightbox();
+  return useSlot('still') ?? reference;
+}

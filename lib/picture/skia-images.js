@@ -24,6 +24,12 @@ export const imageKey = (reference, size) =>
     ? `${picturePath(reference, 'thumbnail')}@${size}`
     : picturePath(reference, size);
 
+// Android's Data.fromURI takes no data URL.
+const readData = async (url) =>
+  url.startsWith('data:')
+    ? Skia.Data.fromBase64(url.slice(url.indexOf(',') + 1))
+    : Skia.Data.fromURI(url);
+
 async function decode(reference, size) {
   const {loading, release} = acquireUrl(reference, size);
   let timer;
@@ -31,7 +37,7 @@ async function decode(reference, size) {
     const url = await loading;
     const data = await new Promise((resolve, reject) => {
       timer = setTimeout(reject, READ_TIMEOUT_MS, new Error('Read timed out'));
-      Skia.Data.fromURI(url).then(resolve, reject);
+      readData(url).then(resolve, reject);
     });
     const image = Skia.Image.MakeImageFromEncoded(data);
     data.dispose();

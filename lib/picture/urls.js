@@ -13,6 +13,11 @@ function forget(path) {
   idle.delete(path);
 }
 
+// A frame or a page has no file, and brings its own pictures (see stills.js).
+const loadUrl = (reference, size, path) =>
+  reference.loadUrl?.(size) ??
+  urlOf(path).catch(() => ensurePicture(reference, size).then(urlOf));
+
 export const knownUrl = (path) => entries.get(path)?.url;
 
 /** Returns `{loading, release}`: a promise of the URL, and the call that frees it. */
@@ -20,12 +25,10 @@ export function acquireUrl(reference, size) {
   const path = picturePath(reference, size);
   if (!entries.has(path)) {
     const created = {users: 0};
-    created.loading = urlOf(path)
-      .catch(() => ensurePicture(reference, size).then(urlOf))
-      .then((url) => {
-        created.url = url;
-        return url;
-      });
+    created.loading = loadUrl(reference, size, path).then((url) => {
+      created.url = url;
+      return url;
+    });
     entries.set(path, created);
   }
   const entry = entries.get(path);
@@ -36,7 +39,7 @@ export function acquireUrl(reference, size) {
     entry.users -= 1;
     if (entry.users > 0) return;
     // One that failed is tried again by its next user.
-    if (!entry.url) forget(path);
+    if (!entry.url || reference.loadUrl) forget(path);
     else idle.add(path);
     if (idle.size > MAX_IDLE) forget(idle.values().next().value);
   };

@@ -87,6 +87,12 @@ export function copyIn({bytes, uri, temporary}, path) {
   return writeWhole(path, (staged) => transfer(uri, staged));
 }
 
+/** A stored file as a source for `copyIn`. */
+export async function sourceAt(path) {
+  const uri = absolute(path);
+  return {uri, size: (await fs.stat(uri)).size};
+}
+
 export const readSourceStart = async ({uri}, length) =>
   strToU8(atob(await fs.read(uri, length, 0, 'base64')), true);
 

@@ -90,6 +90,12 @@ export async function clearStaging() {
 
 export const copyIn = ({blob, bytes}, path) => writeBytes(path, blob ?? bytes);
 
+/** A stored file as a source for `copyIn`. */
+export async function sourceAt(path) {
+  const blob = await blobOf(path);
+  return {blob, size: blob.size};
+}
+
 const readBlob = async (blob, start, end) =>
   new Uint8Array(await blob.slice(start, end).arrayBuffer());
 
