@@ -84,7 +84,11 @@ export async function countReferences(view) {
   return count;
 }
 
-const NAMED_SCOPES = {folder: 'visible_folder', tag: 'tag'};
+const NAMED_SCOPES = {
+  folder: 'visible_folder',
+  tag: 'tag',
+  board: 'visible_board',
+};
 
 /** The name of a folder or tag scope, or null when there is no such thing. */
 export async function getScopeName({kind, id}) {

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {changeSettings} from '../state/settings';
 import Choice from '../ui/Choice';
-import Heading from '../ui/Heading';
 import Screen from '../ui/Screen';
+import Section from '../ui/Section';
 
 const THEMES = ['system', 'light', 'dark'];
 const styles = {
@@ -17,7 +17,6 @@ const styles = {
     maxWidth: 640,
     alignSelf: 'center',
   },
-  section: {gap: 8},
 };
 
 export default function SettingsScreen() {
@@ -30,8 +29,7 @@ export default function SettingsScreen() {
         <Text role="heading" aria-level={1} variant="titleLarge">
           {t('title')}
         </Text>
-        <View style={styles.section}>
-          <Heading>{t('theme.title')}</Heading>
+        <Section title={t('theme.title')}>
           <Choice
             label={t('theme.title')}
             options={THEMES.map((value) => ({
@@ -42,11 +40,10 @@ export default function SettingsScreen() {
             onChange={(value) => dispatch(changeSettings({theme: value}))}
           />
           <Text variant="bodyMedium">{t('theme.hint')}</Text>
-        </View>
-        <View style={styles.section}>
-          <Heading>{t('data.title')}</Heading>
+        </Section>
+        <Section title={t('data.title')}>
           <Text variant="bodyMedium">{t('data.hint')}</Text>
-        </View>
+        </Section>
       </ScrollView>
     </Screen>
   );

@@ -25,6 +25,7 @@ export default function Row({
   label,
   detail,
   aside,
+  trailing,
   depth = 0,
   danger,
   style,
@@ -66,6 +67,7 @@ export default function Row({
           {aside}
         </Text>
       )}
+      {trailing}
     </Touchable>
   );
 }

@@ -1,4 +1,8 @@
+import board from './board';
 import info from './info';
+import more from './more';
+import shortcuts from './shortcuts';
+import similar from './similar';
 
 /**
  * One row and one folder a panel, in the order of their buttons. A row has:
@@ -11,4 +15,4 @@ import info from './info';
  * - optionally `when(reference)`, and `marked(look)` to tint its button
  * `Content` and `Control` are given the `reference`, and stay mounted while paging.
  */
-export const PANELS = [info];
+export const PANELS = [info, more, similar, board, shortcuts];

@@ -1,17 +1,35 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import Heading from '../../../ui/Heading';
+import Section from '../../../ui/Section';
 import TagField from '../../../ui/TagField';
-
-const styles = {section: {gap: 8}};
+import Facts from './Facts';
+import Filing from './Filing';
+import NoteField from './NoteField';
+import Palette from './Palette';
+import Relatives from './Relatives';
 
 export default function InfoPanel({reference}) {
-  const {t} = useTranslation('lightbox');
+  const {t} = useTranslation('lightbox', {keyPrefix: 'info'});
   return (
-    <View style={styles.section}>
-      <Heading>{t('info.tags')}</Heading>
-      <TagField key={reference.id} ids={[reference.id]} />
-    </View>
+    <>
+      <Section title={t('tags')}>
+        <TagField key={reference.id} ids={[reference.id]} />
+      </Section>
+      <Section title={t('note')}>
+        <NoteField reference={reference} />
+      </Section>
+      <Section title={t('folder')}>
+        <Filing reference={reference} />
+      </Section>
+      {reference.palette.length > 0 && (
+        <Section title={t('palette')}>
+          <Palette colours={reference.palette} />
+        </Section>
+      )}
+      <Relatives reference={reference} />
+      <Section title={t('details')}>
+        <Facts reference={reference} />
+      </Section>
+    </>
   );
 }

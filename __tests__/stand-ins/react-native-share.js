@@ -1,0 +1,7 @@
+// The user cancels, which rejects unless `failOnCancel` is false.
+export default {
+  open: jest.fn(async ({failOnCancel = true}) => {
+    if (failOnCancel) throw new Error('User did not share');
+    return {success: false, dismissedAction: true};
+  }),
+};

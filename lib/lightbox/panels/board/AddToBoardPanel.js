@@ -1,0 +1,6 @@
+import BoardPicker from '../../../ui/BoardPicker';
+
+/** Stays open, so that a run of pictures goes on a board with a tap each. */
+export default function AddToBoardPanel({reference}) {
+  return <BoardPicker ids={[reference.id]} />;
+}

@@ -1,0 +1,41 @@
+import {mdiShareVariantOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {shareFile} from '../../../platform/share';
+import Row from '../../../ui/Row';
+import Spinner from '../../../ui/Spinner';
+import {showToast} from '../../../ui/toasts';
+import {originalFile} from './original-file';
+
+/** The ways out of the app. One runs at a time, since a large export takes a while. */
+export default function SendRows({reference}) {
+  const {t} = useTranslation('lightbox', {keyPrefix: 'more'});
+  const [running, setRunning] = useState(null);
+  const ways = [
+    {
+      name: 'share',
+      icon: mdiShareVariantOutline,
+      detail: t('shareDetail'),
+      send: () => shareFile(originalFile(reference)),
+    },
+  ].filter(Boolean);
+
+  const start = ({name, send}) => {
+    if (running) return;
+    setRunning(name);
+    send()
+      .catch((error) => showToast(t('failed', {cause: error.message})))
+      .finally(() => setRunning(null));
+  };
+  return ways.map((way) => (
+    <Row
+      key={way.name}
+      icon={way.icon}
+      label={t(way.name)}
+      detail={way.detail}
+      trailing={running === way.name && <Spinner />}
+      onPress={() => start(way)}
+    />
+  ));
+}

@@ -1,0 +1,22 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import Share from 'react-native-share';
+
+import {libraryFolder} from './files';
+import {safeFileName} from './safe-file-name';
+
+// Android lets other apps read only from the cache folder.
+const OUTBOX = `${fs.CachesDirectoryPath}/outbox`;
+
+/** Offers a stored file to other apps under `name`. Cancelling is no error. */
+export async function shareFile({path, name, mimeType}) {
+  // The last copy goes only now: its receiver may read it after the sheet closes.
+  if (await fs.exists(OUTBOX)) await fs.unlink(OUTBOX);
+  await fs.mkdir(OUTBOX);
+  const copy = `${OUTBOX}/${safeFileName(name)}`;
+  await fs.copyFile(`${libraryFolder}/${path}`, copy);
+  await Share.open({
+    url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
+    type: mimeType,
+    failOnCancel: false,
+  });
+}
