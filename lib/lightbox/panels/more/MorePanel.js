@@ -2,7 +2,6 @@ import {
   mdiEyeOffOutline,
   mdiEyeOutline,
   mdiKeyboardOutline,
-  mdiRestore,
   mdiTrashCanOutline,
 } from '@mdi/js';
 import {useTranslation} from 'react-i18next';
@@ -30,7 +29,7 @@ export default function MorePanel({reference}) {
       message: t(hidden ? 'more.unhidden' : 'more.hidden'),
     });
   };
-  const toggleTrashed = () => {
+  const trash = () => {
     closePanel();
     remove();
   };
@@ -38,13 +37,7 @@ export default function MorePanel({reference}) {
   return (
     <View style={styles.rows}>
       <SendRows reference={reference} />
-      {trashedAt ? (
-        <Row
-          icon={mdiRestore}
-          label={t('more.restore')}
-          onPress={toggleTrashed}
-        />
-      ) : (
+      {!trashedAt && (
         <>
           <Row
             icon={hidden ? mdiEyeOutline : mdiEyeOffOutline}
@@ -57,7 +50,7 @@ export default function MorePanel({reference}) {
             icon={mdiTrashCanOutline}
             label={t('more.delete')}
             detail={t('more.deleteDetail')}
-            onPress={toggleTrashed}
+            onPress={trash}
           />
         </>
       )}
