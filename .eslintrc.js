@@ -111,6 +111,11 @@ module.exports = {
   },
   overrides: [
     {
+      // three.js exports its loaders only under their full file names.
+      files: ['lib/media/engine/model/**'],
+      rules: {'import/extensions': 'off'},
+    },
+    {
       files: ['lib/**'],
       excludedFiles: WEB_ENGINE,
       rules: {'no-restricted-syntax': ['error', ...missingInHermes]},

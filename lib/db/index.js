@@ -1,3 +1,4 @@
+export {storedPathsOf} from './reference-rows';
 export {
   listBoardItems,
   listBoardReferences,

@@ -11,6 +11,11 @@ export function toReference({details, ...row}) {
   };
 }
 
+/** The paths of a reference's original and of a model's side files. */
+export const storedPathsOf = ({uri, sideFiles = []}) => [
+  ...new Set([uri, ...sideFiles.map((side) => side.uri)]),
+];
+
 /** A 64-bit hex hash as two numbers, since the drivers carry only doubles. */
 export const hashHalves = (hash) =>
   hash

@@ -1,7 +1,7 @@
 import {query, transaction} from './connection';
 import {IN_LIST} from './ids';
 import {sortName} from './names';
-import {hashHalves, toReference} from './reference-rows';
+import {hashHalves, storedPathsOf, toReference} from './reference-rows';
 import {reindex} from './search-index';
 
 const GIVEN_COLUMNS = [
@@ -68,7 +68,7 @@ export const addReferences = (references) =>
       references.map(({id}) => id),
     );
     await tx.exec(`DELETE FROM stray_file WHERE path ${IN_LIST}`, [
-      JSON.stringify(references.map(({uri}) => uri)),
+      JSON.stringify(references.flatMap(storedPathsOf)),
     ]);
   });
 

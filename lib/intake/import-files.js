@@ -3,11 +3,14 @@ import {
   ensureFolderPath,
   expectFiles,
   forgetStrayFiles,
+  storedPathsOf,
 } from '../db';
 import {ImageDecoder, MediaError} from '../media';
 import {isStorageFull, releaseSource} from '../platform/files';
+import {createSideFileFinder} from './match-side-file';
 import {createOrderedBatches} from './ordered-batches';
 import {withoutSystemFiles} from './screening';
+import {mayHaveSideFiles} from './side-files';
 import {discardStrayFiles} from './stray-files';
 import {planItem, takeIn} from './take-in';
 
@@ -73,7 +76,8 @@ export async function importFiles(
       if (rows.length > 0) await addReferences(rows);
       ready.forEach((item) => {
         added.push(item.id);
-        item.strays = item.strays.filter((path) => path !== item.row.uri);
+        const kept = storedPathsOf(item.row);
+        item.strays = item.strays.filter((path) => !kept.includes(path));
         item.row = null;
       });
     } catch (error) {
@@ -84,23 +88,37 @@ export async function importFiles(
   }
 
   const batches = createOrderedBatches(commit, restAfter);
-  let started = 0;
+  const find = createSideFileFinder(items.map(({source}) => source));
+  const claimed = new Set();
+  const unusedPaths = [];
 
-  async function work() {
-    while (started < items.length && !signal?.aborted) {
-      const index = started++;
-      const item = items[index];
-      try {
-        item.row = await takeIn(item, signal);
-      } catch (error) {
-        skip(item, causeOf(error, 'unreadable'));
+  async function work(queue) {
+    for (let next = queue.next(); !next.done; next = queue.next()) {
+      const [index, item] = next.value;
+      const isSideFile = claimed.has(item.source);
+      if (isSideFile || signal?.aborted) {
+        unusedPaths.push(...item.strays.splice(0));
+      } else {
+        try {
+          item.row = await takeIn(item, {find, claimed, signal});
+        } catch (error) {
+          skip(item, causeOf(error, 'unreadable'));
+        }
       }
       batches.put(index, item);
-      if (item.row || item.skipped) {
+      if (isSideFile || item.row || item.skipped) {
         done += 1;
         onProgress?.({done, total: items.length, skipped: item.skipped});
       }
     }
+  }
+
+  // Twice the engine's width: while one file is decoded, the next is copied.
+  function workOn(wanted, width = 2 * ImageDecoder.parallelism) {
+    const queue = [...items.entries()]
+      .filter(([, {source}]) => wanted(source))
+      .values();
+    return Promise.all(Array.from({length: width}, () => work(queue)));
   }
 
   const journalled = await expectFiles(
@@ -110,12 +128,13 @@ export async function importFiles(
     (error) => items.forEach((item) => skip(item, causeOf(error, 'not-saved'))),
   );
   if (journalled) {
-    // Twice the engine's width: while one file is decoded, the next is copied.
-    await Promise.all(Array.from({length: 2 * ImageDecoder.parallelism}, work));
+    // Models first, since they decide which pictures are only their textures.
+    // One at a time, since they share one page and are heavy on memory.
+    await workOn(mayHaveSideFiles, 1);
+    await workOn((source) => !mayHaveSideFiles(source));
     await batches.close();
-    // What a cancel kept from starting has no file.
-    const unused = items.slice(started).flatMap(({strays}) => strays);
-    if (unused.length > 0) await forgetStrayFiles(unused).catch(() => {});
+    if (unusedPaths.length > 0)
+      await forgetStrayFiles(unusedPaths).catch(() => {});
   }
   await Promise.allSettled(sources.map(releaseSource));
   return {added, skipped: items.flatMap(({skipped}) => skipped ?? [])};

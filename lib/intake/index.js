@@ -1,4 +1,5 @@
 export {importBytes, importFiles} from './import-files';
 export {importWritten} from './import-written';
+export {fileNameIn} from './match-side-file';
 export {withoutSystemFiles} from './screening';
 export {sweepStrayFiles} from './stray-files';

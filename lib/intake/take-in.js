@@ -2,6 +2,7 @@ import {expectFiles, newId} from '../db';
 import {ImageDecoder, MediaError} from '../media';
 import {copyIn, move} from '../platform/files';
 import {screen} from './screening';
+import {mayHaveSideFiles, takeSideFiles} from './side-files';
 
 const FORMAT_OF_EXTENSION = {jpg: 'jpeg', tif: 'tiff'};
 
@@ -22,13 +23,24 @@ export function planItem(source) {
   return {id, source, strays: [pathOf(id, guessFormat(source.name))]};
 }
 
-/** Copies and inspects an item, and resolves to the fields of its row. */
-export async function takeIn({id, source, strays}, signal) {
+/**
+ * Copies and inspects an item, and resolves to the fields of its row. A model
+ * `find`s its side files among the other sources, and adds them to `claimed`.
+ */
+export async function takeIn(item, {find, claimed, signal}) {
+  const {id, source, strays} = item;
   const [copy] = strays;
   await screen(source);
   await copyIn(source, copy);
   if (signal?.aborted) throw new MediaError('cancelled');
-  const facts = await ImageDecoder.inspect(copy, {name: source.name}, {signal});
+  const {sideFiles, used = []} = mayHaveSideFiles(source)
+    ? await takeSideFiles(item, copy, {find, signal})
+    : {};
+  const facts = await ImageDecoder.inspect(
+    copy,
+    {name: source.name, sideFiles},
+    {signal},
+  );
 
   // iOS plays a video only under the right extension.
   const uri = pathOf(id, facts.format);
@@ -37,8 +49,10 @@ export async function takeIn({id, source, strays}, signal) {
     await expectFiles([uri]);
     await move(copy, uri);
   }
+  used.forEach((side) => claimed.add(side));
   return {
     ...facts,
+    sideFiles,
     id,
     uri,
     storage: 'copied',

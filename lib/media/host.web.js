@@ -1,4 +1,5 @@
 import {createChannel} from './channel';
+import {createFrameLane} from './frame-lane.web';
 
 const MAX_BACKGROUND_WORKERS = 4;
 
@@ -31,11 +32,30 @@ function createWorkerLane() {
   };
 }
 
+const frameLane = createFrameLane('/media/engine-frame.html');
+
+/** A Worker's lane, which hands the jobs that need a DOM to the one frame. */
+function createLane() {
+  const workerLane = createWorkerLane();
+  let current = workerLane;
+  return {
+    restart: () => current.restart(),
+    call(...request) {
+      current = workerLane;
+      return workerLane.call(...request).catch((error) => {
+        if (error.code !== 'needs-dom') throw error;
+        current = frameLane;
+        return frameLane.call(...request);
+      });
+    },
+  };
+}
+
 // The page is also rendered at build time, where there is no navigator.
 const cores =
   typeof navigator === 'undefined' ? 1 : navigator.hardwareConcurrency;
 
 export const lanes = Array.from(
   {length: Math.min(cores, MAX_BACKGROUND_WORKERS) + 1},
-  createWorkerLane,
+  createLane,
 );

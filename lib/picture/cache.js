@@ -5,12 +5,12 @@ const PATHS = {thumbnail: thumbnailPath, preview: previewPath};
 const building = new Map();
 
 /** `size` is 'thumbnail', 'preview' or a tile's `{level, column, row}`. */
-export const picturePath = ({contentHash}, size) =>
-  PATHS[size]?.(contentHash) ?? tilePath(contentHash, size);
+export const picturePath = ({contentHash, pictureKey = contentHash}, size) =>
+  PATHS[size]?.(pictureKey) ?? tilePath(pictureKey, size);
 
-const make = ({uri}, size, path) =>
+const make = ({uri, sideFiles}, size, path) =>
   PATHS[size]
-    ? ImageDecoder[size](uri, path, {urgent: true})
+    ? ImageDecoder[size](uri, path, {sideFiles, urgent: true})
     : ImageDecoder.tile(uri, size, path, {urgent: true});
 
 /** Resolves to the path of a cached picture, made again if it was cleared. */

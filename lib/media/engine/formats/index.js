@@ -3,6 +3,7 @@ import {avif} from './avif';
 import {bmp} from './bmp';
 import {gif} from './gif';
 import {jpeg} from './jpeg';
+import {models} from './models';
 import {png} from './png';
 import {webp} from './webp';
 
@@ -10,7 +11,7 @@ export const HEAD_BYTES = 4096;
 
 /**
  * The first row that matches wins. A row is
- * `{format, kind, extensions, matches(head, extension), open(file, job)}`.
+ * `{format, kind, extensions, matches(head, extension, size), open(file, job)}`.
  */
 const FORMATS = [
   jpeg,
@@ -20,15 +21,16 @@ const FORMATS = [
   avif,
   bmp,
   // One row a line, so that additions stay apart.
+  ...models,
 ];
 
 /** The row for a file's first bytes. Its name only decides between failures. */
-export function identify(head, name) {
+export function identify(head, name, size) {
   if (head.length === 0) {
     throw unreadable('The file is empty');
   }
   const extension = /\.([^./]+)$/.exec(name)?.[1].toLowerCase() ?? '';
-  const row = FORMATS.find(({matches}) => matches(head, extension));
+  const row = FORMATS.find(({matches}) => matches(head, extension, size));
   if (row) {
     return row;
   }

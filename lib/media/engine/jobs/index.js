@@ -1,6 +1,7 @@
 import {inspect} from './inspect';
 import {preview, thumbnail} from './scaled-picture';
+import {sideFileNames} from './side-file-names';
 import {tile} from './tile';
 
 /** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
-export const JOBS = {inspect, preview, thumbnail, tile};
+export const JOBS = {inspect, preview, sideFileNames, thumbnail, tile};

@@ -43,7 +43,8 @@ export const inspect = ({thumbnailFolder}, job) =>
     // First, because a decoder may take the file's bytes for its own.
     const contentHash = await hashFile(file, job);
     const picture = source.decode && (await lookAt(source));
-    const outPath = thumbnailPath(contentHash, thumbnailFolder);
+    const key = source.facts?.pictureKey ?? contentHash;
+    const outPath = thumbnailPath(key, thumbnailFolder);
     // Replacing an exact duplicate's thumbnail would break the URL on screen.
     if (picture && !(await job.exists(outPath))) {
       await job.write(outPath, picture.thumbnail);
