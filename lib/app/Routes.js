@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 
+import {BoardScreen} from '../board';
 import {ImportMenu} from '../import';
 import {LightboxScreen} from '../lightbox';
 import Tabs from './Tabs';
@@ -17,6 +18,7 @@ const OVER = {
 
 const ROUTES = [
   {name: 'Tabs', component: Tabs},
+  {name: 'Board', component: BoardScreen},
   {name: 'Lightbox', component: LightboxScreen, over: true},
   {name: 'Import', component: ImportMenu, over: true},
 ];

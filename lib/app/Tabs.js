@@ -1,9 +1,14 @@
-import {mdiCogOutline, mdiImageMultipleOutline} from '@mdi/js';
+import {
+  mdiCogOutline,
+  mdiImageMultipleOutline,
+  mdiViewDashboardOutline,
+} from '@mdi/js';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {BoardsScreen} from '../board';
 import {ImportHost} from '../import';
 import {LibraryScreen} from '../library';
 import {SettingsScreen} from '../settings';
@@ -14,6 +19,7 @@ const Tab = createBottomTabNavigator();
 
 const TABS = [
   {name: 'Library', component: LibraryScreen, icon: mdiImageMultipleOutline},
+  {name: 'Boards', component: BoardsScreen, icon: mdiViewDashboardOutline},
   {name: 'Settings', component: SettingsScreen, icon: mdiCogOutline},
 ];
 

@@ -3,12 +3,13 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
+import {openBoardSlice} from '../board';
 import {lightboxSlice} from '../lightbox';
 import {libraryViewSlice, revealSlice} from '../state/library-view';
 import {settingsSlice} from '../state/settings';
 
 const PERSISTED = [settingsSlice, libraryViewSlice, lightboxSlice];
-const TRANSIENT = [revealSlice];
+const TRANSIENT = [openBoardSlice, revealSlice];
 
 /** Resolves to the store once the saved settings are in it. */
 export function createStore() {

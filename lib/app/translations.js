@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
+import board from '../board/strings.json';
 import importing from '../import/strings.json';
 import library from '../library/strings.json';
 import {lightboxStrings} from '../lightbox';
@@ -11,6 +12,7 @@ import app from './strings.json';
 // One namespace a folder.
 const en = {
   app,
+  board,
   import: importing,
   library,
   lightbox: lightboxStrings,

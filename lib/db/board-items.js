@@ -1,6 +1,6 @@
 import {query, transaction} from './connection';
 import {IN_LIST, newId} from './ids';
-import {toReference} from './reference-rows';
+import {getReferences} from './references';
 
 const COLUMNS = [
   'id',
@@ -77,14 +77,11 @@ export const listBoardItems = (boardId) => readItems({query}, boardId);
 export const saveBoardItems = (boardId, changes) =>
   transaction(['boards'], (tx) => writeItems(tx, boardId, changes));
 
-/** The references that a board can show. Its other items are "missing". */
-export async function listBoardReferences(boardId) {
-  const rows = await query(
-    `SELECT * FROM visible_reference WHERE shelf = 'library' AND id IN (
-      SELECT refId FROM canvas_item
-      WHERE boardId = (SELECT id FROM visible_board WHERE id = ?)
-    )`,
-    [boardId],
-  );
-  return rows.map(toReference);
+/** Maps each id to its reference, or to null when a board shows it as missing. */
+export async function getPlacedReferences(ids) {
+  const placed = new Map(ids.map((id) => [id, null]));
+  for (const reference of await getReferences(ids)) {
+    if (reference.shelf === 'library') placed.set(reference.id, reference);
+  }
+  return placed;
 }

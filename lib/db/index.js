@@ -1,7 +1,7 @@
 export {storedPathsOf} from './reference-rows';
 export {
+  getPlacedReferences,
   listBoardItems,
-  listBoardReferences,
   referenceItems,
   saveBoardItems,
 } from './board-items';

@@ -1,0 +1,85 @@
+// Which image each reference needs for its size on screen, within the budget.
+import {overlaps} from '../../db';
+import {levelSize, PREVIEW_SIDE, TILE_SIDE, tileRect} from '../../media';
+import {
+  sideOf,
+  TEXTURE_BUDGET,
+  textureBytes,
+} from '../../picture/texture-sizes';
+
+/** Smallest first. */
+export const SIZES = [64, 128, 256, 'thumbnail', 'preview'];
+const THUMBNAIL = SIZES.indexOf('thumbnail');
+// The rest is for the lightbox, which opens over the board.
+const BOARD_BUDGET = 0.75 * TEXTURE_BUDGET;
+
+const longSide = ({width, height}) => Math.max(width, height);
+
+/** The tiles of the original that are in `view`, each with its box on the board. */
+function tilesInView(item, reference, view, pixels) {
+  const tiled = reference.kind === 'image' && !reference.editRecipe;
+  if (!tiled || Math.min(pixels, longSide(reference)) <= PREVIEW_SIDE)
+    return [];
+  const level = Math.max(
+    0,
+    Math.floor(Math.log2(longSide(reference) / pixels)),
+  );
+  const whole = levelSize(reference, level);
+  const across = item.w / whole.width;
+  const down = item.h / whole.height;
+  const tiles = [];
+  for (let row = 0; row * TILE_SIDE < whole.height; row++) {
+    for (let column = 0; column * TILE_SIDE < whole.width; column++) {
+      const size = {level, column, row};
+      const {x, y, width, height} = tileRect(reference, size);
+      const box = {
+        x: item.x + x * across,
+        y: item.y + y * down,
+        w: width * across,
+        h: height * down,
+      };
+      if (overlaps(box, view)) tiles.push({size, box});
+    }
+  }
+  return tiles;
+}
+
+/**
+ * Maps item ids to `{reference, size, tiles}`, the most wanted first: what is in
+ * `view`, from the front. `density` is device pixels per board unit.
+ */
+export function planTextures(items, references, view, density) {
+  const shown = items.filter(({refId}) => references.get(refId)).reverse();
+  const smallest = ({refId}) => textureBytes(references.get(refId), SIZES[0]);
+  // Every item is promised the smallest size before any gets a larger one.
+  let spare = shown.reduce((left, item) => left - smallest(item), BOARD_BUDGET);
+  const plan = new Map();
+
+  function choose(item, inView) {
+    const reference = references.get(item.refId);
+    const pixels = Math.max(item.w, item.h) * density;
+    const needed = Math.min(
+      pixels,
+      PREVIEW_SIDE,
+      longSide(reference) || pixels,
+    );
+    const extra = (size) => textureBytes(reference, size) - smallest(item);
+    let rung = SIZES.findIndex((size) => sideOf(size) >= needed);
+    if (!inView) rung = Math.min(rung, THUMBNAIL);
+    while (rung > 0 && extra(SIZES[rung]) > spare) rung -= 1;
+    spare -= extra(SIZES[rung]);
+
+    const tiles = tilesInView(item, reference, view, pixels).filter(
+      ({size}) => {
+        if (textureBytes(reference, size) > spare) return false;
+        spare -= textureBytes(reference, size);
+        return true;
+      },
+    );
+    plan.set(item.id, {reference, size: SIZES[rung], tiles});
+  }
+
+  shown.forEach((item) => overlaps(item, view) && choose(item, true));
+  shown.forEach((item) => plan.has(item.id) || choose(item, false));
+  return plan;
+}

@@ -1,0 +1,69 @@
+import {saveViewport} from '../db';
+import {saving} from '../ui/failures';
+import {reveal, toBoard} from './camera';
+import {selectBoard} from './open-board';
+
+const SETTLE_MS = 150;
+
+/**
+ * What changes on every frame of a gesture, kept out of React and Redux: the
+ * `camera`, and the `lifted` items that stand in for their saved selves until
+ * they are dropped. Tools write to it and the renderer reads it.
+ */
+export function createStage(store, boardId) {
+  const listeners = new Set();
+  let settleTimer;
+  let toReveal;
+
+  const stage = {
+    camera: null,
+    size: null,
+    lifted: [],
+    moving: false,
+    dispatch: store.dispatch,
+    board: () => selectBoard(store.getState()),
+    ready: () => Boolean(stage.camera && stage.size),
+    toBoard: (point) => toBoard(stage.camera, stage.size, point),
+
+    /** Calls `listener` when the stage or the board changes. */
+    subscribe(listener) {
+      listeners.add(listener);
+      const leaveStore = store.subscribe(listener);
+      return () => {
+        listeners.delete(listener);
+        leaveStore();
+      };
+    },
+
+    update(changes) {
+      Object.assign(stage, changes);
+      if (toReveal && stage.ready()) {
+        const box = toReveal;
+        toReveal = null;
+        stage.look(reveal(stage.camera, stage.size, box));
+      }
+      listeners.forEach((listener) => listener());
+    },
+
+    /** Takes a board's saved viewport. A camera that is already set stays. */
+    restore({reveal: box, ...camera}) {
+      toReveal = box;
+      stage.update({camera: stage.camera ?? camera});
+    },
+
+    /** Moves the camera, and saves it once it rests. */
+    look(camera) {
+      clearTimeout(settleTimer);
+      settleTimer = setTimeout(stage.settle, SETTLE_MS);
+      stage.update({camera, moving: true});
+    },
+
+    settle() {
+      if (!stage.moving) return;
+      clearTimeout(settleTimer);
+      saving(saveViewport(boardId, stage.camera));
+      stage.update({moving: false});
+    },
+  };
+  return stage;
+}

@@ -1,0 +1,46 @@
+import {FlatList} from 'react-native';
+
+import {aspectOf} from '../../picture';
+import TrayTile from './TrayTile';
+
+export const STRIP_PICTURE_HEIGHT = 76;
+const MIN_WIDTH = 64;
+const MAX_WIDTH = 140;
+const styles = {content: {gap: 8, paddingHorizontal: 12}};
+
+const widthOf = (reference) =>
+  Math.round(
+    Math.min(
+      MAX_WIDTH,
+      Math.max(MIN_WIDTH, STRIP_PICTURE_HEIGHT * aspectOf(reference)),
+    ),
+  );
+
+/** One row of tiles, which scrolls sideways. */
+export default function TileStrip({
+  references,
+  resetKey,
+  onPress,
+  onEndReached,
+}) {
+  return (
+    <FlatList
+      key={resetKey}
+      horizontal
+      data={references}
+      contentContainerStyle={styles.content}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      onEndReached={onEndReached}
+      renderItem={({item}) => (
+        <TrayTile
+          reference={item}
+          width={widthOf(item)}
+          height={STRIP_PICTURE_HEIGHT}
+          onPress={onPress}
+        />
+      )}
+    />
+  );
+}
