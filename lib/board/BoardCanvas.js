@@ -19,18 +19,18 @@ const Painting = withSkia(() => import('./render/Painting'));
 
 const styles = {fill: {flex: 1, overflow: 'hidden'}};
 
-  // Only its raw pointers are used. Unlike a manual gesture, a pan ends by itself.
-  const feeding = (pointers) => ({
-    disableReanimated: true,
-    minDistance: 0,
-    onTouchesDown: ({changedTouches}) => {
-      Keyboard.dismiss();
-      pointers.down(changedTouches);
-    },
-    onTouchesMove: ({changedTouches}) => pointers.move(changedTouches),
-    onTouchesUp: ({changedTouches}) => pointers.up(changedTouches),
-    onTouchesCancel: pointers.cancel,
-  });
+// Only its raw pointers are used. Unlike a manual gesture, a pan ends by itself.
+const feeding = (pointers) => ({
+  disableReanimated: true,
+  minDistance: 0,
+  onTouchesDown: ({changedTouches}) => {
+    Keyboard.dismiss();
+    pointers.down(changedTouches);
+  },
+  onTouchesMove: ({changedTouches}) => pointers.move(changedTouches),
+  onTouchesUp: ({changedTouches}) => pointers.up(changedTouches),
+  onTouchesCancel: pointers.cancel,
+});
 
 function useReferencesOf(items) {
   const ids = useMemo(

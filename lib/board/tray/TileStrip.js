@@ -29,7 +29,6 @@ export default function TileStrip({
       horizontal
       data={references}
       contentContainerStyle={styles.content}
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
       onEndReached={onEndReached}

@@ -16,22 +16,25 @@ function TrayTile({reference, onPress, ...tile}) {
   const drag = useContext(TileDragContext);
   // A browser also reports the end of a mouse drag as a click.
   const pulled = useRef(false);
-  const config = useMemo(() => ({
-    disableReanimated: true,
-    ...(wide ? {activeOffsetX: PULL} : {activeOffsetY: PULL}),
-    onActivate: (event) => {
-      pulled.current = true;
-      drag.move(inWindow(event));
-      drag.start(reference);
-    },
-    onUpdate: (event) => drag.move(inWindow(event)),
-    onDeactivate: (event) => {
-      drag.end(reference, event.canceled ? null : inWindow(event));
-      setTimeout(() => {
-        pulled.current = false;
-      });
-    },
-  }), [drag, reference, wide]);
+  const config = useMemo(
+    () => ({
+      disableReanimated: true,
+      ...(wide ? {activeOffsetX: PULL} : {activeOffsetY: PULL}),
+      onActivate: (event) => {
+        pulled.current = true;
+        drag.move(inWindow(event));
+        drag.start(reference);
+      },
+      onUpdate: (event) => drag.move(inWindow(event)),
+      onDeactivate: (event) => {
+        drag.end(reference, event.canceled ? null : inWindow(event));
+        setTimeout(() => {
+          pulled.current = false;
+        });
+      },
+    }),
+    [drag, reference, wide],
+  );
   const gesture = usePanGesture(config);
   return (
     <GestureDetector gesture={gesture} touchAction={wide ? 'pan-y' : 'pan-x'}>
