@@ -24,4 +24,17 @@ export const ImageDecoder = {
 
   tile: (path, tile, outPath, options) =>
     run('tile', {path, tile, outPath}, {...options, pinned: true}),
+
+  // A video or a PDF. See docs/video-and-pdf.md.
+  openSequence: (path, options) =>
+    run('openSequence', {path}, {...options, pinned: true}),
+
+  still: (path, number, options) =>
+    run('still', {path, number}, {...options, pinned: true}),
+
+  saveStill: (path, number, outPath, options) =>
+    run('saveStill', {path, number, outPath}, {...options, pinned: true}),
+
+  closeSequence: (path, options) =>
+    run('closeSequence', {path}, {...options, pinned: true}),
 };

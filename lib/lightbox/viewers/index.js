@@ -1,4 +1,6 @@
 import image from './image';
+import pdf from './pdf';
+import video from './video';
 
 /**
  * One row and one folder a kind of reference. A row has its `kind`, its `strings`
@@ -8,7 +10,7 @@ import image from './image';
  * viewer shows its poster. With `ownsGestures` the stage leaves every touch and
  * the wheel to it. Without, it puts its content in a `CameraView` to be zoomed.
  */
-export const VIEWERS = [image];
+export const VIEWERS = [image, video, pdf];
 
 export const viewerOf = (reference) =>
   VIEWERS.find(({kind}) => kind === reference.kind) ?? image;

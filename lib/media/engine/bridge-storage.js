@@ -3,7 +3,7 @@ import {readUrl} from './assets';
 // A multiple of three, so that chunks of base64 can simply be joined.
 const CHUNK_BYTES = 384 * 1024;
 
-const toBase64 = (blob) =>
+export const toBase64 = (blob) =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result.split(',')[1] ?? '');
@@ -33,6 +33,7 @@ export function createBridgeStorage(ask) {
       return {
         size,
         modified,
+        url,
         read: (start, end) => readRange(path, start, end),
         readAll: () => readUrl(url),
         hashInSlices: () => ask('hash', {path}),

@@ -7,7 +7,7 @@ const toHex = (buffer) =>
   ).join('');
 
 /** A stored file. Once read whole, its hash and decoder share the bytes. */
-export function openFile({size, modified, read, readAll, hashInSlices}) {
+export function openFile({size, modified, url, read, readAll, hashInSlices}) {
   let whole = null;
   const bytes = () => {
     whole ??= readAll();
@@ -17,6 +17,8 @@ export function openFile({size, modified, read, readAll, hashInSlices}) {
   return {
     size,
     modified,
+    // Only in the phone's WebView.
+    url,
     bytes,
 
     /** A range that runs past the end is cut short. */

@@ -17,16 +17,18 @@ export async function identifyFile(job) {
   return {...row, file};
 }
 
-/**
- * Opens the job's file with its format's decoder, lends it to `use`, and closes
- * it afterwards.
- */
-export async function withSource(job, use) {
+/** Opens the job's file with its format's decoder. The caller closes `source`. */
+export async function openSource(job) {
   const {file, format, kind, open} = await identifyFile(job);
-  const source = await open(file, job);
+  return {source: await open(file, job), file, format, kind};
+}
+
+/** Lends the job's source to `use`, and closes it afterwards. */
+export async function withSource(job, use) {
+  const {source, ...found} = await openSource(job);
   try {
     job.stopIfCancelled();
-    return await use(source, {file, format, kind});
+    return await use(source, found);
   } finally {
     source.close?.();
   }

@@ -4,7 +4,9 @@ import {bmp} from './bmp';
 import {gif} from './gif';
 import {jpeg} from './jpeg';
 import {models} from './models';
+import {pdf} from './pdf';
 import {png} from './png';
+import {mov, mp4} from './video';
 import {webp} from './webp';
 
 export const HEAD_BYTES = 4096;
@@ -20,6 +22,9 @@ const FORMATS = [
   webp,
   avif,
   bmp,
+  mov,
+  mp4,
+  pdf,
   // One row a line, so that additions stay apart.
   ...models,
 ];

@@ -1,7 +1,18 @@
 import {inspect} from './inspect';
 import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
+import {closeSequence, openSequence, saveStill, still} from './stills';
 import {tile} from './tile';
 
 /** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
-export const JOBS = {inspect, preview, sideFileNames, thumbnail, tile};
+export const JOBS = {
+  inspect,
+  preview,
+  sideFileNames,
+  thumbnail,
+  tile,
+  openSequence,
+  still,
+  saveStill,
+  closeSequence,
+};

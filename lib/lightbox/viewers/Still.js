@@ -1,0 +1,8 @@
+import {PictureView} from '../../picture';
+import {useStillOnStage} from '../slots';
+
+/** A paused frame or a page, with the zoom and the study aids of any picture. */
+export default function Still({still, ...view}) {
+  useStillOnStage(still);
+  return <PictureView {...view} reference={still} />;
+}

@@ -1,0 +1,45 @@
+import {useImperativeHandle, useRef} from 'react';
+import Video from 'react-native-video';
+
+const PROGRESS_MS = 33;
+
+/**
+ * Plays the clip at `url`, stretched to its `style`. Its ref has `seek(seconds)`,
+ * for after `onReady`. `onTime(seconds)` follows the picture while it plays.
+ */
+export function VideoPlayer({
+  ref,
+  url,
+  playing,
+  loop,
+  style,
+  onReady,
+  onTime,
+  onEnd,
+  onError,
+}) {
+  const video = useRef(null);
+  useImperativeHandle(ref, () => ({
+    seek: (seconds) => video.current.seek(seconds, 0),
+  }));
+  return (
+    <Video
+      ref={video}
+      testID="video-player"
+      source={{uri: url}}
+      paused={!playing}
+      repeat={loop}
+      resizeMode="stretch"
+      // The artist's own music carries on.
+      disableFocus
+      mixWithOthers="mix"
+      progressUpdateInterval={PROGRESS_MS}
+      style={style}
+      onLoad={() => onReady()}
+      onProgress={({currentTime}) => onTime(currentTime)}
+      // It also comes at each turn of a loop.
+      onEnd={() => loop || onEnd()}
+      onError={() => onError()}
+    />
+  );
+}
