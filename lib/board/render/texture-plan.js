@@ -6,6 +6,7 @@ import {
   TEXTURE_BUDGET,
   textureBytes,
 } from '../../picture/texture-sizes';
+import {fitInside} from '../geometry';
 
 /** Smallest first. */
 export const SIZES = [64, 128, 256, 'thumbnail', 'preview'];
@@ -25,16 +26,17 @@ function tilesInView(item, reference, view, pixels) {
     Math.floor(Math.log2(longSide(reference) / pixels)),
   );
   const whole = levelSize(reference, level);
-  const across = item.w / whole.width;
-  const down = item.h / whole.height;
+  const picture = fitInside(item, reference.width / reference.height);
+  const across = picture.w / whole.width;
+  const down = picture.h / whole.height;
   const tiles = [];
   for (let row = 0; row * TILE_SIDE < whole.height; row++) {
     for (let column = 0; column * TILE_SIDE < whole.width; column++) {
       const size = {level, column, row};
       const {x, y, width, height} = tileRect(reference, size);
       const box = {
-        x: item.x + x * across,
-        y: item.y + y * down,
+        x: picture.x + x * across,
+        y: picture.y + y * down,
         w: width * across,
         h: height * down,
       };
