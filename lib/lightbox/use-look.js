@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {NO_AIDS} from '../picture';
 import {changePreferences} from './preferences';
-
-const NO_AIDS = {grayscale: false, posterize: null, grid: null, mirror: false};
 
 /** How pictures are shown. The aids last until the lightbox closes. */
 export function useLook() {

@@ -6,6 +6,7 @@ export {MAX_BYTES} from './limits';
 export {MediaError} from './media-error';
 export {default as MediaHost} from './MediaHost';
 export {
+  fitWithin,
   levelSize,
   PREVIEW_SIDE,
   THUMBNAIL_SIDE,

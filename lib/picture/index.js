@@ -1,9 +1,19 @@
+export {hasAids, NO_AIDS} from './aids';
 export {ensurePicture} from './cache';
 export {default as CameraView} from './CameraView';
-export {displaySize} from './display-size';
+export {aspectOf, displaySize} from './display-size';
+export {exportPicture} from './export-picture';
+export {lazySkia} from './lazy-skia';
 export {default as PictureView} from './PictureView';
+export {
+  editedSize,
+  isEdited,
+  NO_EDITS,
+  orient,
+  recipeKey,
+  recipeOf,
+  rotated,
+  unorient,
+} from './recipe';
 export {usePicture} from './use-picture';
 export {useStill, useStills} from './use-stills';
-
-export const aspectOf = ({width, height}) =>
-  width && height ? width / height : 1;

@@ -6,12 +6,11 @@
 import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
 
 import {picturePath} from './cache';
+import {decodeUrl} from './skia/decode';
 import {TEXTURE_BUDGET, textureBytes} from './texture-sizes';
 import {acquireUrl} from './urls';
 
 const LOADS_AT_ONCE = 3;
-// Android's Data.fromURI never settles when the file has just gone.
-const READ_TIMEOUT_MS = 20000;
 
 // Least recently released first.
 const entries = new Map();
@@ -24,29 +23,9 @@ export const imageKey = (reference, size) =>
     ? `${picturePath(reference, 'thumbnail')}@${size}`
     : picturePath(reference, size);
 
-// Android's Data.fromURI takes no data URL.
-const readData = async (url) =>
-  url.startsWith('data:')
-    ? Skia.Data.fromBase64(url.slice(url.indexOf(',') + 1))
-    : Skia.Data.fromURI(url);
-
 async function decode(reference, size) {
   const {loading, release} = acquireUrl(reference, size);
-  let timer;
-  try {
-    const url = await loading;
-    const data = await new Promise((resolve, reject) => {
-      timer = setTimeout(reject, READ_TIMEOUT_MS, new Error('Read timed out'));
-      readData(url).then(resolve, reject);
-    });
-    const image = Skia.Image.MakeImageFromEncoded(data);
-    data.dispose();
-    if (!image) throw new Error('Skia could not decode a cached picture');
-    return image;
-  } finally {
-    clearTimeout(timer);
-    release();
-  }
+  return loading.then(decodeUrl).finally(release);
 }
 
 function shrink(image, side) {

@@ -13,7 +13,8 @@ export function onKey(listener) {
     const usedByControl =
       (ACTIVATES_CONTROL.includes(key) &&
         target.matches('button:focus-visible, [role=switch], [role=radio]')) ||
-      (key.startsWith('Arrow') && target.matches('[role=slider]'));
+      (key.startsWith('Arrow') &&
+        target.matches('[role=slider], [role=application]'));
     if (usedByControl) return;
     const name = key.length === 1 ? key.toLowerCase() : key;
     const used = listener({

@@ -1,3 +1,5 @@
+import {writeBytes} from './files.web';
+
 /** Must resolve before any module that imports Skia is loaded. */
 export async function loadSkia() {
   const {LoadSkiaWeb} =
@@ -13,3 +15,7 @@ export function showPicture(view, picture) {
     gl.drawingBufferColorSpace = 'srgb';
   view.setPicture(picture);
 }
+
+/** Encodes a Skia image into a stored file. */
+export const saveImage = async (path, image, format, quality) =>
+  writeBytes(path, image.encodeToBytes(format, quality));

@@ -50,6 +50,11 @@ const DARK = {
 // The same in both themes, because they lie on or under a picture.
 const PICTURE = {
   pictureBacking: '#ffffff',
+  greyBacking: '#808080',
+  checkerBacking: '#cccccc',
+  guide: 'rgba(255, 255, 255, 0.9)',
+  guideEdge: 'rgba(0, 0, 0, 0.4)',
+  cropShade: 'rgba(16, 16, 16, 0.8)',
   badge: 'rgba(16, 16, 16, 0.8)',
   onBadge: '#fafafa',
   blackSurround: '#000000',

@@ -1,5 +1,13 @@
 import {useRef} from 'react';
 
+/** The way that each arrow key drags. */
+export const ARROWS = {
+  ArrowLeft: {x: -1, y: 0},
+  ArrowRight: {x: 1, y: 0},
+  ArrowUp: {x: 0, y: -1},
+  ArrowDown: {x: 0, y: 1},
+};
+
 /**
  * Props that make a view follow one finger or the mouse. Each handler is given
  * `{x, y, dx, dy}`: the place in the view as it lay at the start, and the way

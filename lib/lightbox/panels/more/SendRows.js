@@ -1,7 +1,13 @@
-import {mdiShareVariantOutline} from '@mdi/js';
+import {
+  mdiContentCopy,
+  mdiShareVariantOutline,
+  mdiTrayArrowDown,
+} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {exportPicture} from '../../../picture';
+import {copyImage} from '../../../platform/clipboard';
 import {shareFile} from '../../../platform/share';
 import Row from '../../../ui/Row';
 import Spinner from '../../../ui/Spinner';
@@ -12,12 +18,28 @@ import {originalFile} from './original-file';
 export default function SendRows({reference}) {
   const {t} = useTranslation('lightbox', {keyPrefix: 'more'});
   const [running, setRunning] = useState(null);
+  const isImage = reference.kind === 'image';
   const ways = [
     {
       name: 'share',
       icon: mdiShareVariantOutline,
       detail: t('shareDetail'),
       send: () => shareFile(originalFile(reference)),
+    },
+    isImage &&
+      copyImage && {
+        name: 'copyImage',
+        icon: mdiContentCopy,
+        send: () =>
+          copyImage(exportPicture(reference).then(({path}) => path)).then(() =>
+            showToast(t('imageCopied')),
+          ),
+      },
+    isImage && {
+      name: 'export',
+      icon: mdiTrayArrowDown,
+      detail: t('exportDetail'),
+      send: () => exportPicture(reference).then(shareFile),
     },
   ].filter(Boolean);
 

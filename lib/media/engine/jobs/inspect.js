@@ -57,6 +57,7 @@ export const inspect = ({thumbnailFolder}, job) =>
       width: source.width ?? null,
       height: source.height ?? null,
       animated: false,
+      lossless: Boolean(source.lossless),
       ...(picture?.measures ?? NO_PICTURE),
       ...source.facts,
     };

@@ -1,0 +1,15 @@
+import {mdiCircleHalfFull} from '@mdi/js';
+
+import {hasAids} from '../../../picture';
+import AidsPanel from './AidsPanel';
+import strings from './strings.json';
+
+export default {
+  name: 'aids',
+  place: 'bottom',
+  icon: mdiCircleHalfFull,
+  Content: AidsPanel,
+  when: ({kind}) => kind !== 'model3d',
+  marked: ({aids}) => hasAids(aids),
+  strings,
+};

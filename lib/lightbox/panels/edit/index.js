@@ -1,0 +1,12 @@
+import {mdiCropRotate} from '@mdi/js';
+
+import strings from './strings.json';
+
+export default {
+  name: 'edit',
+  place: 'bottom',
+  icon: mdiCropRotate,
+  route: 'Editor',
+  when: ({kind}) => kind === 'image',
+  strings,
+};

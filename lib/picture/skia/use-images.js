@@ -1,0 +1,40 @@
+import {useEffect, useEffectEvent, useReducer, useState} from 'react';
+
+import {acquireImage, imageKey, peekImage} from '../skia-images';
+
+/**
+ * Holds the images of `pieces`, and renders again as each one arrives. Returns a
+ * function that gives the pieces, each with its `image` if that has loaded.
+ */
+export function usePieces(reference, pieces) {
+  const [, arrived] = useReducer((count) => count + 1, 0);
+  const key = pieces.map(({size}) => imageKey(reference, size)).join();
+  const acquire = useEffectEvent(() =>
+    pieces.map(({size}) => ({
+      shown: peekImage(reference, size),
+      ...acquireImage(reference, size),
+    })),
+  );
+  useEffect(() => {
+    let wanted = true;
+    const held = acquire();
+    held.forEach(({loading, shown}) =>
+      // Where a piece fails, the softer one under it stays.
+      loading.then(() => wanted && !shown && arrived()).catch(() => {}),
+    );
+    return () => {
+      wanted = false;
+      held.forEach(({release}) => release());
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
+  }, [key]);
+  return () =>
+    pieces.map(({size, rect}) => ({rect, image: peekImage(reference, size)}));
+}
+
+/** State for an image, which is disposed once another has taken its place. */
+export function useOwnedImage() {
+  const [image, setImage] = useState(null);
+  useEffect(() => () => image?.dispose(), [image]);
+  return [image, setImage];
+}
