@@ -98,6 +98,8 @@ export default function PictureView({
       </CameraView>
       {(hasCanvas || detail) && (
         <ReferenceLayers
+          // What was drawn before an edit has the wrong shape.
+          key={JSON.stringify(reference.editRecipe ?? null)}
           {...{reference, stage, fit, camera, settled, aids, animate, paused}}
           whole={hasCanvas && (drawn ? 'shown' : 'hidden')}
           detail={detail}

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useReducer, useState} from 'react';
+import {useEffect, useReducer, useState} from 'react';
 
 import {acquireImage, imageKey, peekImage} from '../skia-images';
 
@@ -9,27 +9,25 @@ import {acquireImage, imageKey, peekImage} from '../skia-images';
 export function usePieces(reference, pieces) {
   const [, arrived] = useReducer((count) => count + 1, 0);
   const key = pieces.map(({size}) => imageKey(reference, size)).join();
-  const acquire = useEffectEvent(() =>
-    pieces.map(({size}) => ({
-      shown: peekImage(reference, size),
-      ...acquireImage(reference, size),
-    })),
-  );
+  const getPieces = () =>
+    pieces.map(({size, rect}) => ({rect, image: peekImage(reference, size)}));
+  const shown = getPieces();
   useEffect(() => {
     let wanted = true;
-    const held = acquire();
-    held.forEach(({loading, shown}) =>
+    const held = pieces.map(({size}) => acquireImage(reference, size));
+    held.forEach(({loading}, index) =>
       // Where a piece fails, the softer one under it stays.
-      loading.then(() => wanted && !shown && arrived()).catch(() => {}),
+      loading
+        .then(() => wanted && !shown[index].image && arrived())
+        .catch(() => {}),
     );
     return () => {
       wanted = false;
       held.forEach(({release}) => release());
     };
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the pieces
   }, [key]);
-  return () =>
-    pieces.map(({size, rect}) => ({rect, image: peekImage(reference, size)}));
+  return getPieces;
 }
 
 /** State for an image, which is disposed once another has taken its place. */
