@@ -4,6 +4,12 @@
 // Players report a frame's own time, rounded down to the millisecond.
 const ROUNDING = 0.001;
 
+/** On the clock of a player, which may put the first frame at another `start`. */
+export function startingAt({times, end}, start = times[0]) {
+  const shift = start - times[0];
+  return {times: times.map((time) => time + shift), end: end + shift};
+}
+
 /** Where to seek a player, so that no rounding lands on a neighbour. */
 export const middleOfFrame = ({times, end}, number) =>
   (times[number] + (times[number + 1] ?? end)) / 2;

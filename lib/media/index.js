@@ -1,5 +1,5 @@
 export {previewPath, thumbnailPath, tilePath} from './cache-paths';
-export {frameAt, middleOfFrame} from './frame-times';
+export {frameAt, middleOfFrame, startingAt} from './frame-times';
 export {mediaPageUrl} from './host';
 export {ImageDecoder} from './image-decoder';
 export {MAX_BYTES} from './limits';

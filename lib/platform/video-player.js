@@ -5,7 +5,8 @@ const PROGRESS_MS = 33;
 
 /**
  * Plays the clip at `url`, stretched to its `style`. Its ref has `seek(seconds)`,
- * for after `onReady`. `onTime(seconds)` follows the picture while it plays.
+ * for after `onReady(start)`, which gives the first frame's time where it is known.
+ * `onTime(seconds)` follows the picture while it plays.
  */
 export function VideoPlayer({
   ref,

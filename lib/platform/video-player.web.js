@@ -1,4 +1,4 @@
-import {useEffect, useImperativeHandle, useRef} from 'react';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 
 const FILL = {width: '100%', height: '100%', objectFit: 'fill'};
@@ -29,14 +29,22 @@ export function VideoPlayer({
     return () => element.pause();
   }, [playing]);
 
+  const onFrame = useEffectEvent((seconds, first) =>
+    first ? onReady(seconds) : onTime(seconds),
+  );
   useEffect(() => {
     const element = video.current;
-    let request = element.requestVideoFrameCallback(function shown(_, frame) {
-      onTime(frame.mediaTime);
-      request = element.requestVideoFrameCallback(shown);
-    });
+    let request;
+    const watch = (first) => {
+      request = element.requestVideoFrameCallback((_, {mediaTime}) => {
+        onFrame(mediaTime, first);
+        watch(false);
+      });
+    };
+    watch(true);
     return () => element.cancelVideoFrameCallback(request);
-  }, [onTime]);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
+  }, [url]);
 
   return (
     <View style={style}>
@@ -52,9 +60,7 @@ export function VideoPlayer({
         disablePictureInPicture
         style={FILL}
         // With a sound track that it knows, an unknown codec loads with no size.
-        onLoadedMetadata={({target}) =>
-          target.videoWidth > 0 ? onReady() : onError()
-        }
+        onLoadedMetadata={({target}) => target.videoWidth > 0 || onError()}
         onEnded={() => onEnd()}
         onError={() => onError()}
       />

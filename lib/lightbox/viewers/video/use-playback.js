@@ -1,6 +1,6 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
-import {frameAt, middleOfFrame} from '../../../media';
+import {frameAt, middleOfFrame, startingAt} from '../../../media';
 import {clamp} from '../../stage/geometry';
 
 /**
@@ -11,13 +11,14 @@ export function usePlayback(stills) {
   const player = useRef(null);
   const [{number, playing}, setState] = useState({number: 0, playing: false});
   const [loop, setLoop] = useState(false);
-  const [status, setStatus] = useState('loading');
+  // The frames' times as the player counts them, once it is ready.
+  const [clock, setClock] = useState(null);
+  const [playable, setPlayable] = useState(true);
   const {last} = stills;
 
   useEffect(() => {
-    if (status === 'ready' && !playing)
-      player.current.seek(middleOfFrame(stills, number));
-  }, [stills, status, playing, number]);
+    if (clock && !playing) player.current?.seek(middleOfFrame(clock, number));
+  }, [clock, playing, number]);
 
   const pauseAt = (choose) =>
     setState((old) => ({
@@ -27,25 +28,23 @@ export function usePlayback(stills) {
   const pause = () => pauseAt((current) => current);
 
   function play() {
-    if (status === 'failed') return;
+    if (!playable) return;
     const start = number === last ? 0 : number;
-    if (start !== number) player.current?.seek(middleOfFrame(stills, start));
+    if (clock && start !== number)
+      player.current.seek(middleOfFrame(clock, start));
     setState({number: start, playing: true});
   }
 
-  const onTime = useCallback(
-    (seconds) =>
-      setState((old) =>
-        old.playing ? {...old, number: frameAt(stills, seconds)} : old,
-      ),
-    [stills],
-  );
+  const onTime = (seconds) =>
+    setState((old) =>
+      old.playing && clock ? {...old, number: frameAt(clock, seconds)} : old,
+    );
 
   return {
     number,
     playing,
     loop,
-    playable: status !== 'failed',
+    playable,
     pause,
     toggle: playing ? pause : play,
     toggleLoop: () => setLoop((old) => !old),
@@ -56,11 +55,11 @@ export function usePlayback(stills) {
       playing,
       loop,
       onTime,
-      onReady: () => setStatus('ready'),
+      onReady: (start) => setClock(startingAt(stills, start)),
       onEnd: () =>
         setState((old) => (old.playing ? {number: last, playing: false} : old)),
       onError() {
-        setStatus('failed');
+        setPlayable(false);
         pause();
       },
     },

@@ -10,6 +10,20 @@ const NEAR = 30;
 // Decoders round times to microseconds.
 const TOLERANCE = 1e-5;
 
+const HD_HEIGHT = 720;
+
+/**
+ * Players take a clip below HD that names no colour matrix as BT.601. mediabunny
+ * takes BT.709, which would shift its greens and reds at every pause.
+ */
+async function assumePlayersColors(track) {
+  const config = await track.getDecoderConfig();
+  if (!config.colorSpace?.matrix && config.codedHeight < HD_HEIGHT) {
+    const colorSpace = {...config.colorSpace, matrix: 'smpte170m'};
+    track.getDecoderConfig = async () => ({...config, colorSpace});
+  }
+}
+
 /**
  * Exact frames through WebCodecs, or null when that cannot decode the track.
  * The decoder stays where it is, so a step forward costs one frame. A step back
@@ -19,6 +33,7 @@ export async function openDecoder(track, {times}, size) {
   if (!globalThis.VideoDecoder || !(await track.canDecode())) {
     return null;
   }
+  await assumePlayersColors(track);
   const sink = new VideoSampleSink(track);
   const fitting = Math.floor(KEPT_BYTES / (4 * size.width * size.height));
   const room = Math.max(1, Math.min(MAX_KEPT, fitting));

@@ -1,5 +1,14 @@
-import {middleOfFrame} from '../../frame-times';
+import {middleOfFrame, startingAt} from '../../frame-times';
 import {unreadable} from '../../media-error';
+
+const FIRST_FRAME_WAIT_MS = 3000;
+
+/** The element's own time for the first frame, where it tells. */
+const firstFrameTime = (video) =>
+  new Promise((resolve) => {
+    video.requestVideoFrameCallback?.((_, frame) => resolve(frame.mediaTime));
+    setTimeout(resolve, FIRST_FRAME_WAIT_MS);
+  });
 
 /** Resolves to whether `event` came, rather than an error. */
 const outcome = (video, event) =>
@@ -22,6 +31,7 @@ export async function openElement(url, timeline) {
     video.load();
   };
   const loaded = outcome(video, 'loadedmetadata');
+  const started = firstFrameTime(video);
   const options = {muted: true, playsInline: true, preload: 'auto', src: url};
   Object.assign(video, options).load();
   // With a sound track that it knows, it loads and has no size.
@@ -31,11 +41,12 @@ export async function openElement(url, timeline) {
   }
   // `paint` chooses its filter by this.
   video.width = video.videoWidth;
+  const clock = startingAt(timeline, await started);
 
   return {
     async at(number) {
       const arrived = outcome(video, 'seeked');
-      video.currentTime = middleOfFrame(timeline, number);
+      video.currentTime = middleOfFrame(clock, number);
       if (!(await arrived)) {
         throw unreadable(video.error.message);
       }

@@ -1,11 +1,28 @@
 import {EncodedPacketSink} from 'mediabunny';
 
 import {unreadable} from '../../media-error';
+import {boxesIn} from '../formats/boxes';
 import {cutOff} from '../formats/bytes';
-import {readTrimmedEnd} from './trim';
+import {trimmedEndOf} from './trim';
 
 const METADATA = {metadataOnly: true};
 const PACKETS_BETWEEN_CHECKS = 5000;
+
+/** The index of the file, which can be whole while its frames are not. */
+async function readMovieBox(file) {
+  let movie = new Uint8Array();
+  for (let at = 0; at + 16 <= file.size;) {
+    const head = await file.read(at, at + 16);
+    const [{type, start, end}] = boxesIn(head, 0, file.size - at);
+    if (type === 'moov') {
+      movie = await file.read(at + start, at + end);
+    } else if (type === 'mdat' && at + end > file.size) {
+      throw cutOff();
+    }
+    at += Math.max(start, end);
+  }
+  return movie;
+}
 
 /**
  * From the sample table: `times`, the second at which each frame appears, and
@@ -13,10 +30,9 @@ const PACKETS_BETWEEN_CHECKS = 5000;
  */
 export async function readTimeline(track, file, job) {
   const sink = new EncodedPacketSink(track);
-  const trimmedEnd = await readTrimmedEnd(file, track.id);
+  const trimmedEnd = trimmedEndOf(await readMovieBox(file), track.id);
   const times = [];
   let end = 0;
-  let last;
   for await (const packet of sink.packets(undefined, undefined, METADATA)) {
     const {timestamp, duration} = packet;
     if (timestamp >= 0 && timestamp < trimmedEnd) {
@@ -27,14 +43,9 @@ export async function readTimeline(track, file, job) {
         job.stillWorking();
       }
     }
-    last = packet;
   }
   if (times.length === 0) {
     throw unreadable('The video has no frames');
-  }
-  // The table can be whole while the frames that it points to are not.
-  if (!(await sink.getPacket(last.timestamp))) {
-    throw cutOff();
   }
   return {times: times.sort((a, b) => a - b), end};
 }

@@ -3,21 +3,8 @@
 import {boxesIn} from '../formats/boxes';
 import {viewOf} from '../formats/bytes';
 
-async function readMovieBox(file) {
-  for (let at = 0; at + 8 <= file.size;) {
-    const head = await file.read(at, at + 16);
-    const [{type, start, end}] = boxesIn(head, 0, file.size - at);
-    if (type === 'moov') {
-      return file.read(at + start, at + end);
-    }
-    at += Math.max(start, end);
-  }
-  return new Uint8Array();
-}
-
-/** The second at which a track's edit list ends, or Infinity without one. */
-export async function readTrimmedEnd(file, trackId) {
-  const bytes = await readMovieBox(file);
+/** From a `moov` box: the second at which a track's edits end, or Infinity. */
+export function trimmedEndOf(bytes, trackId) {
   const view = viewOf(bytes);
   const child = (parent, wanted) =>
     parent &&
