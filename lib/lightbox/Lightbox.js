@@ -8,6 +8,7 @@ import {useLayer} from '../ui/layers';
 import Panel from '../ui/Panel';
 import PanelLayout from '../ui/PanelLayout';
 import {useKeepAwake} from '../ui/use-keep-awake';
+import {useWide} from '../ui/use-wide';
 import Controls from './chrome/Controls';
 import {LightboxContext} from './context';
 import {PANELS} from './panels';
@@ -38,6 +39,7 @@ export default function Lightbox({sequence, view, onClose}) {
 
   const panels = PANELS.filter(({when}) => when?.(reference) ?? true);
   const panel = panels.find(({name}) => name === panelName);
+  const overSheet = !useWide() && Boolean(panel);
   const closePanel = () => setPanelName(null);
   const toggle = ({name, route}) =>
     route
@@ -93,13 +95,18 @@ export default function Lightbox({sequence, view, onClose}) {
             </Panel>
           )
         }>
-        <Stage sequence={sequence} stage={stage} />
+        <Stage
+          sequence={sequence}
+          stage={stage}
+          onSwipeDown={overSheet ? closePanel : onClose}
+        />
         <Controls
           shown={controlsShown}
           sequence={sequence}
           stage={stage}
           panels={panels}
           openPanel={panel}
+          overSheet={overSheet}
         />
       </PanelLayout>
     </LightboxContext>

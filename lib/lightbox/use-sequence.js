@@ -1,7 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
 
-import {getReferences, listReferenceIds, onChange} from '../db';
+import {listReferenceIds, onChange} from '../db';
 import {useQuery} from '../state/use-query';
+import {createRowReader} from './row-reader';
 import * as sequence from './sequence';
 
 // Rows are read well ahead of the pictures, so that a held key never waits.
@@ -9,22 +10,6 @@ const ROWS_AROUND = 8;
 const PAGES = [-1, 0, 1, 2];
 // The list can be 100,000 ids, and a note is saved at every key.
 const RELIST_MS = 400;
-
-/** Keeps an unchanged row's object, so that its picture is not drawn again. */
-function createRowReader() {
-  let known = new Map();
-  return async (ids) => {
-    const rows = await getReferences(ids);
-    // Null stands for a row that is gone, or locked away.
-    const next = new Map(ids.map((id) => [id, null]));
-    rows.forEach((row) => {
-      const old = known.get(row.id);
-      next.set(row.id, JSON.stringify(old) === JSON.stringify(row) ? old : row);
-    });
-    known = next;
-    return next;
-  };
-}
 
 /** The references of a view around the one on show, and the ways to move. */
 export function useSequence(firstId, view) {

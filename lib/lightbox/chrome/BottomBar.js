@@ -1,51 +1,103 @@
 import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import Animated from 'react-native-reanimated';
 
 import IconButton from '../../ui/IconButton';
+import {RADIUS, SHADOW} from '../../ui/theme';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
+import {viewerOf} from '../viewers';
 import Actions from './Actions';
+import Filmstrip from './Filmstrip';
 import Scrim from './Scrim';
+import ZoomButtons from './ZoomButtons';
 
-const styles = {
+const ONE_ROW_FROM = 800;
+const styles = StyleSheet.create({
+  bottom: {pointerEvents: 'box-none'},
   bar: {padding: 4, gap: 2},
-  paging: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  strip: {flex: 1},
-};
+  row: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  middle: {flex: 1, alignItems: 'center'},
+  floating: {
+    alignSelf: 'flex-end',
+    zIndex: 1,
+    margin: 8,
+    borderRadius: RADIUS,
+    ...SHADOW,
+  },
+});
 
-/** Above a sheet it is `compact`, and leaves the room to the picture. */
+/**
+ * One row where there is room. Otherwise the actions go under the filmstrip and
+ * the zoom floats above it; and over a sheet, both give way to the picture.
+ */
 export default function BottomBar({
   sequence,
+  stage,
   panels,
   openPanel,
-  compact,
+  overSheet,
   insets,
+  fading,
 }) {
   const {t} = useTranslation('lightbox');
-  const {run} = useLightbox();
+  const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const {reference, run, show} = useLightbox();
   const viewerBar = useSlot('bar');
+  const oneRow = stage.frame.stage.width >= ONE_ROW_FROM * fontScale;
+  const stacked = !oneRow && !overSheet;
+  const actions = <Actions panels={panels} openPanel={openPanel} />;
+  const zoom = !viewerOf(reference).ownsGestures && (
+    <ZoomButtons stage={stage} />
+  );
   return (
-    <Scrim edge="bottom" style={insets}>
-      <View style={styles.bar}>
-        {viewerBar}
-        <View style={styles.paging}>
-          <IconButton
-            icon={mdiChevronLeft}
-            label={t('commands.previous')}
-            disabled={!sequence.hasPrevious}
-            onPress={() => run('previous')}
-          />
-          <View style={styles.strip} />
-          <IconButton
-            icon={mdiChevronRight}
-            label={t('commands.next')}
-            disabled={!sequence.hasNext}
-            onPress={() => run('next')}
-          />
-        </View>
-        {!compact && <Actions panels={panels} openPanel={openPanel} />}
-      </View>
-    </Scrim>
+    <View style={styles.bottom}>
+      {stacked && zoom && (
+        <Animated.View
+          style={[
+            styles.floating,
+            {backgroundColor: colors.panel, right: insets.paddingRight},
+            fading,
+          ]}>
+          {zoom}
+        </Animated.View>
+      )}
+      <Animated.View style={fading}>
+        <Scrim edge="bottom" style={insets}>
+          <View style={styles.bar}>
+            {viewerBar}
+            <View style={styles.row}>
+              <IconButton
+                icon={mdiChevronLeft}
+                label={t('commands.previous')}
+                disabled={!sequence.hasPrevious}
+                onPress={() => run('previous')}
+              />
+              {overSheet ? (
+                <View style={styles.middle}>{zoom}</View>
+              ) : (
+                <Filmstrip
+                  ids={sequence.ids}
+                  index={sequence.index}
+                  onPress={show}
+                />
+              )}
+              <IconButton
+                icon={mdiChevronRight}
+                label={t('commands.next')}
+                disabled={!sequence.hasNext}
+                onPress={() => run('next')}
+              />
+              {oneRow && actions}
+              {oneRow && zoom}
+            </View>
+            {stacked && actions}
+          </View>
+        </Scrim>
+      </Animated.View>
+    </View>
   );
 }

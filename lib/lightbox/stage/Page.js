@@ -1,26 +1,35 @@
 import {memo, useMemo} from 'react';
-import {View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {viewerOf} from '../viewers';
 import image from '../viewers/image';
 
+// How much a picture has shrunk when it is pulled down by the stage's height.
+const SHRINK = 0.4;
 const styles = {page: {position: 'absolute', top: 0, overflow: 'hidden'}};
 
-/** One reference on the pager's track. Only the `active` one gets its own viewer. */
-function Page({left, fitWidth, fitHeight, ...props}) {
+/** One reference at its `place` on the track. Only the `active` one has its own viewer. */
+function Page({place, span, position, lift, fitWidth, fitHeight, ...props}) {
   const {reference, active, stage} = props;
   const {Viewer} = active ? viewerOf(reference) : image;
   const fit = useMemo(
     () => ({width: fitWidth, height: fitHeight}),
     [fitWidth, fitHeight],
   );
+  const moved = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: -position.get() * span},
+      {translateY: lift.get()},
+      {scale: 1 - (SHRINK * Math.max(0, lift.get())) / stage.height},
+    ],
+  }));
   return (
-    <View
+    <Animated.View
       testID={active ? 'current-page' : 'ready-page'}
       aria-hidden={!active}
-      style={[styles.page, stage, {left}]}>
+      style={[styles.page, stage, {left: place * span}, moved]}>
       <Viewer {...props} fit={fit} />
-    </View>
+    </Animated.View>
   );
 }
 

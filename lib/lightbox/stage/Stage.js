@@ -1,15 +1,26 @@
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+} from 'react-native-gesture-handler';
 import {useTheme} from 'react-native-paper';
+import {useSharedValue} from 'react-native-reanimated';
 
 import {displaySize} from '../../picture';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
+import {viewerOf} from '../viewers';
 import {fitInside, FITTED} from './geometry';
 import Page from './Page';
+import {useDrag} from './use-drag';
+import {useTaps} from './use-taps';
+import {useTrack} from './use-track';
+import {useWheel} from './use-wheel';
 
-const GAP = 24;
 const styles = StyleSheet.create({
   stage: {flex: 1, overflow: 'hidden'},
+  pages: {flex: 1},
   overlay: {...StyleSheet.absoluteFill, pointerEvents: 'box-none'},
 });
 
@@ -22,12 +33,27 @@ function Overlay({stage: {frame, camera, settled}}) {
   );
 }
 
-export default function Stage({sequence, stage}) {
+/** The pictures, and every gesture on them. */
+export default function Stage({sequence, stage, onSwipeDown}) {
   const {colors} = useTheme();
-  const {look} = useLightbox();
+  const {reference: current, look, run, openPanel} = useLightbox();
   const {frame, cameras, settled} = stage;
-  const span = frame.stage.width + GAP;
-  const backgroundColor = colors[look.surround];
+  const viewRef = useRef(null);
+  const track = useTrack(sequence, frame.stage.width);
+  const lift = useSharedValue(0);
+
+  const enabled = !viewerOf(current).ownsGestures;
+  const drag = useDrag({
+    enabled,
+    stage,
+    track,
+    lift,
+    onClose: onSwipeDown,
+    onInfo: () => openPanel('info'),
+  });
+  const taps = useTaps({enabled, stage, onTap: () => run('toggleControls')});
+  const gesture = useCompetingGestures(drag, taps);
+  useWheel(viewRef, stage, enabled);
 
   const renderPage = ({reference, offset}) => {
     const active = offset === 0;
@@ -39,7 +65,10 @@ export default function Stage({sequence, stage}) {
         key={reference.id}
         reference={reference}
         active={active}
-        left={offset * span}
+        place={track.turns + offset}
+        span={track.span}
+        position={track.position}
+        lift={lift}
         stage={frame.stage}
         fitWidth={fit.width}
         fitHeight={fit.height}
@@ -53,10 +82,15 @@ export default function Stage({sequence, stage}) {
 
   return (
     <View
+      ref={viewRef}
       testID="stage"
       onLayout={stage.onLayout}
-      style={[styles.stage, {backgroundColor}]}>
-      {sequence.pages.map(renderPage)}
+      style={[styles.stage, {backgroundColor: colors[look.surround]}]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.pages}>
+          {sequence.pages.map(renderPage)}
+        </View>
+      </GestureDetector>
       <Overlay stage={stage} />
     </View>
   );
