@@ -73,6 +73,12 @@ describeWithFfmpeg.each(HOST_NAMES)('video in %s', (host) => {
     expect(durationMs).toBe(2000);
   });
 
+  test('a clip that fades in has its middle frame on its tile', async () => {
+    const {buffer} = makeVideo('a.mp4', {encode: `-vf fade=in:0:8 ${H264}`});
+    const {thumbnail} = await engine.inspect(buffer);
+    expect(matchingFrames(thumbnail, framesOf(buffer))).toEqual([20]);
+  });
+
   test('an unknown codec imports, with a card that no search finds', async () => {
     const found = await engine.inspect(makeUnplayableVideo('a.mov').buffer);
     expect(found).toMatchObject({

@@ -1,7 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {frameAt, middleOfFrame, startingAt} from '../../../media';
 import {clamp} from '../../stage/geometry';
+
+const CATCH_UP_MS = 400;
 
 /**
  * Which frame is on show, and whether the clip plays. While it plays, the number
@@ -16,9 +18,33 @@ export function usePlayback(stills) {
   const [playable, setPlayable] = useState(true);
   const {last} = stills;
 
+  // The frame that the player was last sent to, or null once it has played on.
+  const sought = useRef(0);
+  const seek = useCallback(
+    (wanted) => {
+      if (!clock || sought.current === wanted) return;
+      sought.current = wanted;
+      player.current?.seek(middleOfFrame(clock, wanted));
+    },
+    [clock],
+  );
+
+  // A player decodes from a key frame at every seek, which would slow stepping.
+  // The engine's frame covers it then, so it catches up afterwards.
+  const previous = useRef(number);
   useEffect(() => {
-    if (clock && !playing) player.current?.seek(middleOfFrame(clock, number));
-  }, [clock, playing, number]);
+    const stepped = Math.abs(number - previous.current) === 1;
+    previous.current = number;
+    if (playing) {
+      sought.current = null;
+    } else if (stepped && stills.drawable) {
+      const timer = setTimeout(seek, CATCH_UP_MS, number);
+      return () => clearTimeout(timer);
+    } else {
+      seek(number);
+    }
+    return undefined;
+  }, [stills, seek, playing, number]);
 
   const pauseAt = (choose) =>
     setState((old) => ({
@@ -30,8 +56,7 @@ export function usePlayback(stills) {
   function play() {
     if (!playable) return;
     const start = number === last ? 0 : number;
-    if (clock && start !== number)
-      player.current.seek(middleOfFrame(clock, start));
+    seek(start);
     setState({number: start, playing: true});
   }
 

@@ -4,7 +4,7 @@ import {CustomSource, Input, MP4, QTFF} from 'mediabunny';
 
 import {checkPixels} from '../../limits';
 import {MediaError, unreadable} from '../../media-error';
-import {paint} from '../canvas';
+import {paint, pixelsOf} from '../canvas';
 import {standInPicture} from '../stand-in-picture';
 import {openDecoder} from '../video/decoder-frames';
 import {openElement} from '../video/element-frames';
@@ -19,6 +19,14 @@ const CODEC_NAMES = [
   [/^mp4v$/, 'MPEG-4 Part 2'],
   [/^rle $/, 'QuickTime Animation'],
 ];
+
+const SKETCH = {width: 16, height: 16};
+const BLANK_RANGE = 16;
+
+function isBlank(canvas) {
+  const {data} = pixelsOf(canvas);
+  return data.every((level, i) => Math.abs(level - data[i % 4]) < BLANK_RANGE);
+}
 
 async function codecOf(track) {
   const id = `${(await track.getCodec()) ?? (await track.getInternalCodecId())}`;
@@ -54,11 +62,19 @@ async function openTrack(input, file, job) {
     return paint({image: await frames.at(number)}, whole, rect);
   }
 
+  // Many clips fade in, and a blank tile tells nothing.
+  async function drawPoster(whole) {
+    if (!isBlank(await draw(0, SKETCH))) {
+      return draw(0, whole);
+    }
+    return draw(Math.floor(times.length / 2), whole);
+  }
+
   return {
     ...size,
     opaque: true,
     facts,
-    decode: async (whole) => ({image: await draw(0, whole)}),
+    decode: async (whole) => ({image: await drawPoster(whole)}),
     ...(!frames && standInPicture(mdiFilmstripOff, facts)),
     sequence: {...timeline, first: 0, count: times.length, drawable: !!frames},
     still: (number) => ({
