@@ -81,7 +81,7 @@ export function boundsOn({stage, fit}, {x, y, zoom}) {
   };
 }
 
-// Two pictures' previews ahead and behind fit the texture budget beside these.
+// These fit the texture budget beside the previews of four pages.
 const MAX_TILES_ON_STAGE = 20;
 
 /** The tiles that are on stage, or none while the preview is sharp enough. */

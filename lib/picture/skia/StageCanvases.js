@@ -7,7 +7,11 @@ import {boundsOn, rectOf} from '../pieces';
 import SceneCanvas from './SceneCanvas';
 
 const CRISP_FROM = 2;
-const styles = {hidden: {opacity: 0}};
+const styles = {
+  hidden: {opacity: 0},
+  // Two scales never cancel exactly, and a browser would blur by what is left.
+  detail: {imageRendering: 'pixelated'},
+};
 
 export function WholeCanvas({stage, fit, camera, hidden, ...scene}) {
   return (
@@ -39,7 +43,7 @@ export function DetailCanvas({stage, fit, camera, settled, ...scene}) {
           y: onScreenPixel(bounds.y),
         }}
         crisp={(bounds.width * scale) / scene.whole.width >= CRISP_FROM}
-        style={{transform}}
+        style={[styles.detail, {transform}]}
       />
     </CameraView>
   );

@@ -1,3 +1,4 @@
 import ImageViewer from './ImageViewer';
+import strings from './strings.json';
 
-export default {kind: 'image', Viewer: ImageViewer};
+export default {kind: 'image', Viewer: ImageViewer, strings};
