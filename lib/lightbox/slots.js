@@ -1,7 +1,9 @@
 // Lets a viewer or a panel keep its state in one component, and still draw in
 // another part of the lightbox.
 import {useLayoutEffect, useSyncExternalStore} from 'react';
+import {View} from 'react-native';
 
+import {raiseToasts} from '../ui/toasts';
 import {useLightbox} from './context';
 
 export function createSlot() {
@@ -35,7 +37,9 @@ function useFill(name, content) {
 
 /** Shows its children on the bottom scrim, where no touch reaches the stage. */
 export function ViewerBar({children}) {
-  useFill('bar', children);
+  useLayoutEffect(() => () => raiseToasts(0), []);
+  const onLayout = ({nativeEvent}) => raiseToasts(nativeEvent.layout.height);
+  useFill('bar', <View onLayout={onLayout}>{children}</View>);
   return null;
 }
 

@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from './Button';
 import Fade from './Fade';
 import {darkTheme, RADIUS, SHADOW, TARGET} from './theme';
-import {hideToast, useHostedToast} from './toasts';
+import {hideToast, useHostedToast, useToastRaise} from './toasts';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
 
 export default function ToastHost() {
   const toast = useHostedToast();
+  const raise = useToastRaise();
   const {bottom} = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
@@ -51,7 +52,7 @@ export default function ToastHost() {
     toast.action.onPress();
   };
   return (
-    <View style={[styles.frame, {bottom: bottom + LIFT}]}>
+    <View style={[styles.frame, {bottom: bottom + LIFT + raise}]}>
       <Fade role="alert" aria-live="polite" style={styles.toast}>
         <ThemeProvider theme={darkTheme}>
           <Text variant="bodyMedium" style={styles.message}>

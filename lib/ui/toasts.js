@@ -2,7 +2,7 @@
 // the app raises while a dark scope is open is dark too.
 import {useEffect, useId, useSyncExternalStore} from 'react';
 
-let state = {toast: null, hosts: []};
+let state = {toast: null, hosts: [], raise: 0};
 const listeners = new Set();
 
 function update(changes) {
@@ -20,6 +20,12 @@ export const showToast = (message, action) =>
   update({toast: {message, action}});
 
 export const hideToast = () => update({toast: null});
+
+/** Toasts go `raise` dp higher, over a bar that must stay in reach. */
+export const raiseToasts = (raise) => update({raise});
+
+export const useToastRaise = () =>
+  useSyncExternalStore(subscribe, () => state.raise);
 
 /** Makes the caller a host. Returns the toast when it is this host's to show. */
 export function useHostedToast() {

@@ -34,14 +34,21 @@ const CLIPS = {
   'a trimmed end': () => trimmedTo(makeVideo('a.mp4'), 1200),
 };
 
+// A video element stops these where their last frame starts.
+const END_AT_LAST_FRAME = ['a variable rate', 'fragments'];
+
 describeWithFfmpeg.each(HOST_NAMES)('video in %s', (host) => {
   const engine = setUpEngine(host);
 
   /** Steps forward, jumps and steps back, then saves frame 10. */
-  async function expectExactFrames(video, {path, width, height, frameCount}) {
+  async function expectExactFrames(
+    video,
+    {path, width, height, frameCount},
+    outOfReach = 0,
+  ) {
     const frames = framesOf(video);
     expect(frameCount).toBe(frames.length);
-    const last = frames.length - 1;
+    const last = frames.length - 1 - outOfReach;
     for (const wanted of [0, 1, 2, 9, 10, 11, last, last - 1, 16, 15, 14]) {
       const number = Math.min(wanted, last);
       const still = await engine.call('still', path, number);
@@ -63,7 +70,29 @@ describeWithFfmpeg.each(HOST_NAMES)('video in %s', (host) => {
       width: kind === 'rotation' ? 180 : 320,
     });
     expect(matchingFrames(found.thumbnail, framesOf(buffer))).toEqual([0]);
-    await expectExactFrames(buffer, found);
+    const endsEarly =
+      host === 'bare webview' && END_AT_LAST_FRAME.includes(kind);
+    await expectExactFrames(buffer, found, endsEarly ? 1 : 0);
+  });
+
+  test('a frame is right or refused, also where a player cannot reach it', async () => {
+    const {buffer} = CLIPS.fragments();
+    const {path} = await engine.inspect(buffer);
+    const outcome = await engine.call('still', path, 39).then(
+      (still) => matchingFrames(bytesOf(still), framesOf(buffer)),
+      ({code}) => code,
+    );
+    expect([[39], 'unreadable']).toContainEqual(outcome);
+  });
+
+  test('a clip too long to read whole is read by ranges', async () => {
+    const {buffer} = makeVideo('a.mp4');
+    const padding = Buffer.alloc(17 * 2 ** 20);
+    padding.writeUInt32BE(padding.length);
+    padding.write('free', 4);
+    const {path} = await engine.inspect(Buffer.concat([buffer, padding]));
+    const still = await engine.call('still', path, 25);
+    expect(matchingFrames(bytesOf(still), framesOf(buffer))).toEqual([25]);
   });
 
   test('a small clip that names no colour matrix keeps its green', async () => {

@@ -1,13 +1,14 @@
-import {middleOfFrame, startingAt} from '../../frame-times';
+import {frameAt, middleOfFrame, startingAt} from '../../frame-times';
 import {unreadable} from '../../media-error';
 
-const FIRST_FRAME_WAIT_MS = 3000;
+const FRAME_WAIT_MS = 3000;
 
-/** The element's own time for the first frame, where it tells. */
-const firstFrameTime = (video) =>
+/** Resolves when the next frame can be drawn, to its time where that is told. */
+const nextFrame = (video) =>
   new Promise((resolve) => {
-    video.requestVideoFrameCallback?.((_, frame) => resolve(frame.mediaTime));
-    setTimeout(resolve, FIRST_FRAME_WAIT_MS);
+    const watch = video.requestVideoFrameCallback?.bind(video);
+    watch?.((_, {mediaTime}) => resolve(mediaTime));
+    setTimeout(resolve, watch ? FRAME_WAIT_MS : 0);
   });
 
 /** Resolves to whether `event` came, rather than an error. */
@@ -31,7 +32,7 @@ export async function openElement(url, timeline) {
     video.load();
   };
   const loaded = outcome(video, 'loadedmetadata');
-  const started = firstFrameTime(video);
+  const started = nextFrame(video);
   const options = {muted: true, playsInline: true, preload: 'auto', src: url};
   Object.assign(video, options).load();
   // With a sound track that it knows, it loads and has no size.
@@ -41,14 +42,32 @@ export async function openElement(url, timeline) {
   }
   // `paint` chooses its filter by this.
   video.width = video.videoWidth;
-  const clock = startingAt(timeline, await started);
+  const start = await started;
+  const clock = startingAt(timeline, start);
+
+  // Unknown until a frame reports its time, which a hidden WebView may never do.
+  let shown = start === undefined ? undefined : 0;
+
+  async function seek(seconds) {
+    const arrived = outcome(video, 'seeked');
+    // At `seeked`, the old frame can still be the one that is drawn.
+    const drawable = start === undefined ? undefined : nextFrame(video);
+    video.currentTime = seconds;
+    if (!(await arrived)) {
+      throw unreadable(video.error.message);
+    }
+    const time = await drawable;
+    shown = time === undefined ? undefined : frameAt(clock, time);
+  }
 
   return {
     async at(number) {
-      const arrived = outcome(video, 'seeked');
-      video.currentTime = middleOfFrame(clock, number);
-      if (!(await arrived)) {
-        throw unreadable(video.error.message);
+      if (number !== shown) {
+        await seek(middleOfFrame(clock, number));
+      }
+      // Some files end where their last frame starts. No frame beats a wrong one.
+      if ((shown ?? number) !== number) {
+        throw unreadable('The player cannot reach this frame');
       }
       return video;
     },
