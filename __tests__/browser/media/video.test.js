@@ -34,8 +34,8 @@ const CLIPS = {
   'a trimmed end': () => trimmedTo(makeVideo('a.mp4'), 1200),
 };
 
-// A video element stops these where their last frame starts.
-const END_AT_LAST_FRAME = ['a variable rate', 'fragments'];
+// These state too short a length, and a video element stops there.
+const PAST_STATED_LENGTH = {'a variable rate': 2, fragments: 1};
 
 describeWithFfmpeg.each(HOST_NAMES)('video in %s', (host) => {
   const engine = setUpEngine(host);
@@ -70,9 +70,8 @@ describeWithFfmpeg.each(HOST_NAMES)('video in %s', (host) => {
       width: kind === 'rotation' ? 180 : 320,
     });
     expect(matchingFrames(found.thumbnail, framesOf(buffer))).toEqual([0]);
-    const endsEarly =
-      host === 'bare webview' && END_AT_LAST_FRAME.includes(kind);
-    await expectExactFrames(buffer, found, endsEarly ? 1 : 0);
+    const outOfReach = host === 'bare webview' ? PAST_STATED_LENGTH[kind] : 0;
+    await expectExactFrames(buffer, found, outOfReach);
   });
 
   test('a frame is right or refused, also where a player cannot reach it', async () => {

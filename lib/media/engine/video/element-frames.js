@@ -3,12 +3,30 @@ import {unreadable} from '../../media-error';
 
 const FRAME_WAIT_MS = 3000;
 
-/** Resolves when the next frame can be drawn, to its time where that is told. */
-const nextFrame = (video) =>
+/**
+ * Waits for a frame whose time `isWanted`. Resolves to the time of the last frame
+ * that came, which is undefined where none is reported.
+ */
+const frameTime = (video, isWanted = () => true) =>
   new Promise((resolve) => {
-    const watch = video.requestVideoFrameCallback?.bind(video);
-    watch?.((_, {mediaTime}) => resolve(mediaTime));
-    setTimeout(resolve, watch ? FRAME_WAIT_MS : 0);
+    let latest;
+    let request;
+    const timer = setTimeout(
+      () => {
+        video.cancelVideoFrameCallback?.(request);
+        resolve(latest);
+      },
+      video.requestVideoFrameCallback ? FRAME_WAIT_MS : 0,
+    );
+    request = video.requestVideoFrameCallback?.(function seen(_, frame) {
+      latest = frame.mediaTime;
+      if (isWanted(latest)) {
+        clearTimeout(timer);
+        resolve(latest);
+      } else {
+        request = video.requestVideoFrameCallback(seen);
+      }
+    });
   });
 
 /** Resolves to whether `event` came, rather than an error. */
@@ -32,7 +50,7 @@ export async function openElement(url, timeline) {
     video.load();
   };
   const loaded = outcome(video, 'loadedmetadata');
-  const started = nextFrame(video);
+  const started = frameTime(video);
   const options = {muted: true, playsInline: true, preload: 'auto', src: url};
   Object.assign(video, options).load();
   // With a sound track that it knows, it loads and has no size.
@@ -48,11 +66,13 @@ export async function openElement(url, timeline) {
   // Unknown until a frame reports its time, which a hidden WebView may never do.
   let shown = start === undefined ? undefined : 0;
 
-  async function seek(seconds) {
+  async function seek(number) {
     const arrived = outcome(video, 'seeked');
     // At `seeked`, the old frame can still be the one that is drawn.
-    const drawable = start === undefined ? undefined : nextFrame(video);
-    video.currentTime = seconds;
+    const isWanted = (time) => frameAt(clock, time) === number;
+    const drawable =
+      start === undefined ? undefined : frameTime(video, isWanted);
+    video.currentTime = middleOfFrame(clock, number);
     if (!(await arrived)) {
       throw unreadable(video.error.message);
     }
@@ -63,9 +83,9 @@ export async function openElement(url, timeline) {
   return {
     async at(number) {
       if (number !== shown) {
-        await seek(middleOfFrame(clock, number));
+        await seek(number);
       }
-      // Some files end where their last frame starts. No frame beats a wrong one.
+      // An element stops at the file's stated length, which can be too short.
       if ((shown ?? number) !== number) {
         throw unreadable('The player cannot reach this frame');
       }
