@@ -1,9 +1,12 @@
-/** `shown` is the key's cap, and the string `commands.<command>` its label. */
+/**
+ * `shown` is the key's cap, and the string `commands.<command>` its label. Only
+ * a command that `repeats` goes on while its key is held: Delete must not.
+ */
 export const SHORTCUTS = [
-  {command: 'previous', keys: ['ArrowLeft'], shown: '←'},
-  {command: 'next', keys: ['ArrowRight'], shown: '→'},
-  {command: 'zoomIn', keys: ['+', '='], shown: '+'},
-  {command: 'zoomOut', keys: ['-', '_'], shown: '−'},
+  {command: 'previous', keys: ['ArrowLeft'], shown: '←', repeats: true},
+  {command: 'next', keys: ['ArrowRight'], shown: '→', repeats: true},
+  {command: 'zoomIn', keys: ['+', '='], shown: '+', repeats: true},
+  {command: 'zoomOut', keys: ['-', '_'], shown: '−', repeats: true},
   {command: 'zoomToFit', keys: ['0'], shown: '0'},
   {command: 'zoomToPixels', keys: ['1'], shown: '1'},
   {command: 'info', keys: ['i'], shown: 'I'},
@@ -13,8 +16,8 @@ export const SHORTCUTS = [
   {command: 'mirror', keys: ['m'], shown: 'M'},
   {command: 'toggleControls', keys: ['h'], shown: 'H'},
   {command: 'play', keys: [' '], shown: 'Space'},
-  {command: 'stepBack', keys: [','], shown: ','},
-  {command: 'stepForward', keys: ['.'], shown: '.'},
+  {command: 'stepBack', keys: [','], shown: ',', repeats: true},
+  {command: 'stepForward', keys: ['.'], shown: '.', repeats: true},
   {command: 'remove', keys: ['Delete', 'Backspace'], shown: 'Delete'},
   {command: 'shortcuts', keys: ['?'], shown: '?'},
   // Esc goes to whichever layer is on top, so it is only listed here.
@@ -23,7 +26,10 @@ export const SHORTCUTS = [
 
 export const keyMap = (run) =>
   Object.fromEntries(
-    SHORTCUTS.flatMap(({command, keys}) =>
-      keys.map((key) => [key, () => run(command)]),
+    SHORTCUTS.flatMap(({command, keys, repeats}) =>
+      keys.map((key) => [
+        key,
+        ({repeat}) => (repeats || !repeat) && run(command),
+      ]),
     ),
   );

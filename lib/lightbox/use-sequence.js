@@ -7,7 +7,8 @@ import * as sequence from './sequence';
 
 // Rows are read well ahead of the pictures, so that a held key never waits.
 const ROWS_AROUND = 8;
-const PAGES = [-1, 0, 1, 2];
+// In the order in which their pictures are asked for.
+const PAGES = [0, 1, -1, 2];
 // The list can be 100,000 ids, and a note is saved at every key.
 const RELIST_MS = 400;
 

@@ -2,9 +2,10 @@ import {ImageDecoder, previewPath, thumbnailPath, tilePath} from '../media';
 import {exists} from '../platform/files';
 import {withBaker} from './baker';
 import {isEdited, recipeKey} from './recipe';
+import {createSharedJobs} from './shared-jobs';
 
 const PATHS = {thumbnail: thumbnailPath, preview: previewPath};
-const building = new Map();
+const share = createSharedJobs();
 
 const originalPath = ({contentHash, pictureKey = contentHash}, size) =>
   PATHS[size]?.(pictureKey) ?? tilePath(pictureKey, size);
@@ -16,34 +17,33 @@ export function picturePath(reference, size) {
   return originalPath({contentHash: `${reference.contentHash}-${edits}`}, size);
 }
 
-const decode = ({uri, sideFiles}, size, path) =>
+const decode = ({uri, sideFiles}, size, path, signal) =>
   PATHS[size]
-    ? ImageDecoder[size](uri, path, {sideFiles, urgent: true})
-    : ImageDecoder.tile(uri, size, path, {urgent: true});
+    ? ImageDecoder[size](uri, path, {sideFiles, signal, urgent: true})
+    : ImageDecoder.tile(uri, size, path, {signal, urgent: true});
 
-async function ensure(path, make) {
-  if (!building.has(path)) {
-    const build = async () => (await exists(path)) || make(path);
-    building.set(
-      path,
-      build().finally(() => building.delete(path)),
-    );
-  }
-  await building.get(path);
+async function ensure(path, make, signal) {
+  const build = async (stop) => (await exists(path)) || make(path, stop);
+  await share(path, build, signal);
   return path;
 }
 
 /** As `ensurePicture`, but without the reference's edits. */
-export const ensureOriginal = (reference, size) =>
-  ensure(originalPath(reference, size), (path) =>
-    decode(reference, size, path),
+export const ensureOriginal = (reference, size, signal) =>
+  ensure(
+    originalPath(reference, size),
+    (path, stop) => decode(reference, size, path, stop),
+    signal,
   );
 
 /** Resolves to the path of a cached picture, made again if it was cleared. */
-export function ensurePicture(reference, size) {
-  if (!isEdited(reference)) return ensureOriginal(reference, size);
-  const source = (piece) => ensureOriginal(reference, piece);
-  return ensure(picturePath(reference, size), (path) =>
-    withBaker(({bakePicture}) => bakePicture(reference, size, path, source)),
-  );
+export function ensurePicture(reference, size, signal) {
+  if (!isEdited(reference)) return ensureOriginal(reference, size, signal);
+  const bake = (path, stop) => {
+    const source = (piece) => ensureOriginal(reference, piece, stop);
+    return withBaker(({bakePicture}) =>
+      bakePicture(reference, size, path, source),
+    );
+  };
+  return ensure(picturePath(reference, size), bake, signal);
 }

@@ -8,15 +8,16 @@ const entries = new Map();
 const idle = new Set();
 
 function forget(path) {
+  entries.get(path).wanted.abort();
   entries.get(path).loading.then(releaseUrl, () => {});
   entries.delete(path);
   idle.delete(path);
 }
 
 // A frame or a page has no file, and brings its own pictures (see stills.js).
-const loadUrl = (reference, size, path) =>
+const loadUrl = (reference, size, path, signal) =>
   reference.loadUrl?.(size) ??
-  urlOf(path).catch(() => ensurePicture(reference, size).then(urlOf));
+  urlOf(path).catch(() => ensurePicture(reference, size, signal).then(urlOf));
 
 export const knownUrl = (path) => entries.get(path)?.url;
 
@@ -24,8 +25,9 @@ export const knownUrl = (path) => entries.get(path)?.url;
 export function acquireUrl(reference, size) {
   const path = picturePath(reference, size);
   if (!entries.has(path)) {
-    const created = {users: 0};
-    created.loading = loadUrl(reference, size, path).then((url) => {
+    const created = {users: 0, wanted: new AbortController()};
+    const {signal} = created.wanted;
+    created.loading = loadUrl(reference, size, path, signal).then((url) => {
       created.url = url;
       return url;
     });

@@ -3,7 +3,7 @@ export const HAS_KEYBOARD = true;
 const ACTIVATES_CONTROL = [' ', 'Enter'];
 
 /**
- * Calls `listener({key, typing})`, which returns true when it used the key.
+ * Calls `listener({key, typing, repeat})`, which returns true when it used the key.
  * `key` is like 'g', 'ArrowLeft', '?' or 'mod+shift+z' (Ctrl or Command).
  */
 export function onKey(listener) {
@@ -19,6 +19,7 @@ export function onKey(listener) {
     const name = key.length === 1 ? key.toLowerCase() : key;
     const used = listener({
       key: ctrlKey || metaKey ? `mod+${shiftKey ? 'shift+' : ''}${name}` : name,
+      repeat: event.repeat,
       typing: target.matches('input:not([type=checkbox]), textarea'),
     });
     if (used) {

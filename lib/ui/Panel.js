@@ -1,5 +1,5 @@
 import {mdiChevronDown, mdiChevronUp} from '@mdi/js';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -11,6 +11,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {moveFocusTo} from '../platform/focus';
 import Button from './Button';
 import IconButton from './IconButton';
 import {useLayer} from './layers';
@@ -60,6 +61,10 @@ export default function Panel({title, scrolls = true, onClose, children}) {
   const [full, setFull] = useState(false);
   const [shownHeight, setShownHeight] = useState(0);
   useLayer(onClose, {modal: false});
+  const titleRef = useRef(null);
+  useEffect(() => {
+    moveFocusTo(titleRef.current);
+  }, [title]);
 
   const height = full
     ? screen.height
@@ -110,13 +115,11 @@ export default function Panel({title, scrolls = true, onClose, children}) {
           {!wide && (
             <View style={[styles.grip, {backgroundColor: colors.outline}]} />
           )}
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="titleMedium"
-            style={styles.title}>
-            {title}
-          </Text>
+          <View ref={titleRef} accessible tabIndex={-1} style={styles.title}>
+            <Text role="heading" aria-level={2} variant="titleMedium">
+              {title}
+            </Text>
+          </View>
           {!wide && (
             <IconButton
               icon={full ? mdiChevronDown : mdiChevronUp}

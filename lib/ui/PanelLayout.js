@@ -1,4 +1,4 @@
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useWide} from './use-wide';
@@ -14,13 +14,13 @@ const styles = {
 /** Puts a `Panel` beside or under the children, and both clear of the keyboard. */
 export default function PanelLayout({panel, children}) {
   const {top} = useSafeAreaInsets();
+  const minHeight =
+    top + TOP_BAR * Math.max(1, useWindowDimensions().fontScale);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={useWide() ? styles.row : styles.column}>
-      <View style={[styles.content, {minHeight: top + TOP_BAR}]}>
-        {children}
-      </View>
+      <View style={[styles.content, {minHeight}]}>{children}</View>
       {panel}
     </KeyboardAvoidingView>
   );

@@ -16,7 +16,7 @@ function pressEscape(typing) {
   else if (top.escape) top.onDismiss();
 }
 
-function handleKey({key, typing}) {
+function handleKey({key, typing, repeat}) {
   if (key === 'Escape') {
     pressEscape(typing);
     return true;
@@ -26,7 +26,7 @@ function handleKey({key, typing}) {
     .reverse()
     .find(({current}) => current.keys[key] || current.modal);
   const action = owner?.current.keys[key];
-  action?.();
+  action?.({repeat});
   return Boolean(action);
 }
 

@@ -15,6 +15,7 @@ import Scrim from './Scrim';
 import ZoomButtons from './ZoomButtons';
 
 const ONE_ROW_FROM = 800;
+const ROOMY_FROM = 500;
 const styles = StyleSheet.create({
   bottom: {pointerEvents: 'box-none'},
   bar: {padding: 4, gap: 2},
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
 
 /**
  * One row where there is room. Otherwise the actions go under the filmstrip and
- * the zoom floats above it; and over a sheet, both give way to the picture.
+ * the zoom floats above it; where a panel leaves little, both give way.
  */
 export default function BottomBar({
   sequence,
@@ -47,8 +48,11 @@ export default function BottomBar({
   const {fontScale} = useWindowDimensions();
   const {reference, run, show} = useLightbox();
   const viewerBar = useSlot('bar');
-  const oneRow = stage.frame.stage.width >= ONE_ROW_FROM * fontScale;
-  const stacked = !oneRow && !overSheet;
+  const {width, height} = stage.frame.stage;
+  const oneRow = width >= ONE_ROW_FROM * fontScale;
+  const cramped = !oneRow && openPanel && height < ROOMY_FROM;
+  const compact = overSheet || cramped;
+  const stacked = !oneRow && !compact;
   const actions = <Actions panels={panels} openPanel={openPanel} />;
   const zoom = !viewerOf(reference).ownsGestures && (
     <ZoomButtons stage={stage} />
@@ -76,7 +80,7 @@ export default function BottomBar({
                 disabled={!sequence.hasPrevious}
                 onPress={() => run('previous')}
               />
-              {overSheet ? (
+              {compact ? (
                 <View style={styles.middle}>{zoom}</View>
               ) : (
                 <Filmstrip

@@ -55,6 +55,11 @@ export default function Stage({sequence, stage, onSwipeDown}) {
   const gesture = useCompetingGestures(drag, taps);
   useWheel(viewRef, stage, enabled);
 
+  // Oldest first, so that paging moves no view that is already drawn.
+  const pages = [...cameras.keys()].flatMap((id) =>
+    sequence.pages.filter(({reference}) => reference.id === id),
+  );
+
   const renderPage = ({reference, offset}) => {
     const active = offset === 0;
     const fit = active
@@ -88,7 +93,7 @@ export default function Stage({sequence, stage, onSwipeDown}) {
       style={[styles.stage, {backgroundColor: colors[look.surround]}]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.pages}>
-          {sequence.pages.map(renderPage)}
+          {pages.map(renderPage)}
         </View>
       </GestureDetector>
       <Overlay stage={stage} />
