@@ -5,6 +5,7 @@ export {ImageDecoder} from './image-decoder';
 export {MAX_BYTES} from './limits';
 export {MediaError} from './media-error';
 export {default as MediaHost} from './MediaHost';
+export {default as PageView} from './PageView';
 export {
   fitWithin,
   levelSize,
@@ -13,3 +14,4 @@ export {
   TILE_SIDE,
   tileRect,
 } from './picture-sizes';
+export {createPageLink} from './webview/page-link';

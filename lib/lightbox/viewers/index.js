@@ -1,4 +1,5 @@
 import image from './image';
+import model from './model';
 import pdf from './pdf';
 import video from './video';
 
@@ -10,7 +11,7 @@ import video from './video';
  * viewer shows its poster. With `ownsGestures` the stage leaves every touch and
  * the wheel to it. Without, it puts its content in a `CameraView` to be zoomed.
  */
-export const VIEWERS = [image, video, pdf];
+export const VIEWERS = [image, model, video, pdf];
 
 export const viewerOf = (reference) =>
   VIEWERS.find(({kind}) => kind === reference.kind) ?? image;

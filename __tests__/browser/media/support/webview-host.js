@@ -9,6 +9,7 @@ const STAND_INS = path.join(__dirname, '../../../stand-ins');
 const APP_SIDE = `
   export {ImageDecoder} from './media/image-decoder';
   export {pageLink} from './media/host';
+  export {createPageLink} from './media/webview/page-link';
   export {libraryFolder} from './platform/files';
   export {device} from '@dr.pogodin/react-native-fs';`;
 
@@ -47,9 +48,8 @@ function removeNewerFeatures() {
   };
 }
 
-/** The phone's host: the engine's page from a file URL, and the app in Node. */
-async function startWebViewHost({browser, folder}, {os, bare}) {
-  const app = await loadAppSide(os);
+/** A blank page that talks to `link` as a WebView's would. */
+async function openLinkedPage(browser, link, {os, bare}) {
   const page = await browser.newPage();
   const post = (text) =>
     page
@@ -62,7 +62,7 @@ async function startWebViewHost({browser, folder}, {os, bare}) {
       // As on a phone, a message to a page that has gone is lost.
       .catch(() => {});
   await page.exposeFunction('postToApp', (text) => {
-    app.pageLink.receive(text, post);
+    link.receive(text, post);
   });
   await page.addInitScript(() => {
     window.ReactNativeWebView = {postMessage: window.postToApp};
@@ -70,6 +70,14 @@ async function startWebViewHost({browser, folder}, {os, bare}) {
   if (bare) {
     await page.addInitScript(removeNewerFeatures);
   }
+  return page;
+}
+
+/** The phone's host: the engine's page from a file URL, and the app in Node. */
+async function startWebViewHost({browser, folder}, phone) {
+  const app = await loadAppSide(phone.os);
+  const openPage = (link) => openLinkedPage(browser, link, phone);
+  const page = await openPage(app.pageLink);
   const url = pathToFileURL(path.join(folder, 'media/engine.html')).href;
   await page.goto(url);
   app.pageLink.subscribe(() => page.goto(url));
@@ -78,6 +86,7 @@ async function startWebViewHost({browser, folder}, {os, bare}) {
   return {
     ...app,
     page,
+    openPage,
     call: (method, ...args) => app.ImageDecoder[method](...args),
     async write(stored, bytes) {
       fs.mkdirSync(path.dirname(absolute(stored)), {recursive: true});

@@ -20,6 +20,7 @@ import {gltf} from './gltf';
 import {obj} from './obj';
 
 const HEAD_BYTES = 4096;
+const NEWLINE = 10;
 
 const decode = (buffer) => new TextDecoder().decode(buffer);
 
@@ -57,8 +58,20 @@ const plyHeader = (buffer) =>
 const plyTextures = (buffer) =>
   /^comment TextureFile (.+)$/im.exec(plyHeader(buffer))?.slice(1) ?? [];
 
+// PLYLoader takes a text file that stops early for a smaller model.
+function checkPlyLines(buffer, header) {
+  const rows = [...header.matchAll(/^element \S+\s+(\d+)/gm)].reduce((sum, [, count]) => sum + Number(count), 0);
+  const bytes = new Uint8Array(buffer);
+  let at = header.length - 1;
+  for (let row = 0; row < rows; row++) {
+    at = bytes.indexOf(NEWLINE, at + 1);
+    if (at < 0 || at + 1 === bytes.length) throw cutOff();
+  }
+}
+
 function parsePly(buffer, {manager}) {
   const header = plyHeader(buffer);
+  if (/^format ascii/m.test(header)) checkPlyLines(buffer, header);
   const geometry = new PLYLoader().parse(buffer);
   const [map] = plyTextures(buffer).map((name) =>
     Object.assign(new TextureLoader(manager).load(name), {
