@@ -3,18 +3,38 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 
-const {describeSamples, readSample, samplesWhere} = require('../media/support/manifest');
+const {
+  describeSamples,
+  readSample,
+  samplesWhere,
+} = require('../media/support/manifest');
 const {isRed, redTexture, shapeIn} = require('../media/support/model-pictures');
 const {eventually, launchApp} = require('../support/app');
-const {CORNERS, gltf, modelShown, mtl, obj, PYRAMIDS} = require('../support/models');
-const {dragOver, file, picture, shownIn, skippedFiles, storedHashes} = require('./support/imports');
+const {
+  CORNERS,
+  gltf,
+  modelShown,
+  mtl,
+  obj,
+  PYRAMIDS,
+} = require('../support/models');
+const {
+  dragOver,
+  file,
+  picture,
+  shownIn,
+  skippedFiles,
+  storedHashes,
+} = require('./support/imports');
 
 jest.setTimeout(300000);
 
 let app;
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const expectTiles = (names) =>
-  eventually(async () => expect((await app.tileNames()).sort()).toEqual([...names].sort()));
+  eventually(async () =>
+    expect((await app.tileNames()).sort()).toEqual([...names].sort()),
+  );
 
 beforeEach(async () => {
   app = await launchApp();
@@ -37,19 +57,27 @@ test('dropped models take their side files, share a texture, and leave other pic
     'maps/sketch.jpg': (await picture('sketch.jpg')).buffer,
   };
   fs.mkdirSync(path.join(folder, 'maps'));
-  Object.entries(files).forEach(([name, bytes]) => fs.writeFileSync(path.join(folder, name), bytes));
-  await (await dragOver(app, [folder]))();
+  Object.entries(files).forEach(([name, bytes]) =>
+    fs.writeFileSync(path.join(folder, name), bytes),
+  );
+  await (
+    await dragOver(app, [folder])
+  )();
   await app.button('Done').waitFor({timeout: 100000});
   fs.rmSync(folder, {recursive: true});
   expect(await skippedFiles(app)).toEqual([]);
 
   // Thumbnails are made again from what was stored.
   await app.page.evaluate(async () =>
-    (await navigator.storage.getDirectory()).removeEntry('cache', {recursive: true}),
+    (await navigator.storage.getDirectory()).removeEntry('cache', {
+      recursive: true,
+    }),
   );
   await app.restart();
   await expectTiles(['bust.obj', 'hand.gltf', 'sketch.jpg']);
-  expect(await storedHashes(app)).toEqual([...Object.values(files), red].map(hashOf).sort());
+  expect(await storedHashes(app)).toEqual(
+    [...Object.values(files), red].map(hashOf).sort(),
+  );
   expect(await isRed(await shownIn(app.tile('bust.obj')))).toBe(true);
   expect(await isRed(await shownIn(app.tile('hand.gltf')))).toBe(true);
 });
@@ -64,7 +92,10 @@ test('a missing texture is forgiven, a missing buffer is named, and a cut file i
   ]);
   await app.button('Done').waitFor({timeout: 100000});
   expect(await skippedFiles(app)).toEqual([
-    ['lone.gltf', 'Needs my scene.bin. Import the model and that file together.'],
+    [
+      'lone.gltf',
+      'Needs my scene.bin. Import the model and that file together.',
+    ],
     ['cut.glb', "Couldn't read file"],
     ['cut.stl', "Couldn't read file"],
   ]);
@@ -79,17 +110,26 @@ describeSamples('the sample models', () => {
     const samples = samplesWhere(({kind}) => kind === 'model3d');
     const all = samples.flatMap((model) => [model, ...(model.sideFiles ?? [])]);
     const nameOf = (sample) => path.basename(sample.file);
-    await app.importFiles(all.map((sample) => file(nameOf(sample), readSample(sample.file))));
+    await app.importFiles(
+      all.map((sample) => file(nameOf(sample), readSample(sample.file))),
+    );
     await expectTiles(samples.map(nameOf));
-    expect(await storedHashes(app)).toEqual(all.map(({sha256}) => sha256).sort());
+    expect(await storedHashes(app)).toEqual(
+      all.map(({sha256}) => sha256).sort(),
+    );
 
     for (const sample of samples) {
       await app.tile(nameOf(sample)).click();
       await modelShown(app);
       const clip = {x: 0, y: 180, width: 1180, height: 440};
-      expect((await shapeIn(await app.page.screenshot({clip}), 64)).area).toBeGreaterThan(0.005);
+      expect(
+        (await shapeIn(await app.page.screenshot({clip}), 64)).area,
+      ).toBeGreaterThan(0.005);
       await app.button('Info').click();
-      await app.page.getByText(sample.format.toUpperCase()).last().waitFor();
+      await app.page
+        .getByText(new RegExp(`^${sample.format.toUpperCase()}\\b`))
+        .last()
+        .waitFor();
       await app.button('Close').click();
     }
   });

@@ -16,16 +16,21 @@ const shot = () => app.page.screenshot({clip: CLIP});
 const shape = async () => shapeIn(await shot(), 48);
 const press = (key) => app.page.keyboard.press(key);
 const expectOnModel = async () =>
-  expect(await app.page.getByTestId('top-bar').innerText()).toMatch(/pyramid\.glb[^]*2 of 3/);
+  expect(await app.page.getByTestId('top-bar').innerText()).toMatch(
+    /pyramid\.glb[^]*2 of 3/,
+  );
 
 async function open() {
   await app.tile('pyramid.glb').click();
   await modelShown(app);
-  await eventually(async () => expect((await shape()).width).toBeCloseTo(0.86, 1));
+  await eventually(async () =>
+    expect((await shape()).width).toBeCloseTo(0.86, 1),
+  );
   return shape();
 }
 
-const expectHome = (home) => eventually(async () => expect(await shape()).toEqual(home));
+const expectHome = (home) =>
+  eventually(async () => expect(await shape()).toEqual(home));
 
 /** Does something to the camera, checks the outcome, and resets it. */
 async function expectMove(home, move, holds) {
@@ -36,13 +41,26 @@ async function expectMove(home, move, holds) {
   await expectHome(home);
 }
 
-const turned = (home) => ({area}) => Math.abs(area - home.area) > 0.002;
-const larger = (home) => ({area}) => area > home.area * 1.2;
-const shifted = (home) => ({tipX}) => tipX > home.tipX + 0.08;
+const turned =
+  (home) =>
+  ({area}) =>
+    Math.abs(area - home.area) > 0.002;
+const larger =
+  (home) =>
+  ({area}) =>
+    area > home.area * 1.2;
+const shifted =
+  (home) =>
+  ({tipX}) =>
+    tipX > home.tipX + 0.08;
 
 beforeEach(async () => {
   app = await launchApp(PHONE);
-  await app.importFiles([await picture('a.jpg'), tinyModel(), await picture('b.jpg')]);
+  await app.importFiles([
+    await picture('a.jpg'),
+    tinyModel(),
+    await picture('b.jpg'),
+  ]);
 });
 
 afterEach(async () => {
@@ -54,7 +72,10 @@ test('fingers orbit, zoom and pan, and never page or close', async () => {
   const home = await open();
   const touch = await touchOf(app.page);
   const fling = (by) => () => touch.drag(MIDDLE, by, {fling: true});
-  const twoFingers = [150, 200].map((x) => [{x, y: 380}, {x: x + 60, y: 380}]);
+  const twoFingers = [150, 200].map((x) => [
+    {x, y: 380},
+    {x: x + 60, y: 380},
+  ]);
   await expectMove(home, fling({x: -170, y: 0}), turned(home));
   await expectMove(home, fling({x: 0, y: 200}), turned(home));
   await expectMove(home, () => touch.pinch(MIDDLE, 100, 160), larger(home));
@@ -75,7 +96,8 @@ test('the mouse and the buttons do the same', async () => {
     await mouse.move(MIDDLE.x + 60, MIDDLE.y, {steps: 4});
     await mouse.up({button});
   };
-  const wheel = () => mouse.move(MIDDLE.x, MIDDLE.y).then(() => mouse.wheel(0, -400));
+  const wheel = () =>
+    mouse.move(MIDDLE.x, MIDDLE.y).then(() => mouse.wheel(0, -400));
   const click = (name) => () => app.button(name).click();
   await expectMove(home, drag('left'), turned(home));
   await expectMove(home, drag('right'), shifted(home));
@@ -99,7 +121,14 @@ test('the keys work after a click on the model, and its page goes when it is lef
   await expectHome(home);
 
   await press('ArrowRight');
-  await eventually(() => expect(app.page.frames().map((frame) => frame.url()).join()).not.toContain('model.html'));
+  await eventually(() =>
+    expect(
+      app.page
+        .frames()
+        .map((frame) => frame.url())
+        .join(),
+    ).not.toContain('model.html'),
+  );
   await press('ArrowLeft');
   await modelShown(app);
   await app.page.mouse.click(MIDDLE.x, MIDDLE.y);
@@ -110,12 +139,18 @@ test('the keys work after a click on the model, and its page goes when it is lef
 test('Save frame adds what is on screen, as a picture with the model as its parent', async () => {
   const home = await open();
   await press('-');
-  await eventually(async () => expect((await shape()).width).toBeLessThan(home.width - 0.1));
+  await eventually(async () =>
+    expect((await shape()).width).toBeLessThan(home.width - 0.1),
+  );
   const onScreen = await shape();
   await app.button('Save frame').click();
   await app.button('Show').click();
   await app.button('Info').click();
-  await app.page.getByTestId('lightbox').getByRole('button', {name: /^(?!Show).*pyramid\.glb/}).waitFor();
+  await app.page
+    .getByText('Saved from', {exact: true})
+    .locator('..')
+    .getByRole('button', {name: 'Show pyramid.glb'})
+    .waitFor();
   await app.button('Close').click();
 
   const saved = await shownIn(app.tile('pyramid view.jpeg'));
@@ -128,7 +163,9 @@ test('without WebGL a model still imports, and the lightbox says why it cannot s
   await app.context.addInitScript(() => {
     const {getContext} = HTMLCanvasElement.prototype;
     HTMLCanvasElement.prototype.getContext = function without3d(type, options) {
-      return type.startsWith('webgl') ? null : getContext.call(this, type, options);
+      return type.startsWith('webgl')
+        ? null
+        : getContext.call(this, type, options);
     };
   });
   await app.page.reload();
@@ -140,9 +177,14 @@ test('without WebGL a model still imports, and the lightbox says why it cannot s
 
 test('a model whose file is gone cannot be read', async () => {
   await app.page.evaluate(async () =>
-    (await navigator.storage.getDirectory()).removeEntry('originals', {recursive: true}),
+    (await navigator.storage.getDirectory()).removeEntry('originals', {
+      recursive: true,
+    }),
   );
   await app.tile('pyramid.glb').click();
-  await app.page.getByTestId('current-page').getByText("Couldn't read file").waitFor();
+  await app.page
+    .getByTestId('current-page')
+    .getByText("Couldn't read file")
+    .waitFor();
   expect(await app.button('Save frame').count()).toBe(0);
 });

@@ -28,13 +28,15 @@ describe.each(['webview', 'bare webview'])('the 3D page in a %s', (host) => {
   let taps;
 
   const urlOf = async (bytes) =>
-    pathToFileURL(path.join(engine.libraryFolder, await engine.store(bytes))).href;
+    pathToFileURL(path.join(engine.libraryFolder, await engine.store(bytes)))
+      .href;
   const open = async (format, bytes, sideFiles = []) =>
     link.call('open', {format, url: await urlOf(bytes), sideFiles, look: LOOK});
   const command = (name, args) => link.call('command', {name, args});
   const frames = () =>
     page.evaluate(async () => {
-      for (let count = 0; count < 10; count++) await new Promise(requestAnimationFrame);
+      for (let count = 0; count < 10; count++)
+        await new Promise(requestAnimationFrame);
       return window.draws;
     });
 
@@ -59,7 +61,10 @@ describe.each(['webview', 'bare webview'])('the 3D page in a %s', (host) => {
 
   test('Draco decodes', async () => {
     await open('glb', PYRAMIDS['draco.glb']);
-    expect((await shapeIn(await page.screenshot(), 64)).width).toBeCloseTo(0.86, 1);
+    expect((await shapeIn(await page.screenshot(), 64)).width).toBeCloseTo(
+      0.86,
+      1,
+    );
   });
 
   test('it draws only after a change, and frees its context when left', async () => {
@@ -71,7 +76,10 @@ describe.each(['webview', 'bare webview'])('the 3D page in a %s', (host) => {
 
     const lost = await page.evaluate(() => {
       window.dispatchEvent(new PageTransitionEvent('pagehide'));
-      return document.querySelector('canvas').getContext('webgl2').isContextLost();
+      return document
+        .querySelector('canvas')
+        .getContext('webgl2')
+        .isContextLost();
     });
     expect(lost).toBe(true);
   });
@@ -93,7 +101,12 @@ describe.each(['webview', 'bare webview'])('the 3D page in a %s', (host) => {
     const before = await shapeIn(await page.screenshot(), 40);
     await command('setLook', {...LOOK, mirror: true});
     await frames();
-    expect((await shapeIn(await page.screenshot(), 40)).tipX).toBeCloseTo(1 - before.tipX, 1);
-    expect((await command('getView')).position).toEqual(turned.position.map((n) => expect.closeTo(n)));
+    expect((await shapeIn(await page.screenshot(), 40)).tipX).toBeCloseTo(
+      1 - before.tipX,
+      1,
+    );
+    expect((await command('getView')).position).toEqual(
+      turned.position.map((n) => expect.closeTo(n)),
+    );
   });
 });

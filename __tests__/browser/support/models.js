@@ -67,7 +67,7 @@ ${lines([...points, ...faces.map((face) => [3, ...face])], (row) => row.join(' '
 const pointCloud = () =>
   ply(
     Array.from({length: 4000}, (_, n) => {
-      const height = n / 4000;
+      const height = 1 - Math.sqrt(n / 4000);
       return [Math.cos(n), 0, Math.sin(n)].map((at, axis) =>
         axis === 1 ? 2 * height : at * (1 - height),
       );
@@ -252,7 +252,31 @@ const PYRAMIDS = {
 /** A file for `importFiles`. */
 const tinyModel = (name = 'pyramid.glb') => file(name, glb());
 
+/** The same, unlit: black at `level` 0 and white at 1. */
+function flatModel(name, level) {
+  const json = gltfJson();
+  const baseColorFactor = [level, level, level, 1];
+  json.extensionsUsed = ['KHR_materials_unlit'];
+  json.materials = [
+    {
+      pbrMetallicRoughness: {baseColorFactor},
+      extensions: {KHR_materials_unlit: {}},
+    },
+  ];
+  json.meshes[0].primitives[0].material = 0;
+  return file(name, glb(json));
+}
+
 /** Waits until the lightbox has drawn its model. */
 const modelShown = ({page}) => page.getByTestId('model').waitFor();
 
-module.exports = {CORNERS, gltf, modelShown, mtl, obj, PYRAMIDS, tinyModel};
+module.exports = {
+  CORNERS,
+  flatModel,
+  gltf,
+  modelShown,
+  mtl,
+  obj,
+  PYRAMIDS,
+  tinyModel,
+};

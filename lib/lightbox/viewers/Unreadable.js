@@ -1,4 +1,4 @@
-import {mdiImageBrokenVariant} from '@mdi/js';
+import {mdiImageOffOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 
 import Button from '../../ui/Button';
@@ -9,7 +9,7 @@ export default function Unreadable({hint, onRetry}) {
   const {t} = useTranslation('lightbox');
   return (
     <EmptyState
-      icon={mdiImageBrokenVariant}
+      icon={mdiImageOffOutline}
       title={t('unreadable.title')}
       hint={hint ?? t('unreadable.hint')}>
       {onRetry && <Button onPress={onRetry}>{t('ui:retry')}</Button>}

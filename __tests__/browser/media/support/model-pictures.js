@@ -1,7 +1,9 @@
 const sharp = require('sharp');
 
 const redTexture = () =>
-  sharp({create: {width: 4, height: 4, channels: 3, background: '#ff0000'}}).png().toBuffer();
+  sharp({create: {width: 4, height: 4, channels: 3, background: '#ff0000'}})
+    .png()
+    .toBuffer();
 
 const pixelsOf = (picture) =>
   sharp(picture).removeAlpha().raw().toBuffer({resolveWithObject: true});
@@ -9,7 +11,9 @@ const pixelsOf = (picture) =>
 /** Whether the middle of a picture is red. */
 async function isRed(picture) {
   const {data, info} = await pixelsOf(picture);
-  const [red, green] = data.subarray(3 * ((info.height >> 1) * info.width + (info.width >> 1)));
+  const [red, green] = data.subarray(
+    3 * ((info.height >> 1) * info.width + (info.width >> 1)),
+  );
   return red > 100 && green < red / 2;
 }
 
@@ -24,7 +28,9 @@ async function shapeIn(picture, level) {
       ys.push(Math.floor(at / info.width) / info.height);
     }
   }
-  const [left, right] = [Math.min, Math.max].map((pick) => xs.reduce((a, b) => pick(a, b), xs[0]));
+  const [left, right] = [Math.min, Math.max].map((pick) =>
+    xs.reduce((a, b) => pick(a, b), xs[0]),
+  );
   const [top, bottom] = [ys[0], ys.at(-1)];
   return {
     area: (3 * xs.length) / data.length,

@@ -11,7 +11,12 @@ import {RADIUS} from '../../../ui/theme';
 import CameraButtons from './CameraButtons';
 
 const styles = {
-  bar: {alignSelf: 'center', maxWidth: '100%', borderRadius: RADIUS},
+  bar: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginBottom: 4,
+    borderRadius: RADIUS,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -27,7 +32,9 @@ export default function ModelBar({shown, saving, tell, onSave}) {
   const [expanded, setExpanded] = useState(false);
   const missing = shown?.missingFiles ?? [];
   return (
-    <View style={[styles.bar, {backgroundColor: colors.panel}]}>
+    <View
+      testID="model-bar"
+      style={[styles.bar, {backgroundColor: colors.panel}]}>
       {missing.length > 0 && (
         <Text
           variant="bodySmall"

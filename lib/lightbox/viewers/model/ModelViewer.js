@@ -44,13 +44,15 @@ function Attempt({reference, aids, onRetry}) {
   if (error) return <ModelFailure error={error} onRetry={onRetry} />;
   return (
     <View testID={shown ? 'model' : 'model-loading'} style={styles.page}>
-      <PageView
-        name="model.html"
-        link={page.link}
-        title={t('model3d.view', {fileName: reference.fileName})}
-        ground={ground}
-        onFailure={page.fail}
-      />
+      <View testID="picture" style={styles.page}>
+        <PageView
+          name="model.html"
+          link={page.link}
+          title={t('model3d.view', {fileName: reference.fileName})}
+          ground={ground}
+          onFailure={page.fail}
+        />
+      </View>
       {!shown && (
         <View style={[styles.cover, {backgroundColor: ground}]}>
           <Spinner />

@@ -18,15 +18,16 @@ function makeVisible(material, {geometry}) {
   const meantForTexture = Boolean(material.map);
   dropMissingTextures(material);
   const {color, map, vertexColors} = material;
+  const unlit = material.isMeshBasicMaterial;
   const black = color.getHex() === 0;
   // In the tools that write the older formats, a texture replaces the colour.
   const isGltf = material.isMeshStandardMaterial;
-  if (map && !isGltf && !material.isMeshBasicMaterial) {
+  if (map && !isGltf && !unlit) {
     color.setScalar(1);
   }
   // Pure white is what loaders give a surface with no material.
   const blank = color.getHex() === 0xffffff || (black && meantForTexture);
-  if (blank && !map && !vertexColors) {
+  if (blank && !map && !vertexColors && !unlit) {
     color.copy(CLAY);
   }
   // Only glTF says which side is the front. Scans and sculpts are often open.

@@ -60,7 +60,10 @@ const plyTextures = (buffer) =>
 
 // PLYLoader takes a text file that stops early for a smaller model.
 function checkPlyLines(buffer, header) {
-  const rows = [...header.matchAll(/^element \S+\s+(\d+)/gm)].reduce((sum, [, count]) => sum + Number(count), 0);
+  const rows = [...header.matchAll(/^element \S+\s+(\d+)/gm)].reduce(
+    (sum, [, count]) => sum + Number(count),
+    0,
+  );
   const bytes = new Uint8Array(buffer);
   let at = header.length - 1;
   for (let row = 0; row < rows; row++) {
