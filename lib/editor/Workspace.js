@@ -56,6 +56,7 @@ export default function Workspace({reference, recipe, onChange}) {
 
   return (
     <View
+      testID="workspace"
       onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}
       style={[styles.workspace, {backgroundColor: colors[surround]}]}>
       {error && (

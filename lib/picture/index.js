@@ -4,6 +4,7 @@ export {default as CameraView} from './CameraView';
 export {aspectOf, displaySize} from './display-size';
 export {exportPicture} from './export-picture';
 export {lazySkia} from './lazy-skia';
+export {hasTiles} from './pieces';
 export {default as PictureView} from './PictureView';
 export {
   editedSize,

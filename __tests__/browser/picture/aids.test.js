@@ -1,4 +1,8 @@
+const {rgb} = require('pdf-lib');
+
 const {eventually, TABLET} = require('../support/app');
+const {makePdf} = require('../support/pdfs');
+const {stillShown} = require('../support/stills');
 const {
   BLUE,
   dragByTouch,
@@ -117,4 +121,29 @@ test('the eyedropper picks by touch, mouse and keys, and copies the hex', async 
       '#3246d2',
     ),
   );
+});
+
+test("aids and the eyedropper follow a PDF's pages", async () => {
+  const decorate = (page, number) =>
+    page.drawRectangle({
+      ...page.getSize(),
+      color: rgb(...PLAIN[number - 1].map((level) => level / 255)),
+    });
+  await ui.importFiles([await makePdf('book.pdf', {pages: 2, decorate})]);
+  await ui.tiles().click();
+  await stillShown(ui.app, 1);
+  await ui.button('Study aids').click();
+  await ui.button('Grayscale').click();
+  await expectQuarters(ui.picture, greys(104, 104, 104, 104));
+  await ui.button('Next page').click();
+  await stillShown(ui.app, 2);
+  await expectQuarters(ui.picture, greys(157, 157, 157, 157));
+
+  await ui.button('Grayscale').click();
+  await ui.button('Eyedropper').click();
+  await ui.page.getByRole('application').click();
+  await eventually(async () => {
+    const {at} = await seen(ui.page.getByTestId('swatch').last());
+    expectColor(at(0.5, 0.5), GREEN);
+  });
 });

@@ -1,18 +1,21 @@
 const {createHash} = require('node:crypto');
 const {readFileSync} = require('node:fs');
 
+const {boardOf} = require('../board/support');
 const {storedHashes} = require('../import/support/imports');
 const {eventually, PHONE} = require('../support/app');
 const {
   BLUE,
   colorsOf,
   dragByTouch,
+  expectColor,
   expectQuarters,
   expectQuartersOf,
   GREEN,
   pointIn,
   quarters,
   RED,
+  seen,
   setUpLightbox,
   YELLOW,
 } = require('./support');
@@ -145,4 +148,18 @@ test('an edit that is saved under an aid shows under it', async () => {
   await press('Rotate right');
   await save();
   await expectQuarters(ui.picture, [RED, BLUE, GREEN, YELLOW]);
+});
+
+test('a board shows the edit', async () => {
+  await press('Rotate right');
+  await save();
+  await ui.button('Close').click();
+  const board = boardOf(ui.app);
+  await board.create();
+  await board.tile('quarters').click();
+  await eventually(async () => {
+    const {at} = await seen(ui.page.getByTestId('board-canvas'));
+    const around = [at(0.45, 0.45), at(0.55, 0.45), at(0.45, 0.55)];
+    [BLUE, RED, YELLOW].forEach((color, i) => expectColor(around[i], color));
+  });
 });

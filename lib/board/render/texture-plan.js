@@ -1,6 +1,7 @@
 // Which image each reference needs for its size on screen, within the budget.
 import {overlaps} from '../../db';
 import {levelSize, PREVIEW_SIDE, TILE_SIDE, tileRect} from '../../media';
+import {displaySize} from '../../picture';
 import {
   sideOf,
   TEXTURE_BUDGET,
@@ -16,24 +17,21 @@ const BOARD_BUDGET = 0.75 * TEXTURE_BUDGET;
 
 const longSide = ({width, height}) => Math.max(width, height);
 
-/** The tiles of the original that are in `view`, each with its box on the board. */
+/** The tiles of the picture that are in `view`, each with its box on the board. */
 function tilesInView(item, reference, view, pixels) {
-  const tiled = reference.kind === 'image' && !reference.editRecipe;
-  if (!tiled || Math.min(pixels, longSide(reference)) <= PREVIEW_SIDE)
-    return [];
-  const level = Math.max(
-    0,
-    Math.floor(Math.log2(longSide(reference) / pixels)),
-  );
-  const whole = levelSize(reference, level);
-  const picture = fitInside(item, reference.width / reference.height);
+  const shown = displaySize(reference);
+  const tiled = reference.kind === 'image';
+  if (!tiled || Math.min(pixels, longSide(shown)) <= PREVIEW_SIDE) return [];
+  const level = Math.max(0, Math.floor(Math.log2(longSide(shown) / pixels)));
+  const whole = levelSize(shown, level);
+  const picture = fitInside(item, shown.width / shown.height);
   const across = picture.w / whole.width;
   const down = picture.h / whole.height;
   const tiles = [];
   for (let row = 0; row * TILE_SIDE < whole.height; row++) {
     for (let column = 0; column * TILE_SIDE < whole.width; column++) {
       const size = {level, column, row};
-      const {x, y, width, height} = tileRect(reference, size);
+      const {x, y, width, height} = tileRect(shown, size);
       const box = {
         x: picture.x + x * across,
         y: picture.y + y * down,

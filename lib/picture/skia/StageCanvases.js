@@ -1,17 +1,18 @@
 // Nothing is drawn while the camera moves: the canvases move with it. One holds
 // the whole picture at its fitted size, and one the part on stage, sharp.
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import CameraView from '../CameraView';
 import {boundsOn, rectOf} from '../pieces';
 import SceneCanvas from './SceneCanvas';
 
 const CRISP_FROM = 2;
-const styles = {
+const styles = StyleSheet.create({
+  passive: {pointerEvents: 'none'},
   hidden: {opacity: 0},
   // Two scales never cancel exactly, and a browser would blur by what is left.
   detail: {imageRendering: 'pixelated'},
-};
+});
 
 export function WholeCanvas({stage, fit, camera, hidden, ...scene}) {
   return (
@@ -19,7 +20,7 @@ export function WholeCanvas({stage, fit, camera, hidden, ...scene}) {
       stage={stage}
       fit={fit}
       camera={camera}
-      style={hidden && styles.hidden}>
+      style={[styles.passive, hidden && styles.hidden]}>
       <SceneCanvas {...scene} size={fit} bounds={rectOf(fit)} />
     </CameraView>
   );
@@ -33,7 +34,11 @@ export function DetailCanvas({stage, fit, camera, settled, ...scene}) {
   // Cancels the camera where it rests.
   const transform = [{scale: 1 / zoom}, {translateX: -x}, {translateY: -y}];
   return (
-    <CameraView stage={stage} fit={stage} camera={camera}>
+    <CameraView
+      stage={stage}
+      fit={stage}
+      camera={camera}
+      style={styles.passive}>
       <SceneCanvas
         {...scene}
         size={stage}

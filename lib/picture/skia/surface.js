@@ -11,6 +11,10 @@ export const sizeOfImage = (image) => ({
 /** Returns `{canvas, finish, dispose}`. `finish()` gives the image and disposes. */
 export function beginImage({width, height}) {
   let surface = Skia.Surface.Make(width, height);
+  // CanvasKit's failure comes wrapped.
+  if (!surface || surface.ref === null) {
+    throw new Error(`Not enough memory for ${width} × ${height} pixels`);
+  }
   const dispose = () => {
     surface?.dispose();
     surface = null;
@@ -26,8 +30,8 @@ export function beginImage({width, height}) {
   };
 }
 
-/** Draws all of `image` into `rect`. */
-export function drawInto(canvas, image, rect, {crisp, paint} = {}) {
+/** Draws all of `image` into `rect`. The phone's Skia throws on an undefined paint. */
+export function drawInto(canvas, image, rect, {crisp, paint = null}) {
   canvas.save();
   canvas.translate(rect.x, rect.y);
   canvas.scale(rect.width / image.width(), rect.height / image.height());

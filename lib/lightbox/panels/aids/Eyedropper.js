@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import {hasTiles} from '../../../picture';
 import Chip from '../../../ui/Chip';
 import {copyColour} from '../../../ui/copy-colour';
 import IconButton from '../../../ui/IconButton';
@@ -26,6 +27,8 @@ export default function Eyedropper({reference}) {
   const {look} = useLightbox();
   const picture = useShownPicture();
   const [on, setOn] = useState(false);
+  // With no frame or page on stage, the reference's picture is only its poster.
+  const pickable = hasTiles(picture);
   const [hex, setHex] = useState(null);
   return (
     <View style={styles.row}>
@@ -63,10 +66,10 @@ export default function Eyedropper({reference}) {
         <Text
           variant="bodySmall"
           style={[styles.text, {color: colors.secondaryText}]}>
-          {t('eyedropperHint')}
+          {t(picture.kind === 'video' ? 'pauseHint' : 'eyedropperHint')}
         </Text>
       )}
-      {on && (
+      {on && pickable && (
         <StageOverlay>
           {(view) => (
             <PickArea
