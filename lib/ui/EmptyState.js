@@ -19,7 +19,7 @@ export default function EmptyState({icon, title, hint, children}) {
   const {colors} = useTheme();
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Icon name={icon} size={48} color={colors.outline} />
+      <Icon name={icon} size={32} color={colors.outline} />
       <Text
         role="heading"
         aria-level={2}

@@ -1,3 +1,4 @@
+import {useId, useState} from 'react';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
@@ -5,6 +6,9 @@ import Icon from './Icon';
 import {TARGET} from './theme';
 import Touchable from './Touchable';
 
+const PADDING = 12;
+const EDGE = 6;
+const ICON = 20;
 const INDENT = 16;
 const MAX_DEPTH = 6;
 const styles = {
@@ -12,62 +16,56 @@ const styles = {
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 6,
+    gap: PADDING,
+    paddingTop: EDGE,
   },
-  texts: {flex: 1},
+  label: {flex: 1},
+  note: {position: 'absolute', right: PADDING, pointerEvents: 'none'},
+  aside: {top: 0, bottom: 0, justifyContent: 'center'},
 };
 
-/** One choice in a list or menu. `detail` goes under the label, `aside` after it. */
-export default function Row({
-  icon,
-  label,
-  detail,
-  aside,
-  trailing,
-  depth = 0,
-  danger,
-  style,
-  ...props
-}) {
-  const {colors} = useTheme();
-  const secondary = {color: colors.secondaryText};
-  const special =
-    (props.disabled && colors.disabledText) || (danger && colors.danger);
+/**
+ * One choice in a list or menu. `detail` goes under the label, `aside` after it.
+ * Both lie over the button and not in it, so that its spoken name is the label.
+ */
+export default function Row({icon, label, detail, aside, trailing, depth = 0, danger, style, ...props}) {
+  const {colors, fonts} = useTheme();
+  const noteId = useId();
+  const [noteSize, setNoteSize] = useState({width: 0, height: fonts.bodySmall.lineHeight});
+  const note = detail ?? aside;
+  const special = (props.disabled && colors.disabledText) || (danger && colors.danger);
   const iconColor = props.selected ? colors.accent : colors.secondaryText;
+  const left = PADDING + Math.min(depth, MAX_DEPTH) * INDENT;
+  const room = {
+    paddingLeft: left,
+    paddingRight: PADDING + (detail || aside === undefined ? 0 : noteSize.width + EDGE),
+    paddingBottom: EDGE + (detail ? noteSize.height : 0),
+  };
+  const under = {bottom: EDGE, left: left + (icon ? ICON + PADDING : 0)};
   return (
-    <Touchable
-      aria-label={label}
-      aria-current={props.selected || undefined}
-      accessibilityState={{selected: props.selected}}
-      accessibilityHint={detail}
-      style={[
-        styles.row,
-        {paddingLeft: 12 + Math.min(depth, MAX_DEPTH) * INDENT},
-        style,
-      ]}
-      {...props}>
-      {icon && <Icon name={icon} size={20} color={special || iconColor} />}
-      <View style={styles.texts}>
-        <Text
-          variant="bodyMedium"
-          numberOfLines={2}
-          style={special && {color: special}}>
+    <View style={style}>
+      <Touchable
+        aria-label={label}
+        aria-current={props.selected || undefined}
+        aria-describedby={note === undefined ? undefined : noteId}
+        accessibilityState={{selected: props.selected}}
+        style={[styles.row, room]}
+        {...props}>
+        {icon && <Icon name={icon} size={ICON} color={special || iconColor} />}
+        <Text variant="bodyMedium" numberOfLines={2} style={[styles.label, special && {color: special}]}>
           {label}
         </Text>
-        {detail && (
-          <Text variant="bodySmall" style={secondary}>
-            {detail}
+        {trailing}
+      </Touchable>
+      {note !== undefined && (
+        <View
+          style={[styles.note, detail ? under : styles.aside]}
+          onLayout={({nativeEvent}) => setNoteSize(nativeEvent.layout)}>
+          <Text id={noteId} variant="bodySmall" style={{color: colors.secondaryText}}>
+            {note}
           </Text>
-        )}
-      </View>
-      {aside !== undefined && (
-        <Text variant="bodySmall" style={secondary}>
-          {aside}
-        </Text>
+        </View>
       )}
-      {trailing}
-    </Touchable>
+    </View>
   );
 }

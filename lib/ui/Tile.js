@@ -46,13 +46,14 @@ function Tile({reference, width, height, onPress, ref}) {
   const {fontFamily} = fonts.bodySmall;
   const {fileName, favourite, kind, format} = reference;
   const storage = t(`storage.${reference.storage}`);
+  const facts = t('tile.facts', {storage, format: format.toUpperCase()});
   const marks = [KIND_ICONS[kind], favourite && mdiHeart].filter(Boolean);
   return (
     <Pressable
       ref={ref}
       testID="tile"
       role="button"
-      aria-label={t('tile.label', {fileName, storage})}
+      aria-label={t('tile.label', {fileName, facts})}
       onPress={() => onPress(reference)}
       style={({pressed}) => [styles.tile, {width}, pressed && styles.pressed]}>
       <Thumbnail reference={reference} width={width} height={height} />
@@ -64,7 +65,7 @@ function Tile({reference, width, height, onPress, ref}) {
       <Text
         numberOfLines={1}
         style={[styles.facts, {fontFamily, color: colors.secondaryText}]}>
-        {t('tile.facts', {storage, format: format.toUpperCase()})}
+        {facts}
       </Text>
       {marks.length > 0 && (
         <View style={[styles.marks, {backgroundColor: colors.badge}]}>

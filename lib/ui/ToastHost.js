@@ -1,5 +1,5 @@
-import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {Text, ThemeProvider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -37,14 +37,16 @@ export default function ToastHost() {
   const toast = useHostedToast();
   const raise = useToastRaise();
   const {bottom} = useSafeAreaInsets();
+  // A toast stays while the pointer rests on it.
+  const [hovered, setHovered] = useState(null);
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || toast === hovered) return undefined;
     const timer = setTimeout(
       hideToast,
       toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, hovered]);
   if (!toast) return null;
 
   const act = () => {
@@ -53,11 +55,16 @@ export default function ToastHost() {
   };
   return (
     <View style={[styles.frame, {bottom: bottom + LIFT + raise}]}>
-      <Fade role="alert" aria-live="polite" style={styles.toast}>
+      <Fade
+        role="alert"
+        aria-live="polite"
+        style={styles.toast}
+        onPointerMove={() => setHovered(toast)}
+        onPointerLeave={() => setHovered(null)}>
         <ThemeProvider theme={darkTheme}>
-          <Text variant="bodyMedium" style={styles.message}>
-            {toast.message}
-          </Text>
+          <Pressable tabIndex={-1} style={styles.message} onPress={hideToast}>
+            <Text variant="bodyMedium">{toast.message}</Text>
+          </Pressable>
           {toast.action && <Button onPress={act}>{toast.action.label}</Button>}
         </ThemeProvider>
       </Fade>

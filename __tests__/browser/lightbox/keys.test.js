@@ -37,9 +37,9 @@ test('+, - and 0 zoom, 1 shows actual pixels, and each has a button', async () =
   await app.expectWidth(width);
   await app.press('1');
   await app.expectWidth(400);
-  expect(await app.button('Fit to screen').textContent()).toBe('100%');
+  expect(await app.button('100%. Fit to screen').textContent()).toBe('100%');
 
-  await app.button('Fit to screen').click();
+  await app.button('100%. Fit to screen').click();
   await app.button('Zoom in').click();
   await app.expectWidth(width * 1.6);
   await app.button('Zoom out').click();

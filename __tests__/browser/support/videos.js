@@ -96,6 +96,7 @@ module.exports = {
   describeWithFfmpeg: present ? describe : describe.skip,
   framesOf,
   H264,
+  HAS_FFMPEG: present,
   /** A clip in a codec that no browser has. */
   makeUnplayableVideo: (name) => makeVideo(name, {encode: '-c:v prores'}),
   makeVideo,

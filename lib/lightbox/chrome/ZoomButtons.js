@@ -36,7 +36,7 @@ export default function ZoomButtons({stage: {settled, stops}}) {
     <View style={styles.buttons}>
       {button('zoomOut', mdiMinus)}
       <Touchable
-        aria-label={t(`commands.${jump}`)}
+        aria-label={t('zoomLevel', {percent, action: t(`commands.${jump}`)})}
         style={styles.level}
         onPress={() => run(jump)}>
         <Text variant="labelMedium" style={styles.percent}>

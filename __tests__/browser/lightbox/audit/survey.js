@@ -85,9 +85,9 @@ function survey(rootId) {
 
   return {
     inks: [...texts, ...icons],
-    pictures: all('[data-testid="picture"]').map((element) =>
-      shownPart(element),
-    ),
+    pictures: all(
+      '[data-testid="picture"], [data-testid="editor-picture"]',
+    ).map((element) => shownPart(element)),
     samples: all('[data-testid="swatch"], [data-testid="thumbnail"]').map(
       (element) => shownPart(element),
     ),
