@@ -28,17 +28,32 @@ const styles = {
  * One choice in a list or menu. `detail` goes under the label, `aside` after it.
  * Both lie over the button and not in it, so that its spoken name is the label.
  */
-export default function Row({icon, label, detail, aside, trailing, depth = 0, danger, style, ...props}) {
+export default function Row({
+  icon,
+  label,
+  detail,
+  aside,
+  trailing,
+  depth = 0,
+  danger,
+  style,
+  ...props
+}) {
   const {colors, fonts} = useTheme();
   const noteId = useId();
-  const [noteSize, setNoteSize] = useState({width: 0, height: fonts.bodySmall.lineHeight});
+  const [noteSize, setNoteSize] = useState({
+    width: 0,
+    height: fonts.bodySmall.lineHeight,
+  });
   const note = detail ?? aside;
-  const special = (props.disabled && colors.disabledText) || (danger && colors.danger);
+  const special =
+    (props.disabled && colors.disabledText) || (danger && colors.danger);
   const iconColor = props.selected ? colors.accent : colors.secondaryText;
   const left = PADDING + Math.min(depth, MAX_DEPTH) * INDENT;
   const room = {
     paddingLeft: left,
-    paddingRight: PADDING + (detail || aside === undefined ? 0 : noteSize.width + EDGE),
+    paddingRight:
+      PADDING + (detail || aside === undefined ? 0 : noteSize.width + EDGE),
     paddingBottom: EDGE + (detail ? noteSize.height : 0),
   };
   const under = {bottom: EDGE, left: left + (icon ? ICON + PADDING : 0)};
@@ -52,7 +67,10 @@ export default function Row({icon, label, detail, aside, trailing, depth = 0, da
         style={[styles.row, room]}
         {...props}>
         {icon && <Icon name={icon} size={ICON} color={special || iconColor} />}
-        <Text variant="bodyMedium" numberOfLines={2} style={[styles.label, special && {color: special}]}>
+        <Text
+          variant="bodyMedium"
+          numberOfLines={2}
+          style={[styles.label, special && {color: special}]}>
           {label}
         </Text>
         {trailing}
@@ -61,7 +79,10 @@ export default function Row({icon, label, detail, aside, trailing, depth = 0, da
         <View
           style={[styles.note, detail ? under : styles.aside]}
           onLayout={({nativeEvent}) => setNoteSize(nativeEvent.layout)}>
-          <Text id={noteId} variant="bodySmall" style={{color: colors.secondaryText}}>
+          <Text
+            id={noteId}
+            variant="bodySmall"
+            style={{color: colors.secondaryText}}>
             {note}
           </Text>
         </View>

@@ -142,7 +142,9 @@ test('Add to board makes a board and then adds to it', async () => {
   await app.button('Next').click();
   await app.button('Moods').click();
   await eventually(async () =>
-    expect(await app.page.getByRole('dialog', {name: 'Add to board'}).innerText()).toContain('2 items'),
+    expect(
+      await app.page.getByRole('dialog', {name: 'Add to board'}).innerText(),
+    ).toContain('2 items'),
   );
 });
 

@@ -1,3 +1,4 @@
+const {holdEngine} = require('../../import/support/imports');
 const {PHONE, TABLET} = require('../../support/app');
 const {HAS_FFMPEG} = require('../../support/videos');
 const {setUpLightbox} = require('../support/stage');
@@ -13,10 +14,10 @@ function takeTours(app, tours, {size, shade}) {
   );
   test.each(possible)(
     '%s',
-    async (_, {file, rootId, steps, leave}) => {
+    async (_, {file, rootId, steps, stalled, leave}) => {
       // A reload leaves nothing of the last tour on the screen.
-      await app.page.reload();
-      await app.search(file(shade));
+      const resume = await (stalled ? holdEngine(app) : app.page.reload());
+      await app.search(SHADES.includes(shade) ? shade : file(shade));
       await app.tile(file(shade)).click();
       await app.expectShown(file(shade));
 
@@ -31,6 +32,7 @@ function takeTours(app, tours, {size, shade}) {
         faults.push(...found.map((fault) => `${state}: ${fault}`));
       }
       await leave?.(app);
+      if (stalled) resume();
       expect(faults).toEqual([]);
     },
     TOUR_TIMEOUT_MS,

@@ -190,6 +190,14 @@ const model = {
   },
 };
 
+// With the media engine stalled, each viewer stays in its loading state.
+const loading = (extension) => ({
+  file: (shade) => `${shade}.${extension}`,
+  stalled: true,
+  needsFfmpeg: extension === 'mp4',
+  steps: {[`loading ${extension}`]: (app) => app.button('Close').waitFor()},
+});
+
 /** The picture's shade makes no difference to these. */
 const FAILURE_TOURS = {
   'missing codec': {
@@ -216,5 +224,17 @@ const FAILURE_TOURS = {
 
 module.exports = {
   FAILURE_TOURS,
-  TOURS: {bars, info, otherPanels, aids, editor, video, pdf, model},
+  TOURS: {
+    'loading a picture': loading('png'),
+    'loading a video': loading('mp4'),
+    'loading a PDF': loading('pdf'),
+    bars,
+    info,
+    otherPanels,
+    aids,
+    editor,
+    video,
+    pdf,
+    model,
+  },
 };
