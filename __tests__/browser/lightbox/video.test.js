@@ -5,6 +5,7 @@ const {
   readSample,
   samplesWhere,
 } = require('../media/support/manifest');
+const {bytesOf} = require('../media/support/stills');
 const {eventually, launchApp, PHONE} = require('../support/app');
 const {pictureOnScreen, saveStill, stillShown} = require('../support/stills');
 const {touchOf} = require('../support/touch');
@@ -45,11 +46,12 @@ describeWithFfmpeg('the video viewer', () => {
     const number = Math.min(10, frames.length - 1);
     for (let i = 0; i < number; i++) await app.button('Next frame').click();
     await stillShown(app, number);
-    await eventually(async () =>
-      expect(matchingFrames(await pictureOnScreen(app), frames)).toContain(
-        number,
-      ),
-    );
+    // A phone's screen is too coarse to tell a large clip's frames apart.
+    const drawn = app.page.getByTestId('current-page').getByTestId('preview');
+    await eventually(async () => {
+      const url = await drawn.locator('img').getAttribute('src');
+      expect(matchingFrames(bytesOf({url}), frames)).toContain(number);
+    });
     const saved = await saveStill(app, 'Save frame', `Saved frame ${number}`);
     expect(await sharp(saved).metadata()).toMatchObject(size);
     expect(matchingFrames(saved, frames)).toContain(number);

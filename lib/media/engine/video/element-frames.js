@@ -2,6 +2,9 @@ import {frameAt, middleOfFrame, startingAt} from '../../frame-times';
 import {unreadable} from '../../media-error';
 
 const FRAME_WAIT_MS = 3000;
+const RUN_UP_FRAMES = 4;
+// Slow enough to pause on one frame. Elements take rates from 1/16 to 16.
+const RUN_UP_SECONDS = 1.5;
 
 /**
  * Waits for a frame whose time `isWanted`. Resolves to the time of the last frame
@@ -80,10 +83,24 @@ export async function openElement(url, timeline) {
     shown = time === undefined ? undefined : frameAt(clock, time);
   }
 
+  // A seek to just before a key frame can land on that key frame.
+  async function playUpTo(number) {
+    await seek(Math.max(0, number - RUN_UP_FRAMES));
+    const drawable = frameTime(video, (time) => frameAt(clock, time) >= number);
+    const seconds = clock.times[number] - video.currentTime;
+    video.playbackRate = Math.min(16, Math.max(0.07, seconds / RUN_UP_SECONDS));
+    await video.play();
+    shown = frameAt(clock, await drawable);
+    video.pause();
+  }
+
   return {
     async at(number) {
       if (number !== shown) {
         await seek(number);
+      }
+      if (shown > number) {
+        await playUpTo(number);
       }
       // An element stops at the file's stated length, which can be too short.
       if ((shown ?? number) !== number) {
