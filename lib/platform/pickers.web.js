@@ -1,5 +1,6 @@
 // Systems that have no media type for these would grey them out.
-const GALLERY_TYPES = 'image/*,video/*,.heic,.heif,.avif,.jxl,.jp2';
+const GALLERY_TYPES =
+  'image/*,video/*,.heic,.heif,.avif,.jxl,.jp2,.dng,.cr2,.cr3,.crw,.nef,.nrw,.arw,.raf,.orf,.rw2,.pef,.srw,.kdc';
 
 function choose(accept) {
   return new Promise((resolve) => {

@@ -10,16 +10,24 @@ const {bitsApart, colorError} = require('./support/pictures');
 
 jest.setTimeout(180000);
 
-const BUILT_IN = ['jpeg', 'png', 'gif', 'webp', 'avif', 'bmp'];
-const images = samplesWhere(
-  ({file, format}) => file.startsWith('images/') && BUILT_IN.includes(format),
+const images = samplesWhere(({file}) =>
+  /^(images|raw)\/(?!.*-stub)/.test(file),
 );
 const photos = samplesWhere(({file}) => file.startsWith('photos/'));
+
+// Big files go to the host with the least help from its web engine. The Workers
+// get them through the app, in import/samples.test.js.
+const isQuick = ({width, height}) => !(width * height > 1e6);
+const IMAGES = {
+  workers: images.filter(isQuick),
+  webview: images.filter(isQuick),
+  'bare webview': images,
+};
 
 describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
   const engine = setUpEngine(host);
 
-  test.each(images)('$file matches the manifest', async (sample) => {
+  test.each(IMAGES[host])('$file matches the manifest', async (sample) => {
     const found = await engine.inspect(readSample(sample.file));
     expect(found).toMatchObject({
       kind: 'image',
@@ -31,7 +39,9 @@ describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
       animated: sample.frames > 1,
     });
     expect(await colorError(found.thumbnail, sample.quadrants)).toBeLessThan(8);
-    const preview = await engine.output('preview', [found.path]);
+    const preview =
+      (await engine.read(`cache/previews/${found.contentHash}.img`)) ??
+      (await engine.output('preview', [found.path]));
     expect(await colorError(preview, sample.quadrants)).toBeLessThan(8);
   });
 

@@ -42,6 +42,15 @@ function removeNewerFeatures() {
   ['ImageDecoder', 'VideoDecoder', 'VideoFrame', 'OffscreenCanvas'].forEach(
     (name) => delete window[name],
   );
+  // Nor does it decode AVIF or JPEG XL.
+  const {createImageBitmap} = window;
+  window.createImageBitmap = async (from, ...options) => {
+    const start = from instanceof Blob && (await from.slice(0, 12).bytes());
+    if (start && /^\xff\n|ftyp|JXL /.test(String.fromCharCode(...start))) {
+      throw new DOMException('No decoder', 'InvalidStateError');
+    }
+    return createImageBitmap(from, ...options);
+  };
   const {toBlob} = HTMLCanvasElement.prototype;
   HTMLCanvasElement.prototype.toBlob = function toJpegOrPng(done, type, q) {
     toBlob.call(this, done, type === 'image/jpeg' ? type : 'image/png', q);

@@ -1,7 +1,11 @@
 const EXTENSIONS = {
   jpeg: ['jpg', 'jpeg'],
   tiff: ['tif', 'tiff'],
-  heic: ['heic', 'heif'],
+  heic: ['heic', 'heif', 'hif'],
+  jp2: ['jp2', 'jpf', 'jpx'],
+  j2k: ['j2k', 'j2c', 'jpc'],
+  orf: ['orf', 'ori'],
+  rw2: ['rw2', 'rwl', 'raw'],
 };
 const MIME_TYPES = {pdf: 'application/pdf', mov: 'video/quicktime'};
 

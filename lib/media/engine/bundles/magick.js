@@ -1,30 +1,16 @@
 // ImageMagick, for what the web engine cannot decode, or not in true colours.
-import {
-  ColorProfile,
-  ImageMagick,
-  initializeImageMagick,
-  MagickReadSettings,
-} from '@imagemagick/magick-wasm';
+// This bundle is a Worker's script: see magick/worker.js.
+import {initializeImageMagick} from '@imagemagick/magick-wasm';
 
-import {readAsset} from '../assets';
-import {SRGB_PROFILE} from '../srgb-profile';
+import {decode, measure} from '../magick/read';
 
-let started;
+const METHODS = {start: initializeImageMagick, decode, measure};
 
-function toSrgbPixels(image) {
-  const {width, height} = image;
-  image.transformColorSpace(new ColorProfile(SRGB_PROFILE));
-  const rgba = image.getPixels((pixels) =>
-    pixels.toByteArray(0, 0, width, height, 'RGBA'),
-  );
-  return new ImageData(new Uint8ClampedArray(rgba), width, height);
-}
-
-/** A JPEG as stored, through its own profile, and no smaller than `size`. */
-export async function decodeJpeg(bytes, {width, height}) {
-  started ??= readAsset('magick.wasm').then(initializeImageMagick);
-  await started;
-  const settings = new MagickReadSettings({format: 'JPEG'});
-  settings.setDefine('jpeg:size', `${width}x${height}`);
-  return createImageBitmap(ImageMagick.read(bytes, settings, toSrgbPixels));
-}
+globalThis.onmessage = async ({data: {method, args}}) => {
+  try {
+    const value = await METHODS[method](args);
+    globalThis.postMessage({value}, value?.rgba ? [value.rgba.buffer] : []);
+  } catch (error) {
+    globalThis.postMessage({reason: String(error)});
+  }
+};

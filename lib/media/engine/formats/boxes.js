@@ -30,24 +30,11 @@ export function boxesIn(bytes, from = 0, to = bytes.length) {
   return boxes;
 }
 
-/** The size of the largest picture in a HEIF file, and whether all is there. */
-export function readHeifHeader(bytes) {
-  const view = viewOf(bytes);
-  const top = boxesIn(bytes);
-  const ofType = (boxes, wanted) => boxes.filter(({type}) => type === wanted);
-  const inside = (boxes, type, skip = 0) =>
-    ofType(boxes, type).flatMap(({start, end}) =>
-      boxesIn(bytes, start + skip, end),
-    );
-  const meta = inside(top, 'meta', 4);
-  const properties = inside(inside(meta, 'iprp'), 'ipco');
-  const [size] = ofType(properties, 'ispe')
-    .map(({start}) => ({
-      width: view.getUint32(start + 4),
-      height: view.getUint32(start + 8),
-    }))
-    .sort((a, b) => b.width * b.height - a.width * a.height);
-  const data = [...ofType(top, 'mdat'), ...ofType(meta, 'idat')];
-  const whole = data.length > 0 && data.every(({end}) => end <= bytes.length);
-  return {...size, whole};
-}
+export const ofType = (boxes, wanted) =>
+  boxes.filter(({type}) => type === wanted);
+
+/** The boxes within those of a type, after `skip` bytes of its own fields. */
+export const boxesInside = (bytes, boxes, type, skip = 0) =>
+  ofType(boxes, type).flatMap(({start, end}) =>
+    boxesIn(bytes, start + skip, end),
+  );

@@ -1,7 +1,5 @@
-import {checkPixels} from '../../limits';
-import {unreadable} from '../../media-error';
 import {orientedSize} from '../canvas';
-import {cutOff} from './bytes';
+import {checkHeader} from './header';
 
 export const decodeWhole = (bytes) => createImageBitmap(new Blob([bytes]));
 
@@ -18,34 +16,22 @@ export function builtInFormat({
 }) {
   /** `turn` replaces the file's own orientation, for an embedded picture. */
   async function openBytes(stored, job, turn) {
-    const header = readHeader(stored);
-    checkPixels(header, job.maxMegapixels);
-    if (!header.whole) {
-      throw cutOff();
-    }
-    if (!(header.width > 0 && header.height > 0)) {
-      throw unreadable('The picture has no size');
-    }
+    const header = checkHeader(readHeader(stored), job);
     const bytes = header.orientation
       ? clearOrientation(stored, header)
       : stored;
     const orientation = turn ?? header.orientation;
-    const decode = (scale) => decodeBytes(bytes, header, scale);
-    const bitmap = header.sizeFromDecoder ? await decode(1) : null;
-    const {width, height} = orientedSize(bitmap ?? header, orientation);
-    let unclaimed = bitmap;
+    const {width, height} = orientedSize(header, orientation);
     return {
       width,
       height,
       opaque: header.opaque,
       lossless: header.lossless,
       facts: {animated: Boolean(header.animated)},
-      async decode(size) {
-        const image = unclaimed ?? (await decode(size.width / width));
-        unclaimed = null;
-        return {image, orientation};
-      },
-      close: () => unclaimed?.close(),
+      decode: async (size) => ({
+        image: await decodeBytes(bytes, header, size.width / width, job),
+        orientation,
+      }),
     };
   }
 

@@ -1,11 +1,15 @@
 import {MediaError, unreadable} from '../../media-error';
-import {avif} from './avif';
 import {bmp} from './bmp';
 import {gif} from './gif';
+import {avif, heic} from './heif';
 import {jpeg} from './jpeg';
+import {j2k, jp2} from './jpeg-2000';
+import {jxl} from './jpeg-xl';
 import {models} from './models';
 import {pdf} from './pdf';
 import {png} from './png';
+import {rawFormats} from './raw';
+import {tiff} from './tiff';
 import {mov, mp4} from './video';
 import {webp} from './webp';
 
@@ -21,6 +25,12 @@ const FORMATS = [
   gif,
   webp,
   avif,
+  heic,
+  jxl,
+  jp2,
+  j2k,
+  ...rawFormats,
+  tiff,
   bmp,
   mov,
   mp4,

@@ -1,4 +1,4 @@
-import {loadBundle} from '../load-bundle';
+import {decodeWithMagick} from '../magick/source';
 import {decodeWhole} from './built-in';
 
 // libjpeg-turbo can leave detail out as it decodes, and is fastest at these.
@@ -24,7 +24,7 @@ async function decodeScaled(data, {width, height}) {
 }
 
 /** Decodes no more of a JPEG than a picture at `scale` needs. */
-export async function decodeJpeg(bytes, header, scale) {
+export async function decodeJpeg(bytes, header, scale, job) {
   const divisor = DIVISORS.find((by) => 1 / by >= scale * ENOUGH_DETAIL) ?? 1;
   const size = {
     width: Math.ceil(header.width / divisor),
@@ -32,7 +32,9 @@ export async function decodeJpeg(bytes, header, scale) {
   };
   // Chromium shows a CMYK file with a profile in the wrong colours.
   if (header.cmyk && header.hasProfile) {
-    return (await loadBundle('magick')).decodeJpeg(bytes, size);
+    const defines = {'jpeg:size': `${size.width}x${size.height}`};
+    const request = {bytes, coder: 'JPEG', defines};
+    return (await decodeWithMagick(request, size, job)).image;
   }
   return divisor > 1 && globalThis.ImageDecoder
     ? decodeScaled(bytes, size)

@@ -1,7 +1,7 @@
-import {thumbnailPath} from '../../cache-paths';
-import {THUMBNAIL_SIDE} from '../../picture-sizes';
-import {encodeThumbnail} from '../cached-picture';
-import {pixelsOf, render} from '../canvas';
+import {previewPath, thumbnailPath} from '../../cache-paths';
+import {fitWithin, PREVIEW_SIDE, THUMBNAIL_SIDE} from '../../picture-sizes';
+import {encodeDetail, encodeThumbnail} from '../cached-picture';
+import {paint, pixelsOf, render} from '../canvas';
 import {measureColors} from '../measure/colors';
 import {hasAlpha} from '../measure/has-alpha';
 import {perceptualHash} from '../measure/perceptual-hash';
@@ -24,11 +24,29 @@ async function hashFile(file, job) {
   }
 }
 
+/** A slow decoder's one run also makes the preview, so the lightbox need not wait. */
+async function draw(source) {
+  if (!source.slow) {
+    return {canvas: await render(source, THUMBNAIL_SIDE)};
+  }
+  const image = await render(source, PREVIEW_SIDE);
+  const canvas = paint({image}, fitWithin(source, THUMBNAIL_SIDE));
+  return {canvas, preview: await encodeDetail(image, source)};
+}
+
+// Replacing an exact duplicate's picture would break the URL on screen.
+async function writeNew(path, blob, job) {
+  if (blob && !(await job.exists(path))) {
+    await job.write(path, blob);
+  }
+}
+
 async function lookAt(source) {
-  const canvas = await render(source, THUMBNAIL_SIDE);
+  const {canvas, preview} = await draw(source);
   const pixels = pixelsOf(canvas);
   const transparent = !source.opaque && hasAlpha(pixels);
   return {
+    preview,
     thumbnail: await encodeThumbnail(canvas, {opaque: !transparent}),
     measures: {
       perceptualHash: perceptualHash(pixels),
@@ -44,11 +62,12 @@ export const inspect = ({thumbnailFolder}, job) =>
     const contentHash = await hashFile(file, job);
     const picture = source.decode && (await lookAt(source));
     const key = source.facts?.pictureKey ?? contentHash;
-    const outPath = thumbnailPath(key, thumbnailFolder);
-    // Replacing an exact duplicate's thumbnail would break the URL on screen.
-    if (picture && !(await job.exists(outPath))) {
-      await job.write(outPath, picture.thumbnail);
-    }
+    await writeNew(
+      thumbnailPath(key, thumbnailFolder),
+      picture?.thumbnail,
+      job,
+    );
+    await writeNew(previewPath(key), picture?.preview, job);
     return {
       kind,
       format,

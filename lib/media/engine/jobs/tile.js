@@ -5,6 +5,7 @@ import {paint, release} from '../canvas';
 import {withSource} from '../with-source';
 
 const KEEP_MILLISECONDS = 20000;
+const KEEP_SLOW_MILLISECONDS = 90000;
 
 // The levels decoded so far, of one picture. Tile jobs run one at a time.
 let held = null;
@@ -15,10 +16,12 @@ function releaseLevels() {
   held = null;
 }
 
-const decodeLevel = (level, job) =>
+/** Decodes `wanted`, or level 0 for a slow decoder, which then runs only once. */
+const decodeLevel = (wanted, job) =>
   withSource(job, async (source) => {
-    const {opaque, lossless} = source;
+    const {opaque, lossless, slow} = source;
     const {width, height} = source.pictureSize ?? source;
+    const level = slow ? 0 : wanted;
     const size = levelSize({width, height}, level);
     let decoded = await source.decode(size);
     // Scaled once here, so that a tile is only a copy.
@@ -27,7 +30,7 @@ const decodeLevel = (level, job) =>
       decoded = {image: paint(decoded, size)};
       release(image);
     }
-    return {decoded, width, height, opaque, lossless};
+    return {level, decoded, width, height, opaque, lossless, slow};
   });
 
 async function levelOf({level}, job) {
@@ -38,10 +41,17 @@ async function levelOf({level}, job) {
     releaseLevels();
     held = {key, levels: new Map()};
   }
-  if (!held.levels.has(level)) {
-    held.levels.set(level, await decodeLevel(level, job));
+  const {levels} = held;
+  if (!levels.has(level) && !levels.get(0)?.slow) {
+    const picture = await decodeLevel(level, job);
+    levels.set(picture.level, picture);
   }
-  return held.levels.get(level);
+  if (!levels.has(level)) {
+    const whole = levels.get(0);
+    const image = paint(whole.decoded, levelSize(whole, level));
+    levels.set(level, {...whole, level, decoded: {image}});
+  }
+  return levels.get(level);
 }
 
 export async function tile({tile: place, outPath}, job) {
@@ -57,6 +67,9 @@ export async function tile({tile: place, outPath}, job) {
     await job.write(outPath, await encodeDetail(canvas, picture));
     return {width: rect.width, height: rect.height};
   } finally {
-    releaseTimer = setTimeout(releaseLevels, KEEP_MILLISECONDS);
+    releaseTimer = setTimeout(
+      releaseLevels,
+      held?.levels.get(0)?.slow ? KEEP_SLOW_MILLISECONDS : KEEP_MILLISECONDS,
+    );
   }
 }
