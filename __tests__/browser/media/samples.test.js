@@ -18,10 +18,11 @@ const photos = samplesWhere(({file}) => file.startsWith('photos/'));
 // Big files go to the host with the least help from its web engine. The Workers
 // get them through the app, in import/samples.test.js.
 const isQuick = ({width, height}) => !(width * height > 1e6);
+const CMYK_JXL = 'images/cmyk-layers.jxl';
 const IMAGES = {
   workers: images.filter(isQuick),
   webview: images.filter(isQuick),
-  'bare webview': images,
+  'bare webview': images.filter(({file}) => file !== CMYK_JXL),
 };
 
 describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
@@ -43,6 +44,14 @@ describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
       (await engine.read(`cache/previews/${found.contentHash}.img`)) ??
       (await engine.output('preview', [found.path]));
     expect(await colorError(preview, sample.quadrants)).toBeLessThan(8);
+  });
+
+  test('a CMYK JPEG XL is refused where its black ink would be lost', async () => {
+    const outcome = await engine.inspect(readSample(CMYK_JXL)).then(
+      ({format}) => format,
+      ({code}) => code,
+    );
+    expect(outcome).toBe(host === 'bare webview' ? 'unsupported' : 'jxl');
   });
 
   test('a photo is near its small copy, and far from other photos', async () => {

@@ -2,6 +2,7 @@
 // This bundle is a Worker's script: see magick/worker.js.
 import {initializeImageMagick} from '@imagemagick/magick-wasm';
 
+import {toMediaError} from '../../media-error';
 import {decode, measure} from '../magick/read';
 
 const METHODS = {start: initializeImageMagick, decode, measure};
@@ -11,6 +12,7 @@ globalThis.onmessage = async ({data: {method, args}}) => {
     const value = await METHODS[method](args);
     globalThis.postMessage({value}, value?.rgba ? [value.rgba.buffer] : []);
   } catch (error) {
-    globalThis.postMessage({reason: String(error)});
+    const {code, details} = toMediaError(error);
+    globalThis.postMessage({code, details});
   }
 };

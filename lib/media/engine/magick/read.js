@@ -7,6 +7,7 @@ import {
   MagickReadSettings,
 } from '@imagemagick/magick-wasm';
 
+import {MediaError} from '../../media-error';
 import {SRGB_PROFILE} from '../srgb-profile';
 
 // Pixels leave WebAssembly's memory in bands, so it holds no second picture.
@@ -39,6 +40,11 @@ const layoutOf = ({width, height, orientation}) => ({
 });
 
 function convertToSrgb(image) {
+  // Its JPEG XL reader drops the black ink, and with it all text and line work.
+  const inked = image.getColorProfile()?.colorSpace === ColorSpace.CMYK;
+  if (inked && image.colorSpace !== ColorSpace.CMYK) {
+    throw new MediaError('unsupported', {reason: 'The black ink is missing'});
+  }
   if (image.colorSpace === ColorSpace.Rec601YCbCr) {
     image.colorSpace = ColorSpace.sRGB;
   }

@@ -30,8 +30,8 @@ function post(message, signal, transfer = []) {
       event.preventDefault();
       reject(unreadable(event.message));
     };
-    worker.onmessage = ({data: {value, reason}}) =>
-      reason ? reject(unreadable(reason)) : resolve(value);
+    worker.onmessage = ({data: {value, code, details}}) =>
+      code ? reject(new MediaError(code, details)) : resolve(value);
     worker.postMessage(message, transfer);
   }).finally(() => signal.removeEventListener('abort', cancel));
 }
