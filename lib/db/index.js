@@ -11,6 +11,7 @@ export {onChange} from './connection';
 export * from './folders';
 export {newId} from './ids';
 export {LibraryError} from './library-error';
+export * from './links';
 export {foldName, MAX_NAME_LENGTH, stripAccents} from './names';
 export {openLibrary} from './open-library';
 export * from './references';

@@ -1,3 +1,31 @@
+export const GIVEN_COLUMNS = [
+  'id',
+  'kind',
+  'storage',
+  'uri',
+  'contentHash',
+  'perceptualHash',
+  'fileName',
+  'format',
+  'width',
+  'height',
+  'durationMs',
+  'pageCount',
+  'bytes',
+  'sourceUrl',
+  'sourceFrame',
+];
+
+/** What only some kinds of file have (hasAlpha, codec) goes into `details`. */
+export const splitFacts = (facts) => ({
+  columns: Object.fromEntries(
+    GIVEN_COLUMNS.map((column) => [column, facts[column] ?? null]),
+  ),
+  details: Object.fromEntries(
+    Object.entries(facts).filter(([key]) => !GIVEN_COLUMNS.includes(key)),
+  ),
+});
+
 /** A row of the reference table as the app uses it. */
 export function toReference({details, ...row}) {
   return {
@@ -11,10 +39,11 @@ export function toReference({details, ...row}) {
   };
 }
 
-/** The paths of a reference's original and of a model's side files. */
-export const storedPathsOf = ({uri, sideFiles = []}) => [
-  ...new Set([uri, ...sideFiles.map((side) => side.uri)]),
-];
+/** The files that the library holds for a reference. A link has none. */
+export const storedPathsOf = ({storage, uri, sideFiles = []}) =>
+  storage === 'linked'
+    ? []
+    : [...new Set([uri, ...sideFiles.map((side) => side.uri)])];
 
 /** A 64-bit hex hash as two numbers, since the drivers carry only doubles. */
 export const hashHalves = (hash) =>

@@ -1,26 +1,14 @@
 import {query, transaction} from './connection';
 import {IN_LIST} from './ids';
 import {sortName} from './names';
-import {hashHalves, storedPathsOf, toReference} from './reference-rows';
+import {
+  GIVEN_COLUMNS,
+  hashHalves,
+  splitFacts,
+  storedPathsOf,
+  toReference,
+} from './reference-rows';
 import {reindex} from './search-index';
-
-const GIVEN_COLUMNS = [
-  'id',
-  'kind',
-  'storage',
-  'uri',
-  'contentHash',
-  'perceptualHash',
-  'fileName',
-  'format',
-  'width',
-  'height',
-  'durationMs',
-  'pageCount',
-  'bytes',
-  'sourceUrl',
-  'sourceFrame',
-];
 
 const keep = (value) => value;
 const EDITABLE = {
@@ -32,10 +20,7 @@ const EDITABLE = {
 };
 
 async function insert(tx, {folderId, parentId, palette, colorBins, ...facts}) {
-  // What only some kinds of file have (hasAlpha, codec) is kept together.
-  const details = Object.entries(facts).filter(
-    ([key]) => !GIVEN_COLUMNS.includes(key),
-  );
+  const {columns, details} = splitFacts(facts);
   // The folder may have been deleted while its files were being read.
   const [{seq}] = await tx.query(
     `INSERT INTO reference (${GIVEN_COLUMNS}, hashHigh, hashLow, sortName, addedAt, palette, details, folderId, parentId)
@@ -43,12 +28,12 @@ async function insert(tx, {folderId, parentId, palette, colorBins, ...facts}) {
       (SELECT id FROM folder WHERE id = ?), (SELECT id FROM reference WHERE id = ?))
     RETURNING seq`,
     [
-      ...GIVEN_COLUMNS.map((column) => facts[column] ?? null),
+      ...Object.values(columns),
       ...hashHalves(facts.perceptualHash),
       sortName(facts.fileName),
       Date.now(),
       JSON.stringify(palette ?? []),
-      JSON.stringify(Object.fromEntries(details)),
+      JSON.stringify(details),
       folderId ?? null,
       parentId ?? null,
     ],

@@ -3,6 +3,7 @@ import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {watchLinks} from '../intake';
 import {listenForFiles} from '../platform/incoming';
 import {selectOpenFolderId} from '../state/library-view';
 import {showToast} from '../ui/toasts';
@@ -11,8 +12,8 @@ import {getImport, startImport, subscribeToImport} from './import-session';
 import ImportSheet from './ImportSheet';
 
 /**
- * Takes dropped and pasted files, and shows the progress of any import. Mount it
- * once, beside the tabs: the sheet steps aside while a route covers them.
+ * Takes dropped and pasted files, watches linked ones, and shows the progress of
+ * any import. Mount it once, beside the tabs: the sheet steps aside while a route covers them.
  */
 export default function ImportHost() {
   const {t} = useTranslation('import');
@@ -21,6 +22,8 @@ export default function ImportHost() {
   const folderId = useSelector(selectOpenFolderId);
   const progress = useSyncExternalStore(subscribeToImport, getImport);
   const [hovering, setHovering] = useState(false);
+
+  useEffect(watchLinks, []);
 
   const latest = useRef(null);
   useEffect(() => {

@@ -1,21 +1,40 @@
-import {mdiFolderOutline, mdiImageMultipleOutline} from '@mdi/js';
+import {
+  mdiFileMultipleOutline,
+  mdiFolderOutline,
+  mdiImageMultipleOutline,
+} from '@mdi/js';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import {pickFilesToLink, pickFolderToLink} from '../intake';
 import {acceptsDrops} from '../platform/incoming';
+import {pickFolder} from '../platform/link-pickers';
 import {pickFiles, pickFromGallery} from '../platform/pickers';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import Sheet from '../ui/Sheet';
 import Spinner from '../ui/Spinner';
+import CopyOrLink from './CopyOrLink';
 import {onImportStart, startImport} from './import-session';
 import {withReadableNames} from './readable-names';
 
+// `copy` and `link` open a picker, and resolve to its sources.
 const SOURCES = [
-  {name: 'gallery', icon: mdiImageMultipleOutline, pick: pickFromGallery},
-  {name: 'files', icon: mdiFolderOutline, pick: pickFiles},
+  {name: 'gallery', icon: mdiImageMultipleOutline, copy: pickFromGallery},
+  {
+    name: 'files',
+    icon: mdiFileMultipleOutline,
+    copy: pickFiles,
+    link: pickFilesToLink,
+  },
+  {
+    name: 'folder',
+    icon: mdiFolderOutline,
+    copy: pickFolder,
+    link: pickFolderToLink,
+  },
 ];
 
 const styles = {
@@ -29,6 +48,7 @@ export default function ImportMenu({navigation, route}) {
   const {t} = useTranslation('import');
   const {colors} = useTheme();
   const [status, setStatus] = useState('idle');
+  const [linking, setLinking] = useState(false);
   const close = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
   }, [navigation]);
@@ -38,7 +58,7 @@ export default function ImportMenu({navigation, route}) {
   async function importFrom(pick) {
     setStatus('picking');
     try {
-      const sources = withReadableNames(await pick(), t('gallery'));
+      const sources = withReadableNames((await pick()) ?? [], t('gallery'));
       setStatus('idle');
       if (sources.length > 0) startImport(sources, route.params?.folderId);
     } catch {
@@ -55,15 +75,16 @@ export default function ImportMenu({navigation, route}) {
   );
   return (
     <Sheet title={t('title')} actions={actions} onClose={close}>
+      <CopyOrLink linking={linking} onChange={setLinking} />
       <View style={styles.rows}>
-        {SOURCES.map(({name, icon, pick}) => (
+        {SOURCES.map(({name, icon, copy, link}) => (
           <Row
             key={name}
             icon={icon}
             label={t(name)}
-            detail={t('copies')}
+            detail={t(linking && link ? 'links' : 'copies')}
             style={styles.row}
-            onPress={() => importFrom(pick)}
+            onPress={() => importFrom((linking && link) || copy)}
           />
         ))}
       </View>

@@ -8,6 +8,7 @@ import {saving} from '../ui/failures';
 import Heading from '../ui/Heading';
 import Sheet from '../ui/Sheet';
 import TagField from '../ui/TagField';
+import FolderOffer from './FolderOffer';
 import {cancelImport, dismissImport} from './import-session';
 import Progress from './Progress';
 import SkippedFiles from './SkippedFiles';
@@ -67,6 +68,7 @@ export default function ImportSheet({progress}) {
       )}
       {!running && added.length > 0 && (
         <>
+          <FolderOffer ids={added} />
           <Heading>{t('tagOffer')}</Heading>
           <TagField
             ids={added}

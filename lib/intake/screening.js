@@ -18,6 +18,7 @@ async function looksLikeVideo(source) {
 
 /** Throws unless the source is worth copying. The engine checks again. */
 export async function screen(source) {
+  if (source.refused) throw new MediaError('no-lasting-access');
   if (source.unreadable) throw new MediaError('unreadable');
   const {video, ...others} = MAX_BYTES;
   const stillLimit = Math.max(...Object.values(others));

@@ -18,6 +18,7 @@ function checkTotalSize(sources) {
  * Copies in the picked files that the model at `copy` names, and adds them to
  * the item's `strays`. Resolves to `sideFiles`, a list of `{name, fileName, uri}`
  * where `name` is the model's own spelling, and to the sources that were `used`.
+ * Linked ones stay where they are, and are listed with their size and date.
  */
 export async function takeSideFiles({source, strays}, copy, {find, signal}) {
   const stem = copy.slice(0, copy.lastIndexOf('.'));
@@ -27,8 +28,9 @@ export async function takeSideFiles({source, strays}, copy, {find, signal}) {
   async function store(side) {
     checkTotalSize([source, ...uris.keys(), side]);
     if (signal?.aborted) throw new MediaError('cancelled');
-    const uri = `${stem}.side-${uris.size + 1}`;
+    const uri = side.link ?? `${stem}.side-${uris.size + 1}`;
     uris.set(side, uri);
+    if (side.link) return;
     strays.push(uri);
     await expectFiles([uri]);
     // Not moved, since another model may name it too.
@@ -45,7 +47,12 @@ export async function takeSideFiles({source, strays}, copy, {find, signal}) {
       const side = find(name, source);
       if (side && !sideFiles.some((taken) => taken.name === name)) {
         if (!uris.has(side)) await store(side);
-        sideFiles.push({name, fileName: side.name, uri: uris.get(side)});
+        sideFiles.push({
+          name,
+          fileName: side.name,
+          uri: uris.get(side),
+          ...(side.link && {bytes: side.size, modified: side.modified}),
+        });
       }
     }
   }

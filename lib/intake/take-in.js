@@ -1,6 +1,7 @@
 import {expectFiles, newId} from '../db';
 import {ImageDecoder, MediaError} from '../media';
 import {copyIn, move} from '../platform/files';
+import {takeLinked} from './links/take-linked';
 import {screen} from './screening';
 import {mayHaveSideFiles, takeSideFiles} from './side-files';
 
@@ -20,6 +21,7 @@ function guessFormat(name) {
  */
 export function planItem(source) {
   const id = newId();
+  if (source.link) return {id, source, strays: []};
   return {id, source, strays: [pathOf(id, guessFormat(source.name))]};
 }
 
@@ -29,6 +31,8 @@ export function planItem(source) {
  */
 export async function takeIn(item, {find, claimed, signal}) {
   const {id, source, strays} = item;
+  if (source.link)
+    return {...(await takeLinked(source, {find, claimed, signal})), id};
   const [copy] = strays;
   await screen(source);
   await copyIn(source, copy);

@@ -12,6 +12,7 @@ import {useReferenceList} from '../state/use-reference-list';
 import EmptyState from '../ui/EmptyState';
 import Fab, {FAB_CLEARANCE} from '../ui/Fab';
 import IconButton from '../ui/IconButton';
+import AccessNotice from '../ui/links/AccessNotice';
 import Screen from '../ui/Screen';
 import SearchField from '../ui/SearchField';
 import TileGrid from '../ui/TileGrid';
@@ -96,6 +97,7 @@ export default function LibraryScreen({navigation}) {
           />
           <ArrangeMenu />
         </View>
+        <AccessNotice />
         <ViewTitle scope={scope} count={count} slow={list.slow} />
         {list.error && (
           <EmptyState

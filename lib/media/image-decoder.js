@@ -15,6 +15,8 @@ export const ImageDecoder = {
   inspect: (path, args, options) =>
     run('inspect', {path}, {...args, ...options}),
 
+  hash: (path, options) => run('hash', {path}, options),
+
   sideFileNames: (path, options) => run('sideFileNames', {path}, options),
 
   thumbnail: (path, outPath, options) =>

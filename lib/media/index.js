@@ -1,5 +1,6 @@
 export {previewPath, thumbnailPath, tilePath} from './cache-paths';
 export {frameAt, middleOfFrame, startingAt} from './frame-times';
+export {hashLink} from './hash-link';
 export {mediaPageUrl} from './host';
 export {ImageDecoder} from './image-decoder';
 export {MAX_BYTES} from './limits';

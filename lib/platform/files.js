@@ -1,6 +1,9 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {strFromU8, strToU8} from 'fflate';
 
+import {isLink} from './link-uri';
+import {createLoans} from './loans';
+
 // Paths are relative to this folder, because iOS moves the app's container.
 export const libraryFolder = `${fs.DocumentDirectoryPath}/library`;
 
@@ -67,11 +70,28 @@ export async function clearStaging() {
 export const writeBase64 = (path, text) =>
   writeWhole(path, (staged) => fs.writeFile(staged, text, 'base64'));
 
+const loans = createLoans({
+  prefix: `${STAGING}/${thisRun}lent-`,
+  remove,
+  async copy(address, path) {
+    await writeWhole(path, (staged) => fs.copyFile(address, staged));
+    return (await fs.stat(absolute(path))).size;
+  },
+});
+
+/** Phone only: the absolute path to read a stored or a linked file at. */
+export const readablePath = async (path) =>
+  absolute(isLink(path) ? await loans.lend(path) : path);
+
+/** Removes the passing copy of a linked file, if there is one. */
+export const endLoan = loans.end;
+
 /** Phone only. Android throws when asked to read from the end of a file. */
 export async function readBase64(path, start = 0, end = Infinity) {
-  const {size} = await fs.stat(absolute(path));
+  const file = await readablePath(path);
+  const {size} = await fs.stat(file);
   const length = Math.min(end, size) - start;
-  return length > 0 ? fs.read(absolute(path), length, start, 'base64') : '';
+  return length > 0 ? fs.read(file, length, start, 'base64') : '';
 }
 
 export const writeBytes = (path, bytes) =>
@@ -89,7 +109,7 @@ export function copyIn({bytes, uri, temporary}, path) {
 
 /** A stored file as a source for `copyIn`. */
 export async function sourceAt(path) {
-  const uri = absolute(path);
+  const uri = await readablePath(path);
   return {uri, size: (await fs.stat(uri)).size};
 }
 
@@ -102,8 +122,9 @@ export async function releaseSource({uri, temporary}) {
 }
 
 export async function urlOf(path) {
-  if (!(await exists(path))) throw new Error(`No such file: ${path}`);
-  return `file://${encodeURI(absolute(path))}`;
+  const file = await readablePath(path);
+  if (!(await fs.exists(file))) throw new Error(`No such file: ${path}`);
+  return `file://${encodeURI(file)}`;
 }
 
 // A file URL holds nothing to release.

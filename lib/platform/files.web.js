@@ -1,5 +1,7 @@
 // The library folder is the origin's private file system. This module also
 // runs in Workers.
+import {isLink} from './link-uri';
+import {handleOfLink} from './linked-files.web';
 import {
   atPlace,
   fileAt,
@@ -27,8 +29,12 @@ export async function prepareStorage() {
   navigator.storage.persist();
 }
 
-/** Browser only: the stored file as a Blob, with nothing read yet. */
-export const blobOf = async (path) => (await fileAt(path)).getFile();
+/** Browser only: a stored or a linked file as a Blob, with nothing read yet. */
+export const blobOf = async (path) =>
+  (await (isLink(path) ? handleOfLink(path) : fileAt(path))).getFile();
+
+// The browser reads a linked file where it lies.
+export const endLoan = () => Promise.resolve();
 
 export const exists = (path) =>
   fileAt(path).then(
@@ -105,7 +111,7 @@ export const readSourceStart = ({blob}, length) => readBlob(blob, 0, length);
 export const releaseSource = () => Promise.resolve();
 
 export async function readBytes(path, start = 0, end = undefined) {
-  if (onPage) return readBlob(await blobOf(path), start, end);
+  if (onPage || isLink(path)) return readBlob(await blobOf(path), start, end);
   const handle = await fileAt(path);
   return inTurn(path, () =>
     withAccess(handle, (access) => {

@@ -2,7 +2,8 @@
 const GALLERY_TYPES =
   'image/*,video/*,.heic,.heif,.avif,.jxl,.jp2,.dng,.cr2,.cr3,.crw,.nef,.nrw,.arw,.raf,.orf,.rw2,.pef,.srw,.kdc';
 
-function choose(accept) {
+/** Browser only: the plain file chooser. `options` are properties of its input. */
+export function chooseFiles(options) {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     const finish = () => {
@@ -15,7 +16,7 @@ function choose(accept) {
         })),
       );
     };
-    Object.assign(input, {type: 'file', multiple: true, hidden: true, accept});
+    Object.assign(input, {type: 'file', multiple: true, hidden: true}, options);
     input.addEventListener('change', finish);
     input.addEventListener('cancel', finish);
     // Safari may collect an input that is not in the page before it answers.
@@ -25,10 +26,10 @@ function choose(accept) {
 }
 
 /** Resolves to sources, none when cancelled. */
-export const pickFromGallery = () => choose(GALLERY_TYPES);
+export const pickFromGallery = () => chooseFiles({accept: GALLERY_TYPES});
 
 /** Resolves to sources, none when cancelled. */
-export const pickFiles = () => choose('');
+export const pickFiles = () => chooseFiles();
 
 // The browser's pickers make no copies.
 export const clearPickerCopies = () => Promise.resolve();

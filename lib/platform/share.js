@@ -1,7 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
-import {libraryFolder} from './files';
+import {readablePath} from './files';
 import {safeFileName} from './safe-file-name';
 
 // Android lets other apps read only from the cache folder.
@@ -13,7 +13,7 @@ export async function shareFile({path, name, mimeType}) {
   if (await fs.exists(OUTBOX)) await fs.unlink(OUTBOX);
   await fs.mkdir(OUTBOX);
   const copy = `${OUTBOX}/${safeFileName(name)}`;
-  await fs.copyFile(`${libraryFolder}/${path}`, copy);
+  await fs.copyFile(await readablePath(path), copy);
   await Share.open({
     url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
     type: mimeType,

@@ -27,7 +27,10 @@ export default function Chip({icon, trailingIcon, children, ...props}) {
       style={[styles.chip, {backgroundColor: colors.raised, borderColor}]}
       {...props}>
       {icon && <Icon name={icon} size={16} color={colors.accent} />}
-      <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
+      <Text
+        variant="bodyMedium"
+        numberOfLines={1}
+        style={[styles.label, props.disabled && {color: colors.disabledText}]}>
         {children}
       </Text>
       {trailingIcon && (

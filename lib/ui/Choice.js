@@ -4,7 +4,7 @@ import Chip from './Chip';
 
 const styles = {choice: {flexDirection: 'row', flexWrap: 'wrap', gap: 6}};
 
-/** Picks one of a few `options`, each `{value, label}`. */
+/** Picks one of a few `options`, each `{value, label, disabled}`. */
 export default function Choice({label, options, value, onChange}) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.choice}>
@@ -13,6 +13,7 @@ export default function Choice({label, options, value, onChange}) {
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
+          disabled={option.disabled}
           selected={option.value === value}
           onPress={() => onChange(option.value)}>
           {option.label}

@@ -10,6 +10,7 @@ import {Pressable, Text, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import Icon from './Icon';
+import MissingBadge from './links/MissingBadge';
 import {RADIUS} from './theme';
 import Thumbnail from './Thumbnail';
 
@@ -24,6 +25,7 @@ const KIND_ICONS = {
 const styles = {
   tile: {borderRadius: RADIUS},
   pressed: {opacity: 0.7},
+  missing: {opacity: 0.4},
   name: {fontSize: 12, lineHeight: LINE_HEIGHT, marginTop: CAPTION_GAP},
   facts: {fontSize: 11, lineHeight: LINE_HEIGHT},
   marks: {
@@ -44,11 +46,14 @@ function Tile({reference, width, height, onPress, ref}) {
   const {t} = useTranslation('ui');
   const {colors, fonts} = useTheme();
   const {fontFamily} = fonts.bodySmall;
-  const {fileName, favourite, kind, format} = reference;
-  const storage = t(`storage.${reference.storage}`);
+  const {fileName, favourite, kind, format, missing} = reference;
+  const storage = t(`storage.${missing ? 'missing' : reference.storage}`);
   const facts = t('tile.facts', {storage, format: format.toUpperCase()});
   const marks = [KIND_ICONS[kind], favourite && mdiHeart].filter(Boolean);
-  return (
+  const thumbnail = (
+    <Thumbnail reference={reference} width={width} height={height} />
+  );
+  const tile = (
     <Pressable
       ref={ref}
       testID="tile"
@@ -56,7 +61,7 @@ function Tile({reference, width, height, onPress, ref}) {
       aria-label={t('tile.label', {fileName, facts})}
       onPress={() => onPress(reference)}
       style={({pressed}) => [styles.tile, {width}, pressed && styles.pressed]}>
-      <Thumbnail reference={reference} width={width} height={height} />
+      {missing ? <View style={styles.missing}>{thumbnail}</View> : thumbnail}
       <Text
         numberOfLines={1}
         style={[styles.name, {fontFamily, color: colors.text}]}>
@@ -75,6 +80,14 @@ function Tile({reference, width, height, onPress, ref}) {
         </View>
       )}
     </Pressable>
+  );
+  if (!missing) return tile;
+  // Beside the tile, since one button can't hold another.
+  return (
+    <View>
+      {tile}
+      <MissingBadge reference={reference} />
+    </View>
   );
 }
 

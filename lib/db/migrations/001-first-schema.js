@@ -50,6 +50,7 @@ export default [
   'CREATE INDEX reference_parent ON reference (parentId) WHERE parentId IS NOT NULL',
   'CREATE INDEX reference_favourite ON reference (favourite) WHERE favourite = 1',
   'CREATE INDEX reference_hidden ON reference (hidden) WHERE hidden = 1',
+  "CREATE INDEX reference_linked ON reference (storage) WHERE storage = 'linked'",
   'CREATE INDEX reference_trash ON reference (trashedAt) WHERE trashedAt IS NOT NULL',
 
   `CREATE TABLE tag (

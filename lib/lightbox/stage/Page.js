@@ -1,7 +1,9 @@
 import {memo, useMemo} from 'react';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
+import {useAwaitsAccess} from '../../ui/links/use-link-status';
 import {viewerOf} from '../viewers';
+import AbsentFile from '../viewers/AbsentFile';
 import image from '../viewers/image';
 
 // How much a picture has shrunk when it is pulled down by the stage's height.
@@ -12,6 +14,7 @@ const styles = {page: {position: 'absolute', top: 0, overflow: 'hidden'}};
 function Page({place, span, position, lift, fitWidth, fitHeight, ...props}) {
   const {reference, active, stage} = props;
   const {Viewer} = active ? viewerOf(reference) : image;
+  const awaitsAccess = useAwaitsAccess(reference);
   const fit = useMemo(
     () => ({width: fitWidth, height: fitHeight}),
     [fitWidth, fitHeight],
@@ -28,7 +31,20 @@ function Page({place, span, position, lift, fitWidth, fitHeight, ...props}) {
       testID={active ? 'current-page' : 'ready-page'}
       aria-hidden={!active}
       style={[styles.page, stage, {left: place * span}, moved]}>
-      <Viewer {...props} fit={fit} />
+      {reference.missing || awaitsAccess ? (
+        <AbsentFile
+          reference={reference}
+          active={active}
+          awaitsAccess={awaitsAccess}
+        />
+      ) : (
+        // A linked file may be moved or repainted while it is on show.
+        <Viewer
+          key={reference.uri + reference.contentHash}
+          {...props}
+          fit={fit}
+        />
+      )}
     </Animated.View>
   );
 }

@@ -14,4 +14,5 @@ import video from './video';
 export const VIEWERS = [image, model, video, pdf];
 
 export const viewerOf = (reference) =>
-  VIEWERS.find(({kind}) => kind === reference.kind) ?? image;
+  VIEWERS.find(({kind}) => kind === reference.kind && !reference.missing) ??
+  image;

@@ -1,12 +1,13 @@
 import {hash, stat} from '@dr.pogodin/react-native-fs';
 import {FileSystem} from 'react-native-file-access';
 
-import {exists, libraryFolder, writeBase64} from '../../platform/files';
+import {exists, readablePath, writeBase64} from '../../platform/files';
 import {reportFullDisk} from '../full-disk';
 import {unreadable} from '../media-error';
 import {fileUrl} from './page-url';
 
-// The page decodes files from anywhere, so it is held to the library folder.
+// The page decodes files from anywhere, so it is held to the library folder,
+// and to reading linked files.
 function checked(path) {
   if (path.split('/').includes('..')) {
     throw unreadable('The path leaves the library folder');
@@ -14,7 +15,7 @@ function checked(path) {
   return path;
 }
 
-const absolute = (path) => `${libraryFolder}/${checked(path)}`;
+const absolute = (path) => readablePath(checked(path));
 
 /**
  * What one page may ask of the app. Bytes stay base64 between the native module
@@ -25,17 +26,23 @@ export function createPageFiles() {
 
   return {
     async stat({path}) {
-      const {size, mtime} = await stat(absolute(path));
-      return {size, modified: Number(mtime), url: fileUrl(absolute(path))};
+      const file = await absolute(path);
+      const {size, mtime} = await stat(file);
+      return {size, modified: Number(mtime), url: fileUrl(file)};
     },
 
     exists: ({path}) => exists(checked(path)),
 
     // react-native-fs takes no offset past 2 GiB on Android.
-    read: ({path, start, end}) =>
-      FileSystem.readFileChunk(absolute(path), start, end - start, 'base64'),
+    read: async ({path, start, end}) =>
+      FileSystem.readFileChunk(
+        await absolute(path),
+        start,
+        end - start,
+        'base64',
+      ),
 
-    hash: ({path}) => hash(absolute(path), 'sha256'),
+    hash: async ({path}) => hash(await absolute(path), 'sha256'),
 
     /** Nothing reaches the disk before the last chunk has arrived. */
     async write({ticket, path, base64, last}) {

@@ -7,6 +7,6 @@ export default {
   place: 'bottom',
   icon: mdiCropRotate,
   route: 'Editor',
-  when: ({kind}) => kind === 'image',
+  when: ({kind, missing}) => kind === 'image' && !missing,
   strings,
 };

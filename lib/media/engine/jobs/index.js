@@ -1,4 +1,4 @@
-import {inspect} from './inspect';
+import {hash, inspect} from './inspect';
 import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
 import {closeSequence, openSequence, saveStill, still} from './stills';
@@ -6,6 +6,7 @@ import {tile} from './tile';
 
 /** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
 export const JOBS = {
+  hash,
   inspect,
   preview,
   sideFileNames,

@@ -81,3 +81,6 @@ export const inspect = ({thumbnailFolder}, job) =>
       ...source.facts,
     };
   });
+
+export const hash = async ({path}, job) =>
+  hashFile(await job.openFile(path), job);

@@ -1,0 +1,66 @@
+// Files picked here are the user's own. Never hand one to the picker's
+// keepLocalCopy, which moves it on iOS, and never mark one as `temporary`.
+import {
+  errorCodes,
+  pick,
+  pickDirectory,
+  releaseSecureAccess,
+} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
+
+import {listAddress} from './linked-files';
+import {readTree} from './read-tree';
+
+const isIos = Platform.OS === 'ios';
+
+export const canLink = true;
+
+const whenCancelled = (value) => (error) => {
+  if (error.code === errorCodes.OPERATION_CANCELED) return value;
+  throw error;
+};
+
+const nameIn = (uri) =>
+  decodeURIComponent(uri).split(/[/:]/).filter(Boolean).pop();
+
+function grantOf({uri, name, bookmark, bookmarkStatus}) {
+  const address = isIos ? `bookmark://${bookmark}` : uri;
+  return {
+    name: name ?? nameIn(uri),
+    address,
+    refused: bookmarkStatus !== 'success',
+  };
+}
+
+/** Resolves to grants for `savePlace`, none when cancelled. */
+export async function grantFiles() {
+  const files = await pick({
+    mode: 'open',
+    requestLongTermAccess: true,
+    allowMultiSelection: true,
+  }).catch(whenCancelled([]));
+  // From here on they are opened through their bookmarks.
+  if (isIos) await releaseSecureAccess(files.map(({uri}) => uri));
+  return files.map(grantOf);
+}
+
+/** Resolves to a grant, or null when cancelled. */
+export const grantFolder = () =>
+  pickDirectory({requestLongTermAccess: true}).then(
+    grantOf,
+    whenCancelled(null),
+  );
+
+/** Resolves to the sources in a folder to be copied, or null when cancelled. */
+export async function pickFolder() {
+  const folder = await pickDirectory({requestLongTermAccess: false}).catch(
+    whenCancelled(null),
+  );
+  if (!folder) return null;
+  const uri = isIos
+    ? decodeURIComponent(folder.uri.slice('file://'.length))
+    : folder.uri;
+  return readTree({uri, name: nameIn(folder.uri)}, (entry) =>
+    listAddress(entry.uri),
+  );
+}
