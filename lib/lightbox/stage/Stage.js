@@ -8,6 +8,7 @@ import {useTheme} from 'react-native-paper';
 import {useSharedValue} from 'react-native-reanimated';
 
 import {displaySize} from '../../picture';
+import {useAwaitsAccess} from '../../ui/links/use-link-status';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';
@@ -51,7 +52,13 @@ export default function Stage({sequence, stage, onSwipeDown}) {
     onClose: onSwipeDown,
     onInfo: () => openPanel('info'),
   });
-  const taps = useTaps({enabled, stage, onTap: () => run('toggleControls')});
+  // A press on Relink must not also hide the controls.
+  const absent = useAwaitsAccess(current) || current.missing;
+  const taps = useTaps({
+    enabled: enabled && !absent,
+    stage,
+    onTap: () => run('toggleControls'),
+  });
   const gesture = useCompetingGestures(drag, taps);
   useWheel(viewRef, stage, enabled);
 
