@@ -62,8 +62,14 @@ export function useDrag({enabled, stage, track, lift, onClose, onInfo}) {
       const way = {x: absoluteX - x, y: absoluteY - y};
       meaning.set(meaning.get() ?? meaningOf(frame, poseOf(camera), way));
     },
-    onUpdate: ({changeX, changeY, translationX, translationY, ...event}) => {
-      if (event.numberOfPointers > 1) return;
+    onUpdate: ({
+      changeX,
+      changeY,
+      translationX,
+      translationY,
+      numberOfPointers,
+    }) => {
+      if (numberOfPointers > 1) return;
       const {x, y, zoom} = poseOf(camera);
       const moved = {x: x + changeX, y: y + changeY, zoom};
       const kind = meaning.get();
