@@ -15,6 +15,7 @@ import {lightTheme} from '../../lib/ui/theme';
 import ThemeScope from '../../lib/ui/ThemeScope';
 import {fileOf, holdAt, resetPhone} from '../support/intake';
 import {namesIn} from '../support/library';
+import {leftInInbox, share} from '../support/shares';
 
 const Stack = createNativeStackNavigator();
 const PATIENT = {timeout: 30_000};
@@ -96,4 +97,23 @@ test('files that arrive just after Cancel are still imported', async () => {
   await press('Done');
 
   expect(await namesIn({})).toEqual(['b.jpg']);
+});
+
+test('the menu says how to share from another app', async () => {
+  openMenu();
+
+  await press('Share from another app');
+
+  expect(await shown(/tap Share and choose Reference Moodboard/)).toBeTruthy();
+});
+
+test('a share that waited for the launch shows in the sheet', async () => {
+  await share('1-0', 'sent.jpg');
+
+  openMenu();
+  await shown('1 imported');
+  await press('Done');
+
+  expect(await namesIn({})).toEqual(['sent.jpg']);
+  expect(await leftInInbox()).toEqual([]);
 });

@@ -3,8 +3,8 @@ import {disk} from 'react-native-quick-sqlite';
 
 import * as db from '../../lib/db';
 import {importBytes, importFiles, sweepStrayFiles} from '../../lib/intake';
-import {ImageDecoder} from '../../lib/media';
-import {libraryFolder} from '../../lib/platform/files';
+import {ImageDecoder, thumbnailPath} from '../../lib/media';
+import {libraryFolder, writeBytes} from '../../lib/platform/files';
 import {
   fileOf,
   holdAt,
@@ -13,7 +13,7 @@ import {
   storedFiles,
   textAt,
 } from '../support/intake';
-import {namesIn} from '../support/library';
+import {addReference, namesIn} from '../support/library';
 import {seededRandom} from '../support/seeded-random';
 
 const numbered = (count) =>
@@ -27,7 +27,8 @@ async function looseEnds() {
   return [
     ...storedFiles().filter((path) => !uris.includes(path)),
     ...uris.filter((uri) => !storedFiles().includes(uri)),
-    ...(await db.listStrayFiles()),
+    // An import that was cut short leaves a note to check the thumbnails.
+    ...(await db.listStrayFiles()).filter((path) => !/\/pending-/.test(path)),
   ];
 }
 
@@ -189,6 +190,35 @@ test('rows land during the import, and a kill leaves nothing after the next star
 
   expect(await namesByAge()).toEqual(['0.jpg']);
   expect(await looseEnds()).toEqual([]);
+});
+
+test('the start after a Cancel removes only the thumbnails that no row uses', async () => {
+  await addReference('trashed.jpg', {contentHash: 'a1'}).then((id) =>
+    db.trashReferences([id]),
+  );
+  await addReference('model.obj', {contentHash: 'b2', pictureKey: 'c3'});
+  const kept = ['a1-edited', 'a1', 'c3'].map((key) => thumbnailPath(key));
+  const controller = new AbortController();
+  const hold = holdAt('0.jpg');
+  const running = importFiles(numbered(1), {signal: controller.signal});
+  await hold.reached;
+  controller.abort();
+  await running;
+  // The engine can finish a write after it was told to stop.
+  for (const path of [...kept, thumbnailPath('d4')]) {
+    await writeBytes(path, Buffer.from('picture'));
+  }
+
+  await sweepStrayFiles();
+
+  expect(storedFiles()).toEqual(kept);
+  expect(await db.listStrayFiles()).toEqual([]);
+});
+
+test('an import that ends well leaves the next start nothing to check', async () => {
+  await importFiles([fileOf('a.jpg'), fileOf('b.jpg', 'unreadable')]);
+
+  expect(await db.listStrayFiles()).toEqual([]);
 });
 
 test('bytes that the app made become a reference with a parent', async () => {

@@ -76,6 +76,10 @@ module.exports = {
   TemporaryDirectoryPath,
   MainBundlePath: isIos() ? `${root}/App.app` : undefined,
 
+  async pathForGroup(group) {
+    if (!isIos()) throw failure('RNFS', 'Not implemented');
+    return `${root}/Groups/${group}`;
+  },
   exists: async (path) => disk.existsSync(plain(path)),
   stat: async (path) => describe(existing(path)),
   readDir: async (path) =>

@@ -13,3 +13,22 @@ export const listStrayFiles = async () =>
 
 export const forgetStrayFiles = (paths) =>
   exec(`DELETE FROM stray_file WHERE path ${IN_LIST}`, [JSON.stringify(paths)]);
+
+export async function strayFilesAmong(paths) {
+  const rows = await query(
+    `SELECT path FROM stray_file WHERE path ${IN_LIST}`,
+    [JSON.stringify(paths)],
+  );
+  return rows.map(({path}) => path);
+}
+
+/** Those of `keys` that name no reference's pictures, locked or trashed ones included. */
+export async function findUnusedPictureKeys(keys) {
+  const rows = await query(
+    `SELECT value FROM json_each(?)
+    EXCEPT SELECT contentHash FROM reference
+    EXCEPT SELECT details ->> 'pictureKey' FROM reference`,
+    [JSON.stringify(keys)],
+  );
+  return rows.map(({value}) => value);
+}

@@ -3,7 +3,7 @@ import {useEffect, useRef, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {watchLinks} from '../intake';
+import {watchInbox, watchLinks} from '../intake';
 import {listenForFiles} from '../platform/incoming';
 import {selectOpenFolderId} from '../state/library-view';
 import {showToast} from '../ui/toasts';
@@ -28,8 +28,9 @@ export default function ImportHost() {
   const latest = useRef(null);
   useEffect(() => {
     latest.current = (sources) => {
-      startImport(sources, folderId);
+      const finished = startImport(sources, folderId);
       if (!navigation.isFocused()) showToast(t('started'));
+      return finished;
     };
   });
   useEffect(
@@ -39,6 +40,10 @@ export default function ImportHost() {
         onHover: setHovering,
       }),
     [],
+  );
+  useEffect(
+    () => watchInbox((sources) => latest.current(sources), t('share.unnamed')),
+    [t],
   );
 
   return (

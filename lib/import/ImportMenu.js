@@ -19,6 +19,7 @@ import Spinner from '../ui/Spinner';
 import CopyOrLink from './CopyOrLink';
 import {onImportStart, startImport} from './import-session';
 import {withReadableNames} from './readable-names';
+import ShareRow from './ShareRow';
 
 // `copy` and `link` open a picker, and resolve to its sources.
 const SOURCES = [
@@ -87,6 +88,7 @@ export default function ImportMenu({navigation, route}) {
             onPress={() => importFrom((linking && link) || copy)}
           />
         ))}
+        <ShareRow style={styles.row} />
       </View>
       {status === 'failed' && (
         <Text role="alert" variant="bodyMedium" style={{color: colors.danger}}>

@@ -28,23 +28,24 @@ function publish() {
 
 function onProgress({skipped}) {
   session.done += 1;
-  if (skipped) session.skipped = [...session.skipped, skipped];
+  if (skipped) session.skipped.push(skipped);
   redraw ??= setTimeout(publish, REDRAW_MS);
 }
 
 async function runBatches() {
   while (session.batches.length > 0) {
-    const {sources, folderId, signal} = session.batches[0];
-    const skippedBefore = session.skipped;
+    const {sources, folderId, signal, resolve} = session.batches[0];
+    const skippedBefore = [...session.skipped];
     const result = await importFiles(sources, {folderId, signal, onProgress});
     session.added = [...session.added, ...result.added];
     session.skipped = [...skippedBefore, ...result.skipped];
     session.batches.shift();
+    resolve(result);
     publish();
   }
 }
 
-/** Starts an import, or adds to the one that is running. */
+/** Starts an import, or adds to the one that is running. Resolves as `importFiles` does. */
 export function startImport(sources, folderId) {
   const joining = session?.batches.length > 0;
   if (!joining) {
@@ -63,10 +64,14 @@ export function startImport(sources, folderId) {
     session.total = session.done;
   }
   session.total += withoutSystemFiles(sources).length;
-  session.batches.push({sources, folderId, signal: session.controller.signal});
+  const {signal} = session.controller;
+  const finished = new Promise((resolve) => {
+    session.batches.push({sources, folderId, signal, resolve});
+  });
   publish();
   startListeners.forEach((listener) => listener());
   if (!joining) runBatches();
+  return finished;
 }
 
 export function cancelImport() {

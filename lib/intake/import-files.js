@@ -6,29 +6,18 @@ import {
   storedPathsOf,
 } from '../db';
 import {ImageDecoder, MediaError} from '../media';
-import {isStorageFull, releaseSource} from '../platform/files';
+import {releaseSource} from '../platform/files';
+import {causeOf, mayPass} from './causes';
 import {createSideFileFinder} from './match-side-file';
 import {createOrderedBatches} from './ordered-batches';
 import {withoutSystemFiles} from './screening';
 import {mayHaveSideFiles} from './side-files';
-import {discardStrayFiles} from './stray-files';
+import {afterSweep, discardStrayFiles, newThumbnailNote} from './stray-files';
 import {planItem, takeIn} from './take-in';
 
 // Each commit moves every tile of the grid, which takes time from the import
 // and unsettles a user who is scrolling. So only the first come quickly.
 const restAfter = (commits) => Math.min(3000, 300 * 2 ** commits);
-
-function causeOf(error, otherwise) {
-  if (error.name === 'MediaError') {
-    return {code: error.code, details: error.details};
-  }
-  // The second is SQLite's text for SQLITE_FULL.
-  const full = isStorageFull(error) || /disk is full/.test(error.message);
-  return {
-    code: full ? 'storage-full' : otherwise,
-    details: {reason: error.message},
-  };
-}
 
 // A folder is made when its first file is ready, so that a tree of other
 // things leaves no empty folders.
@@ -73,6 +62,7 @@ export async function importFiles(
           folderId: await folderIdOf(source.folders),
         });
       }
+      await afterSweep();
       if (rows.length > 0) await addReferences(rows);
       ready.forEach((item) => {
         added.push(item.id);
@@ -80,6 +70,7 @@ export async function importFiles(
         item.strays = item.strays.filter((path) => !kept.includes(path));
         item.row = null;
       });
+      await Promise.allSettled(ready.map(({source}) => source.onImported?.()));
     } catch (error) {
       ready.forEach((item) => skip(item, causeOf(error, 'not-saved')));
     }
@@ -121,9 +112,12 @@ export async function importFiles(
     return Promise.all(Array.from({length: width}, () => work(queue)));
   }
 
-  const journalled = await expectFiles(
-    items.flatMap(({strays}) => strays),
-  ).then(
+  const listSkipped = () => items.flatMap(({skipped}) => skipped ?? []);
+  const thumbnailNote = newThumbnailNote();
+  const journalled = await expectFiles([
+    thumbnailNote,
+    ...items.flatMap(({strays}) => strays),
+  ]).then(
     () => true,
     (error) => items.forEach((item) => skip(item, causeOf(error, 'not-saved'))),
   );
@@ -133,11 +127,15 @@ export async function importFiles(
     await workOn(mayHaveSideFiles, 1);
     await workOn((source) => !mayHaveSideFiles(source));
     await batches.close();
+    // Otherwise the engine may have made, or still make, a thumbnail for no row.
+    if (!signal?.aborted && !listSkipped().some(mayPass)) {
+      unusedPaths.push(thumbnailNote);
+    }
     if (unusedPaths.length > 0)
       await forgetStrayFiles(unusedPaths).catch(() => {});
   }
   await Promise.allSettled(sources.map(releaseSource));
-  return {added, skipped: items.flatMap(({skipped}) => skipped ?? [])};
+  return {added, skipped: listSkipped()};
 }
 
 /**

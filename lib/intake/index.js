@@ -1,5 +1,6 @@
 export {importBytes, importFiles} from './import-files';
 export {importWritten} from './import-written';
+export {watchInbox} from './inbox';
 export * from './links';
 export {fileNameIn} from './match-side-file';
 export {withoutSystemFiles} from './screening';

@@ -1,9 +1,18 @@
 // A path goes into the database's journal before its file is made, and leaves
 // it in the transaction that adds its row. So whatever the journal holds at
 // the next start belongs to no reference.
-import {forgetStrayFiles, listStrayFiles} from '../db';
-import {clearStaging, remove} from '../platform/files';
+import {
+  findUnusedPictureKeys,
+  forgetStrayFiles,
+  listStrayFiles,
+  newId,
+  strayFilesAmong,
+} from '../db';
+import {THUMBNAIL_FOLDER} from '../media';
+import {clearStaging, namesIn, remove} from '../platform/files';
 import {clearPickerCopies} from '../platform/pickers';
+
+let sweeping = Promise.resolve();
 
 // What can't be removed now stays listed for the next start.
 async function discard(paths) {
@@ -20,17 +29,42 @@ async function discard(paths) {
 /** Removes those of `paths` that no row has claimed. It never rejects. */
 export async function discardStrayFiles(paths) {
   if (paths.length === 0) return;
-  await listStrayFiles()
-    .then((listed) => new Set(listed))
-    .then((listed) => discard(paths.filter((path) => listed.has(path))))
+  await strayFilesAmong(paths)
+    .then(discard)
     .catch(() => {});
+}
+
+/**
+ * A thumbnail is named by a hash that nobody knows in advance. This journal
+ * entry stands for all that an import makes.
+ */
+export const newThumbnailNote = () => `${THUMBNAIL_FOLDER}/pending-${newId()}`;
+
+// An edited picture's name adds a dash and its recipe.
+const keyOf = (name) => name.split(/[-.]/)[0];
+
+async function sweepJournal() {
+  const paths = await listStrayFiles();
+  if (paths.length === 0) return;
+  const names = await namesIn(THUMBNAIL_FOLDER);
+  const unused = new Set(await findUnusedPictureKeys(names.map(keyOf)));
+  await discard([
+    ...names
+      .filter((name) => unused.has(keyOf(name)))
+      .map((name) => `${THUMBNAIL_FOLDER}/${name}`),
+    ...paths,
+  ]);
 }
 
 /** Removes what a killed import left behind. Call once, at start. */
 export async function sweepStrayFiles() {
-  await Promise.allSettled([
-    listStrayFiles().then(discard),
+  sweeping = Promise.allSettled([
+    sweepJournal(),
     clearStaging(),
     clearPickerCopies(),
   ]);
+  await sweeping;
 }
+
+/** New rows wait for this, so that no thumbnail goes while a tile shows it. */
+export const afterSweep = () => sweeping;

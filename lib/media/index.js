@@ -1,4 +1,9 @@
-export {previewPath, thumbnailPath, tilePath} from './cache-paths';
+export {
+  previewPath,
+  THUMBNAIL_FOLDER,
+  thumbnailPath,
+  tilePath,
+} from './cache-paths';
 export {frameAt, middleOfFrame, startingAt} from './frame-times';
 export {hashLink} from './hash-link';
 export {mediaPageUrl} from './host';

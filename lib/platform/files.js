@@ -57,11 +57,14 @@ async function writeWhole(path, write) {
   }
 }
 
+export const namesIn = async (folder) =>
+  (await exists(folder))
+    ? (await fs.readDir(absolute(folder))).map(({name}) => name)
+    : [];
+
 /** Removes what earlier runs left half written. */
 export async function clearStaging() {
-  if (!(await exists(STAGING))) return;
-  const entries = await fs.readDir(absolute(STAGING));
-  for (const {name} of entries) {
+  for (const name of await namesIn(STAGING)) {
     if (!name.startsWith(thisRun)) await remove(`${STAGING}/${name}`);
   }
 }

@@ -86,10 +86,17 @@ export async function writeBytes(path, bytes, {flush} = {}) {
   }
 }
 
+export async function namesIn(folder) {
+  const names = [];
+  if (await exists(folder)) {
+    for await (const name of (await folderAt(folder)).keys()) names.push(name);
+  }
+  return names;
+}
+
 /** Removes what earlier runs left half written. Workers start after the page. */
 export async function clearStaging() {
-  if (!(await exists(STAGING))) return;
-  for await (const name of (await folderAt(STAGING)).keys()) {
+  for (const name of await namesIn(STAGING)) {
     if (parseInt(name, 10) < startedAt) await remove(`${STAGING}/${name}`);
   }
 }

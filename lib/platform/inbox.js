@@ -36,7 +36,10 @@ export const removeEntry = (path) => fs.unlink(path);
 /** Calls `listener` when a share may have come. Returns a function that stops. */
 export function onPossibleShare(listener) {
   const subscriptions = [
-    AppState.addEventListener('change', (now) => now === 'active' && listener()),
+    AppState.addEventListener(
+      'change',
+      (now) => now === 'active' && listener(),
+    ),
     // On an iPad, "Open in" can come while the app is on screen.
     Linking.addEventListener('url', () => listener()),
   ];

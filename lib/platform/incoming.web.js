@@ -11,11 +11,12 @@ const byName = (a, b) =>
   a.name.localeCompare(b.name, undefined, {numeric: true});
 
 // A reader hands over a folder a part at a time, then an empty list.
-async function childrenOf(reader) {
+async function childrenOf(reader, found = []) {
   const part = await new Promise((resolve, reject) => {
     reader.readEntries(resolve, reject);
   });
-  return part.length > 0 ? [...part, ...(await childrenOf(reader))] : [];
+  found.push(...part);
+  return part.length > 0 ? childrenOf(reader, found) : found;
 }
 
 async function sourcesIn(entry, folders) {
