@@ -92,7 +92,9 @@ test('files that arrive just after Cancel are still imported', async () => {
   await shown('0 of 1');
 
   fireEvent.press(screen.getByRole('button', {name: 'Cancel'}));
-  act(() => startImport([fileOf('b.jpg')]));
+  act(() => {
+    startImport([fileOf('b.jpg')]);
+  });
   await shown('1 imported');
   await press('Done');
 
