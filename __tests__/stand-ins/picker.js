@@ -1,10 +1,12 @@
-// @react-native-documents/picker in import mode, after DocPicker.swift and
-// MetadataGetter.kt.
+// @react-native-documents/picker, after DocPicker.swift and MetadataGetter.kt.
+// It has no keepLocalCopy, which would move a user's file on iOS.
 const disk = require('node:fs');
 const nodePath = require('node:path');
 const {pathToFileURL} = require('node:url');
 const {Platform} = require('react-native');
 const {TemporaryDirectoryPath, device} = require('@dr.pogodin/react-native-fs');
+
+const {userStorage} = require('../support/user-storage');
 
 const errorCodes = {
   OPERATION_CANCELED: 'OPERATION_CANCELED',
@@ -31,12 +33,28 @@ function androidUri({name, bytes}) {
   return uri;
 }
 
-async function pick({mode = 'import', allowMultiSelection = false} = {}) {
-  if (mode !== 'import') throw new Error(`The stand-in has no ${mode} mode`);
+function takeAnswer() {
   const {files, code} = answer;
   answer = CANCELLED;
   if (!files) throw Object.assign(new Error(code), {code});
-  return files.slice(0, allowMultiSelection ? undefined : 1).map((file) => ({
+  return files;
+}
+
+function open({path, refused}, requestLongTermAccess) {
+  const {uri, ...lasting} = userStorage.grant(path);
+  if (!requestLongTermAccess) return {uri};
+  return refused ? {uri, bookmarkStatus: 'error'} : {uri, ...lasting};
+}
+
+async function pick({mode, allowMultiSelection, requestLongTermAccess} = {}) {
+  const files = takeAnswer().slice(0, allowMultiSelection ? undefined : 1);
+  if (mode === 'open') {
+    return files.map((file) => ({
+      name: nodePath.basename(file.path),
+      ...open(file, requestLongTermAccess),
+    }));
+  }
+  return files.map((file) => ({
     uri: Platform.OS === 'ios' ? iosUri(file) : androidUri(file),
     name: file.withoutDetails ? null : file.name,
     size: file.withoutDetails ? null : file.bytes.length,
@@ -47,10 +65,15 @@ async function pick({mode = 'import', allowMultiSelection = false} = {}) {
 module.exports = {
   errorCodes,
   pick,
+  pickDirectory: async ({requestLongTermAccess}) =>
+    open(takeAnswer()[0], requestLongTermAccess),
+  releaseSecureAccess: async () => null,
+  releaseLongTermAccess: async (uris) =>
+    uris.forEach((uri) => userStorage.grants.delete(uri)),
 
   // Not part of the library: what happens in the next pick. Unset, it cancels.
   documents: {
-    /** Takes a list of {name, bytes, withoutDetails?}. */
+    /** Takes a list of {name, bytes, withoutDetails?}, or of {path, refused?} in userStorage. */
     willPick(files) {
       answer = {files};
     },

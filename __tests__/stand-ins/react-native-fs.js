@@ -6,6 +6,8 @@ const nodePath = require('node:path');
 const {createHash} = require('node:crypto');
 const {Platform} = require('react-native');
 
+const {userStorage} = require('../support/user-storage');
+
 const isIos = () => Platform.OS === 'ios';
 // The space and the sign catch a path that is not encoded or decoded.
 const root = disk.mkdtempSync(nodePath.join(os.tmpdir(), 'phone 100% '));
@@ -39,8 +41,12 @@ function existing(path) {
   throw failure('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
 }
 
+// iOS reads through bookmarks. Android reads a content URI, and no more.
+const readable = (path) => existing(isIos() ? userStorage.pathOf(path) : path);
+
 const contentOf = (path) =>
-  (!isIos() && provided.get(path)) || disk.readFileSync(existing(path));
+  (!isIos() && provided.get(path)) ||
+  disk.readFileSync(existing(userStorage.pathOf(path)));
 
 // A full disk leaves the part that fitted.
 function store(path, bytes, flag = 'w') {
@@ -81,14 +87,15 @@ module.exports = {
     return `${root}/Groups/${group}`;
   },
   exists: async (path) => disk.existsSync(plain(path)),
-  stat: async (path) => describe(existing(path)),
+  stat: async (path) => ({...describe(readable(path)), path}),
   readDir: async (path) =>
-    disk
-      .readdirSync(existing(path))
-      .map((name) => ({name, ...describe(nodePath.join(plain(path), name))})),
+    disk.readdirSync(readable(path)).map((name) => ({
+      name,
+      ...describe(nodePath.join(readable(path), name)),
+    })),
   hash: async (path, algorithm) =>
     createHash(algorithm)
-      .update(disk.readFileSync(existing(path)))
+      .update(disk.readFileSync(readable(path)))
       .digest('hex'),
   readFile: async (path, encoding) => contentOf(path).toString(encoding),
   writeFile: async (path, text, encoding) =>

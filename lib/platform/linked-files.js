@@ -16,7 +16,7 @@ const iosEntry = (file, address) => ({
   size: file.size,
   modified: Number(file.mtime),
   uri: address,
-  identity: address === file.path && file.name && file.path,
+  identity: file.name && address,
 });
 
 const androidEntry = ({filename, type, size, lastModified, path}) => ({
@@ -100,10 +100,10 @@ export async function listLinkedFolder(uri) {
   const {placeId, names} = parseLink(uri);
   const address = await addressOfLink(uri);
   if (!isFolderPlace(placeId)) {
-    // iOS gives no name for a bookmark.
-    return [
-      {...(await system.stat(address)), name: await nameOfPlace(placeId)},
-    ];
+    const grantedAs = await nameOfPlace(placeId);
+    const file = await system.stat(address);
+    // iOS gives no name for a bookmark. An Android grant may outlive a rename.
+    return [{...file, name: file.name ?? grantedAs, grantedAs}];
   }
   const entries = await system.list(address);
   entries.forEach((entry) =>

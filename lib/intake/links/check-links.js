@@ -78,8 +78,9 @@ async function check({gather, shown}) {
   const links = await listAllLinksForRelinking();
   const used = placesOf(links);
   await forgetUnusedPlaces(used);
+  const granted = (await listPlaces()).filter(isFolderPlace);
   const awaiting = new Set();
-  for (const placeId of used) {
+  for (const placeId of links.length > 0 ? [...granted, ...used] : []) {
     if (await awaitsAccess(placeId)) awaiting.add(placeId);
   }
   setLinkStatus({awaiting});
@@ -98,10 +99,7 @@ async function check({gather, shown}) {
 
   // Whole folders are read only when there is something to look for.
   const alone = gather ? [...intact, ...touched].filter(isAlone) : [];
-  const folders =
-    lost.length + alone.length > 0
-      ? (await listPlaces()).filter(isFolderPlace)
-      : [];
+  const folders = lost.length + alone.length > 0 ? granted : [];
   // The folder that was just shown goes first, and so stands for its twins.
   folders.sort((a, b) => Number(b === shown) - Number(a === shown));
   const taken = [...intact, ...touched, ...repainted].map(({file}) => file);

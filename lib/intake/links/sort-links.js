@@ -22,7 +22,10 @@ export async function sortLinks(links, survey) {
     if (!file) sorted.lost.push({link});
     else if (!isAsKnown(file, link))
       changed.push({link, file, hash: await hashOf(file)});
-    else if (await sidesAreAsKnown(link, survey))
+    else if (
+      file.name === link.fileName &&
+      (await sidesAreAsKnown(link, survey))
+    )
       sorted.intact.push({link, file});
     else sorted.touched.push({link, file});
   }

@@ -44,13 +44,18 @@ export function once(make) {
 export function createSurvey() {
   const list = once(async (uri) => {
     const {placeId, names} = parseLink(uri);
+    // From the top, since on iOS a granted folder may itself have moved.
+    if (names.length > 0) await list(parentOfLink(uri));
     const entries = await listLinkedFolder(uri);
     const folders = isFolderPlace(placeId)
       ? [await nameOfPlace(placeId), ...names]
       : [];
     return new Map(
       entries.map((entry) => {
-        const link = linkUri(placeId, [...names, entry.name]);
+        const link = linkUri(placeId, [
+          ...names,
+          entry.grantedAs ?? entry.name,
+        ]);
         return [link, {...entry, link, folders}];
       }),
     );
