@@ -41,7 +41,6 @@ const SOURCES = [
 const styles = {
   // The rows' own padding then lines their icons up with the title.
   rows: {marginHorizontal: -12},
-  row: {minHeight: 56},
 };
 
 /** The route `Import`. It stays open when a picker is cancelled or fails. */
@@ -84,11 +83,10 @@ export default function ImportMenu({navigation, route}) {
             icon={icon}
             label={t(name)}
             detail={t(linking && link ? 'links' : 'copies')}
-            style={styles.row}
             onPress={() => importFrom((linking && link) || copy)}
           />
         ))}
-        <ShareRow style={styles.row} />
+        <ShareRow />
       </View>
       {status === 'failed' && (
         <Text role="alert" variant="bodyMedium" style={{color: colors.danger}}>

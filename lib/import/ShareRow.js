@@ -13,7 +13,7 @@ const styles = {
 };
 
 /** A share starts in the other app, so this row can only say how. */
-export default function ShareRow({style}) {
+export default function ShareRow() {
   const {t} = useTranslation('import');
   const {colors} = useTheme();
   const [open, setOpen] = useState(false);
@@ -26,7 +26,6 @@ export default function ShareRow({style}) {
         detail={t('copies')}
         trailing={<Icon name={arrow} size={20} color={colors.secondaryText} />}
         aria-expanded={open}
-        style={style}
         onPress={() => setOpen(!open)}
       />
       {open && (

@@ -21,11 +21,7 @@ afterAll(async () => {
   await app.close();
   desk.remove();
 });
-afterEach(async () => {
-  await app.page.reload();
-  expect(app.problems).toEqual([]);
-  expect(await storedHashes(app)).toEqual([]);
-});
+afterEach(() => app.page.reload());
 
 async function linkAndOpen(made) {
   const name = made.name ?? made.split('/').pop();
@@ -117,4 +113,9 @@ describeWithFfmpeg('a video', () => {
       ),
     ).resolves.toBeTruthy();
   });
+});
+
+test('none of them left a copy in the library, or an error', async () => {
+  expect(await storedHashes(app)).toEqual([]);
+  expect(app.problems).toEqual([]);
 });

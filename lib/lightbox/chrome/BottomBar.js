@@ -54,7 +54,7 @@ export default function BottomBar({
   const compact = overSheet || cramped;
   const stacked = !oneRow && !compact;
   const actions = <Actions panels={panels} openPanel={openPanel} />;
-  const zoom = !viewerOf(reference).ownsGestures && (
+  const zoom = !viewerOf(reference).ownsGestures && !reference.missing && (
     <ZoomButtons stage={stage} />
   );
   return (
