@@ -8,7 +8,7 @@ import {
   newId,
   strayFilesAmong,
 } from '../db';
-import {THUMBNAIL_FOLDER} from '../media';
+import {PREVIEW_FOLDER, THUMBNAIL_FOLDER} from '../media';
 import {clearStaging, namesIn, remove} from '../platform/files';
 import {clearPickerCopies} from '../platform/pickers';
 
@@ -43,15 +43,21 @@ export const newThumbnailNote = () => `${THUMBNAIL_FOLDER}/pending-${newId()}`;
 // An edited picture's name adds a dash and its recipe.
 const keyOf = (name) => name.split(/[-.]/)[0];
 
+async function unusedPicturesIn(folder) {
+  const names = await namesIn(folder);
+  const unused = new Set(await findUnusedPictureKeys(names.map(keyOf)));
+  return names
+    .filter((name) => unused.has(keyOf(name)))
+    .map((name) => `${folder}/${name}`);
+}
+
 async function sweepJournal() {
   const paths = await listStrayFiles();
   if (paths.length === 0) return;
-  const names = await namesIn(THUMBNAIL_FOLDER);
-  const unused = new Set(await findUnusedPictureKeys(names.map(keyOf)));
   await discard([
-    ...names
-      .filter((name) => unused.has(keyOf(name)))
-      .map((name) => `${THUMBNAIL_FOLDER}/${name}`),
+    ...(await unusedPicturesIn(THUMBNAIL_FOLDER)),
+    // Slow formats get their preview during the import too.
+    ...(await unusedPicturesIn(PREVIEW_FOLDER)),
     ...paths,
   ]);
 }

@@ -1,5 +1,6 @@
 export {
   previewPath,
+  PREVIEW_FOLDER,
   THUMBNAIL_FOLDER,
   thumbnailPath,
   tilePath,

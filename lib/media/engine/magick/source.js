@@ -3,6 +3,9 @@ import {unreadable} from '../../media-error';
 import {orientedSize} from '../canvas';
 import {callMagick} from './worker';
 
+// Far beyond any camera's compression.
+const MAX_SENSOR_PIXELS_A_BYTE = 64;
+
 const longSide = ({width, height}) => Math.max(width, height);
 
 async function toDecoded({rgba, width, height, orientation}, colorSpace) {
@@ -38,7 +41,11 @@ export async function openWithMagick(request, job) {
 /** A source for a RAW file's sensor data, whose size is known once developed. */
 export async function develop(bytes, job) {
   const request = {bytes, coder: 'DNG'};
-  await measure(request, job);
+  const {width, height} = await measure(request, job);
+  // Some of LibRaw's readers make up noise where the data has run out.
+  if (width * height > bytes.length * MAX_SENSOR_PIXELS_A_BYTE) {
+    throw unreadable('The sensor data is missing');
+  }
   const pixels = await callMagick('decode', request, job);
   return {
     ...orientedSize(pixels, pixels.orientation),
