@@ -23,6 +23,7 @@ async function loadAppSide(os) {
     external: ['react-native'],
     alias: {
       '@dr.pogodin/react-native-fs': `${STAND_INS}/react-native-fs.js`,
+      '@react-native-documents/picker': `${STAND_INS}/picker.js`,
       'react-native-file-access': `${STAND_INS}/react-native-file-access.js`,
     },
   });
