@@ -15,7 +15,10 @@ const readSample = (file) => fs.readFileSync(path.join(SAMPLES, file));
 
 module.exports = {
   readSample,
-  describeSamples: present ? describe : describe.skip,
+  // A getter, since the benchmarks read samples too, outside Jest.
+  get describeSamples() {
+    return present ? describe : describe.skip;
+  },
   // Jest refuses an empty table, even in a block that it skips.
   samplesWhere: (wanted) =>
     present

@@ -59,7 +59,7 @@ export function embeddedJpegs(bytes, skipped = []) {
     if (jpeg) {
       found.push(jpeg);
     }
-    at = bytes.indexOf(START_OF_IMAGE, jpeg ? jpeg.end : at + 1);
+    at = bytes.indexOf(START_OF_IMAGE, at + 1);
   }
   return found
     .sort((a, b) => b.pixels - a.pixels)
