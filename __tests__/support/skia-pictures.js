@@ -11,6 +11,20 @@ let count = 0;
 
 export const readStored = async (path) => Buffer.from(await readBytes(path));
 
+async function joinWithSharp(parts, size, outPath, {lossless}) {
+  const layers = await Promise.all(
+    parts.map(async ({path, x, y}) => ({
+      input: await readStored(path),
+      left: x,
+      top: y,
+    })),
+  );
+  const joined = sharp({create: {...size, channels: 4, background: '#0000'}})
+    .composite(layers)
+    .toFormat(lossless ? 'png' : 'jpeg');
+  await writeBytes(outPath, await joined.toBuffer());
+}
+
 /** sharp takes the place of the engine, which needs a WebView and has its own tests. */
 export function decodeWithSharp() {
   device.reset();
@@ -44,6 +58,14 @@ export function decodeWithSharp() {
         .extract({left, top, width, height});
     }),
   );
+  jest
+    .spyOn(ImageDecoder, 'region')
+    .mockImplementation((path, {x: left, y: top, width, height}, outPath) =>
+      convert(path, outPath, (image) =>
+        image.extract({left, top, width, height}),
+      ),
+    );
+  jest.spyOn(ImageDecoder, 'join').mockImplementation(joinWithSharp);
 }
 
 /** A PNG whose pixel at x, y is `colorAt(x, y)`: `[r, g, b]` or `[r, g, b, a]`. */

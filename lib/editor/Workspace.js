@@ -17,7 +17,8 @@ const EditPreview = withSkia(() => import('../picture/skia/EditPreview'));
 const MARGIN = TARGET / 2 + 2;
 const styles = {workspace: {flex: 1}, picture: {position: 'absolute'}};
 
-// Its props are plain values, so that dragging the crop draws no picture.
+// Its props are plain values, so that dragging the crop draws no picture,
+// unless it moves the blocks of a pixelated one.
 const Uncropped = memo(({reference, width, height, backing, ...steps}) => (
   <EditPreview
     reference={reference}
@@ -78,6 +79,7 @@ export default function Workspace({reference, recipe, onChange}) {
               backing={backing}
               {...size}
               {...steps}
+              crop={recipe.pixelate ? crop : NO_EDITS.crop}
             />
           </View>
           <CropFrame

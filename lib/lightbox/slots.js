@@ -3,7 +3,6 @@
 import {useLayoutEffect, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 
-import {raiseToasts} from '../ui/toasts';
 import {useLightbox} from './context';
 
 export function createSlot() {
@@ -37,9 +36,7 @@ function useFill(name, content) {
 
 /** Shows its children on the bottom scrim, where no touch reaches the stage. */
 export function ViewerBar({children}) {
-  useLayoutEffect(() => () => raiseToasts(0), []);
-  const onLayout = ({nativeEvent}) => raiseToasts(nativeEvent.layout.height);
-  useFill('bar', <View onLayout={onLayout}>{children}</View>);
+  useFill('bar', <View>{children}</View>);
   return null;
 }
 

@@ -27,6 +27,15 @@ export const ImageDecoder = {
   tile: (path, tile, outPath, options) =>
     run('tile', {path, tile, outPath}, {...options, pinned: true}),
 
+  region: (path, rect, outPath, options) =>
+    run('region', {path, rect, outPath}, {...options, pinned: true}),
+
+  fullSize: (path, outPath, options) =>
+    run('fullSize', {path, outPath}, options),
+
+  join: (parts, size, outPath, options) =>
+    run('join', {parts, ...size, outPath}, options),
+
   // A video or a PDF. See docs/video-and-pdf.md.
   openSequence: (path, options) =>
     run('openSequence', {path}, {...options, pinned: true}),

@@ -1,11 +1,40 @@
-import {withBaker} from './baker';
-import {ensureOriginal} from './cache';
+import {ImageDecoder} from '../media';
+import {remove} from '../platform/files';
+import {loadBaker} from './baker';
+import {displaySize} from './display-size';
 import {isLossless} from './encoding';
 import {isEdited} from './recipe';
+import {writeInParts} from './write-in-parts';
+
+let last = Promise.resolve();
 
 function nameOf(reference, extension) {
   const stem = reference.fileName.replace(/\.[a-z0-9]{2,5}$/i, '');
   return `${stem}-${isEdited(reference) ? 'edited' : 'copy'}.${extension}`;
+}
+
+async function write(reference, path) {
+  const {uri} = reference;
+  const lossless = isLossless(reference);
+  if (!isEdited(reference)) {
+    await ImageDecoder.fullSize(uri, path, {lossless, urgent: true});
+    return;
+  }
+  const {bakeRegion} = await loadBaker();
+  const picture = {...displaySize(reference), lossless};
+  await writeInParts(path, picture, async (region, partPath) => {
+    const source = `${partPath}-source.img`;
+    await bakeRegion(reference, region, partPath, (rect) =>
+      ImageDecoder.region(uri, rect, source).then(() => source),
+    );
+    await remove(source);
+  });
+}
+
+function explain(error) {
+  if (error.details?.limit !== 'canvas') throw error;
+  const {width, height} = error.details;
+  throw new Error(`This device cannot hold ${width} × ${height} pixels`);
 }
 
 /**
@@ -17,8 +46,9 @@ export async function exportPicture(reference) {
     ? ['png', 'image/png']
     : ['jpg', 'image/jpeg'];
   const path = `cache/exports/${reference.id}.${extension}`;
-  await withBaker(({bakeFullSize}) =>
-    bakeFullSize(reference, path, (size) => ensureOriginal(reference, size)),
-  );
+  // Exports take turns, since each holds a whole picture in the engine.
+  const done = last.then(() => write(reference, path));
+  last = done.catch(() => {});
+  await done.catch(explain);
   return {path, name: nameOf(reference, extension), mimeType};
 }

@@ -18,3 +18,4 @@ export {
 } from './recipe';
 export {usePicture} from './use-picture';
 export {useStill, useStills} from './use-stills';
+export {writeInParts} from './write-in-parts';

@@ -72,6 +72,26 @@ export const orient = (part, recipe) =>
 export const unorient = (part, recipe) =>
   turn(flip(part, recipe), 360 - recipe.rotation);
 
+/** Where the crop lies on the whole picture, once that is rotated and flipped. */
+export function placeOfCrop(size, recipe) {
+  const crop = cropRect(size, recipe);
+  const whole = editedSize(size, {...recipe, crop: NO_EDITS.crop});
+  const {x, y} = orient(
+    {
+      x: crop.x / size.width,
+      y: crop.y / size.height,
+      w: crop.width / size.width,
+      h: crop.height / size.height,
+    },
+    recipe,
+  );
+  return {
+    x: Math.round(x * whole.width),
+    y: Math.round(y * whole.height),
+    ...editedSize(size, recipe),
+  };
+}
+
 /** The original's pixels that a `region` of the edited picture comes from. */
 export function sourceRegion(size, recipe, region) {
   const crop = cropRect(size, recipe);

@@ -10,7 +10,7 @@ import {hideToast, useHostedToast, useToastRaise} from './toasts';
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_ACTION_MS = 8000;
-// Clears a tab bar with a floating button over it, or the lightbox's bars.
+// Clears a tab bar with a floating button over it.
 const LIFT = 140;
 
 const styles = StyleSheet.create({
@@ -54,7 +54,7 @@ export default function ToastHost() {
     toast.action.onPress();
   };
   return (
-    <View style={[styles.frame, {bottom: bottom + LIFT + raise}]}>
+    <View style={[styles.frame, {bottom: Math.max(bottom + LIFT, raise)}]}>
       <Fade
         role="alert"
         aria-live="polite"

@@ -21,7 +21,7 @@ export const showToast = (message, action) =>
 
 export const hideToast = () => update({toast: null});
 
-/** Toasts go `raise` dp higher, over a bar that must stay in reach. */
+/** Toasts keep clear of the lowest `raise` dp, where a bar must stay in reach. */
 export const raiseToasts = (raise) => update({raise});
 
 export const useToastRaise = () =>

@@ -1,6 +1,6 @@
 const sharp = require('sharp');
 
-const {CORNERS, gltf, PYRAMIDS} = require('../support/models');
+const {CORNERS, flatModel, gltf, PYRAMIDS} = require('../support/models');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
 const {isRed, redTexture, shapeIn} = require('./support/model-pictures');
 
@@ -24,6 +24,13 @@ describe.each(HOST_NAMES)('models in %s', (host) => {
     });
     return engine.read(`cache/thumbnails/${found.pictureKey}.img`);
   }
+
+  test("a model's colours leave out the ground that it is drawn on", async () => {
+    const found = await engine.inspect(flatModel('white.glb', 1).buffer);
+    expect(found.colorBins[63]).toBeGreaterThan(990);
+    expect(found.palette).toHaveLength(1);
+    expect(found.hasAlpha).toBe(false);
+  });
 
   test.each(Object.keys(PYRAMIDS))(
     '%s is known by its bytes, and is drawn upright, lit and framed',

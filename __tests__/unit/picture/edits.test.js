@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import {ImageDecoder, MediaError} from '../../../lib/media';
 import {
   aspectOf,
   ensurePicture,
@@ -7,6 +8,7 @@ import {
   NO_EDITS,
   rotated,
 } from '../../../lib/picture';
+import {namesIn} from '../../../lib/platform/files';
 import {
   decodeWithSharp,
   paintPng,
@@ -167,7 +169,7 @@ describe('a picture of several tiles', () => {
     const read = async (path) => pixelsOf(await readStored(path));
     const full = await read((await exportPicture(reference)).path);
     // This block lies across two parts of the export.
-    expect(full.at(2099, 59)).toEqual(full.at(2040, 0));
+    expect(full.at(779, 59)).toEqual(full.at(720, 0));
     expect(aspectOf(reference)).toBeCloseTo(2400 / 1080);
 
     for (const size of ['thumbnail', 'preview']) {
@@ -196,6 +198,17 @@ test('a photo exports as a JPEG without metadata, and is left as it was', async 
   const {format, width, exif} = await sharp(await readStored(path)).metadata();
   expect([format, width, exif]).toEqual(['jpeg', 30, undefined]);
   expect((await readStored(reference.uri)).equals(photo)).toBe(true);
+});
+
+test('an export that fails says why, and leaves no parts behind', async () => {
+  const reference = await storeReference(small, {editRecipe: {flipH: true}});
+  const details = {limit: 'canvas', width: 40, height: 30};
+  ImageDecoder.join.mockRejectedValueOnce(new MediaError('too-large', details));
+  await expect(exportPicture(reference)).rejects.toThrow('hold 40 × 30 pixels');
+  expect(await namesIn('cache/exports')).toEqual([]);
+
+  await exportPicture(reference);
+  expect(await namesIn('cache/exports')).toEqual([`${reference.id}.png`]);
 });
 
 test('each recipe has its own cached picture, and none is the plain one', async () => {

@@ -1,4 +1,5 @@
 import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
@@ -6,6 +7,7 @@ import Animated from 'react-native-reanimated';
 
 import IconButton from '../../ui/IconButton';
 import {RADIUS, SHADOW} from '../../ui/theme';
+import {raiseToasts} from '../../ui/toasts';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';
@@ -57,8 +59,11 @@ export default function BottomBar({
   const zoom = !viewerOf(reference).ownsGestures && !reference.missing && (
     <ZoomButtons stage={stage} />
   );
+  useEffect(() => () => raiseToasts(0), []);
   return (
-    <View style={styles.bottom}>
+    <View
+      style={styles.bottom}
+      onLayout={({nativeEvent}) => raiseToasts(nativeEvent.layout.height)}>
       {stacked && zoom && (
         <Animated.View
           style={[

@@ -17,9 +17,15 @@ export const encodeThumbnail = (canvas, source) =>
     quality: THUMBNAIL_QUALITY,
   });
 
-/** Previews and tiles are looked at closely, so line art gains no artefacts. */
-export const encodeDetail = (canvas, source) =>
+// These are looked at closely, so line art gains no artefacts.
+const encodeAt = (quality) => (canvas, source) =>
   encode(canvas, {
     lossless: source.lossless || isTransparent(canvas, source),
-    quality: DETAIL_QUALITY,
+    quality,
   });
+
+/** For previews and tiles. */
+export const encodeDetail = encodeAt(DETAIL_QUALITY);
+
+/** For pixels that will be encoded again. */
+export const encodeExact = encodeAt(1);

@@ -1,5 +1,4 @@
-// Writes edited pictures as files. `ensureSource(size)` resolves to the path of
-// a cached picture of the original.
+// Writes edited pictures as files.
 import {ImageFormat} from '@shopify/react-native-skia';
 
 import {fitWithin, tileRect} from '../../media';
@@ -11,18 +10,18 @@ import {recipeOf} from '../recipe';
 import {sideOf} from '../texture-sizes';
 import {beginEdit} from './apply-recipe';
 import {decodeFile} from './decode';
-import {beginImage, drawInto} from './surface';
 
 const QUALITY = 95;
-const EXPORT_PART_SIDE = 2048;
+// An export's parts are encoded once more when they are joined.
+const PART_QUALITY = 100;
 
-async function render(reference, {region, output}, ensureSource) {
+/** `sourcesFor({region, scale})` gives pieces of the original, as `{rect, load}`. */
+async function render(reference, {region, output}, sourcesFor) {
   const recipe = recipeOf(reference);
   const edit = beginEdit({original: reference, recipe, region, output});
   try {
-    const {region: source, scale} = edit.needs;
-    for (const {size, rect} of piecesFor(reference, source, scale)) {
-      const image = await decodeFile(await ensureSource(size));
+    for (const {rect, load} of sourcesFor(edit.needs)) {
+      const image = await decodeFile(await load());
       edit.add(image, rect);
       image.dispose();
     }
@@ -32,40 +31,37 @@ async function render(reference, {region, output}, ensureSource) {
   }
 }
 
-function save(path, image, lossless) {
-  const format = lossless ? ImageFormat.PNG : ImageFormat.JPEG;
-  return saveImage(path, image, format, QUALITY).finally(() => image.dispose());
+function save(path, image, reference, quality) {
+  const format = isLossless(reference) ? ImageFormat.PNG : ImageFormat.JPEG;
+  return saveImage(path, image, format, quality).finally(() => image.dispose());
 }
 
-/** The edited picture's thumbnail, preview or tile. */
+/**
+ * The edited picture's thumbnail, preview or tile. `ensureSource(size)` resolves
+ * to the path of a cached picture of the original.
+ */
 export async function bakePicture(reference, size, path, ensureSource) {
   const edited = displaySize(reference);
   const part =
     typeof size === 'object'
       ? {region: tilePiece(edited, size).rect, output: tileRect(edited, size)}
       : {output: fitWithin(edited, sideOf(size))};
-  const image = await render(reference, part, ensureSource);
-  await save(path, image, isLossless(reference));
+  const image = await render(reference, part, ({region, scale}) =>
+    piecesFor(reference, region, scale).map((piece) => ({
+      rect: piece.rect,
+      load: () => ensureSource(piece.size),
+    })),
+  );
+  await save(path, image, reference, QUALITY);
 }
 
-/** The edited picture at its full size, put together a part at a time. */
-export async function bakeFullSize(reference, path, ensureSource) {
-  const edited = displaySize(reference);
-  const {canvas, finish, dispose} = beginImage(edited);
-  try {
-    for (let y = 0; y < edited.height; y += EXPORT_PART_SIDE) {
-      for (let x = 0; x < edited.width; x += EXPORT_PART_SIDE) {
-        const width = Math.min(EXPORT_PART_SIDE, edited.width - x);
-        const height = Math.min(EXPORT_PART_SIDE, edited.height - y);
-        const region = {x, y, width, height};
-        const part = {region, output: region};
-        const image = await render(reference, part, ensureSource);
-        drawInto(canvas, image, region, {crisp: true});
-        image.dispose();
-      }
-    }
-    await save(path, finish(), isLossless(reference));
-  } finally {
-    dispose();
-  }
+/**
+ * A `region` of the edited picture in its own pixels. `cutSource(rect)` resolves
+ * to the path of that part of the original.
+ */
+export async function bakeRegion(reference, region, path, cutSource) {
+  const image = await render(reference, {region, output: region}, (needs) => [
+    {rect: needs.region, load: () => cutSource(needs.region)},
+  ]);
+  await save(path, image, reference, PART_QUALITY);
 }

@@ -1,8 +1,9 @@
+import {fullSize, join} from './full-size';
 import {hash, inspect} from './inspect';
 import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
 import {closeSequence, openSequence, saveStill, still} from './stills';
-import {tile} from './tile';
+import {region, tile} from './tile';
 
 /** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
 export const JOBS = {
@@ -12,6 +13,9 @@ export const JOBS = {
   sideFileNames,
   thumbnail,
   tile,
+  region,
+  fullSize,
+  join,
   openSequence,
   still,
   saveStill,

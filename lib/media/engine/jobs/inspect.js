@@ -45,12 +45,13 @@ async function lookAt(source) {
   const {canvas, preview} = await draw(source);
   const pixels = pixelsOf(canvas);
   const transparent = !source.opaque && hasAlpha(pixels);
+  const subject = source.cutOut ? pixelsOf(source.cutOut()) : pixels;
   return {
     preview,
     thumbnail: await encodeThumbnail(canvas, {opaque: !transparent}),
     measures: {
       perceptualHash: perceptualHash(pixels),
-      ...measureColors(pixels),
+      ...measureColors(subject),
       hasAlpha: transparent,
     },
   };

@@ -1,6 +1,6 @@
 import {unreadable} from '../../media-error';
 import {levelSize, tileRect} from '../../picture-sizes';
-import {encodeDetail} from '../cached-picture';
+import {encodeDetail, encodeExact} from '../cached-picture';
 import {paint, release} from '../canvas';
 import {withSource} from '../with-source';
 
@@ -33,9 +33,9 @@ const decodeLevel = (wanted, job) =>
     return {level, decoded, width, height, opaque, lossless, slow};
   });
 
-async function levelOf({level}, job) {
+async function levelOf(level, job) {
   const {size, modified} = await job.openFile(job.args.path);
-  const {tile: place, outPath, ...decoderArgs} = job.args;
+  const {tile: place, rect, outPath, ...decoderArgs} = job.args;
   const key = JSON.stringify([decoderArgs, size, modified]);
   if (held?.key !== key) {
     releaseLevels();
@@ -54,17 +54,16 @@ async function levelOf({level}, job) {
   return levels.get(level);
 }
 
-export async function tile({tile: place, outPath}, job) {
+async function cutOut({level, rectIn, encode}, job) {
   clearTimeout(releaseTimer);
   try {
-    const picture = await levelOf(place, job);
-    const rect = tileRect(picture, place);
+    const picture = await levelOf(level, job);
+    const rect = rectIn(picture);
     if (!rect) {
       throw unreadable('The picture has no such tile');
     }
-    const size = levelSize(picture, place.level);
-    const canvas = paint(picture.decoded, size, rect);
-    await job.write(outPath, await encodeDetail(canvas, picture));
+    const canvas = paint(picture.decoded, levelSize(picture, level), rect);
+    await job.write(job.args.outPath, await encode(canvas, picture));
     return {width: rect.width, height: rect.height};
   } finally {
     releaseTimer = setTimeout(
@@ -73,3 +72,12 @@ export async function tile({tile: place, outPath}, job) {
     );
   }
 }
+
+export function tile({tile: place}, job) {
+  const rectIn = (picture) => tileRect(picture, place);
+  return cutOut({level: place.level, rectIn, encode: encodeDetail}, job);
+}
+
+/** Any `rect` of the picture's own pixels. */
+export const region = ({rect}, job) =>
+  cutOut({level: 0, rectIn: () => rect, encode: encodeExact}, job);

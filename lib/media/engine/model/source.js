@@ -36,7 +36,7 @@ export async function open(format, file, job) {
     const files = [file, ...sideFiles.map((side) => side.file)];
     facts.pictureKey = await pictureKeyOf(files, job);
   }
-  const studio = createStudio(model.root);
+  const studio = createStudio(model.root, {alpha: true});
   if (!studio) {
     return {facts};
   }
@@ -45,6 +45,13 @@ export async function open(format, file, job) {
     ground: GROUND,
     ...homePose(model.outline, 1, FILL),
   };
+  function drawOn(color) {
+    studio.draw(color);
+    // Copied at once: a WebGL canvas is cleared after it is shown.
+    const image = createCanvas(studio.canvas);
+    image.getContext('2d').drawImage(studio.canvas, 0, 0);
+    return image;
+  }
   return {
     facts,
     opaque: true,
@@ -61,12 +68,10 @@ export async function open(format, file, job) {
       );
       studio.camera.position.fromArray(position);
       studio.camera.lookAt(...target);
-      studio.draw(ground);
-      // Copied at once: a WebGL canvas is cleared after it is shown.
-      const image = createCanvas(size);
-      image.getContext('2d').drawImage(studio.canvas, 0, 0);
-      return {image};
+      return {image: drawOn(ground)};
     },
+    // The last picture again without its ground, which is none of its colours.
+    cutOut: () => drawOn(null),
     close: studio.close,
   };
 }

@@ -50,9 +50,9 @@ function giveMetalsARoom(renderer, root) {
 }
 
 /** A model under lights, on a canvas of its own. Null where WebGL is missing. */
-export function createStudio(root) {
+export function createStudio(root, {alpha = false} = {}) {
   const canvas = document.createElement('canvas');
-  const context = canvas.getContext('webgl2', {antialias: true, alpha: false});
+  const context = canvas.getContext('webgl2', {antialias: true, alpha});
   if (!context) {
     return null;
   }
@@ -74,6 +74,7 @@ export function createStudio(root) {
       camera.aspect = width / height;
     },
 
+    /** A studio with `alpha` can be given null, for no ground. */
     draw(ground) {
       if (!hasRoom) giveMetalsARoom(renderer, root);
       hasRoom = true;
@@ -82,7 +83,8 @@ export function createStudio(root) {
       camera.near = Math.max(0.005, (distance - 1.2) / 2);
       camera.far = distance + 2;
       camera.updateProjectionMatrix();
-      scene.background = new Color(ground);
+      scene.background = ground && new Color(ground);
+      renderer.setClearAlpha(ground ? 1 : 0);
       renderer.render(scene, camera);
     },
 
