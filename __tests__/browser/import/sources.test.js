@@ -34,9 +34,11 @@ test('three gallery photos become three thumbnails, each marked "copied"', async
   app = await launchApp(PHONE);
   await app.button('Import').click();
   for (const source of ['Gallery', 'Files']) {
-    expect(await app.button(source).innerText()).toContain(
-      'Copies into library',
-    );
+    expect(
+      await app
+        .button(source)
+        .evaluate((row) => row.ariaDescribedByElements[0].innerText),
+    ).toContain('Copies into library');
   }
   const opening = app.page.waitForEvent('filechooser');
   await app.button('Gallery').click();
