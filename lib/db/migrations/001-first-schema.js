@@ -89,6 +89,18 @@ export default [
   // Files that belong to no row: being imported, or being deleted.
   'CREATE TABLE stray_file (path TEXT PRIMARY KEY) WITHOUT ROWID',
 
+  // Duplicates reads these two indexes in place of every row.
+  `CREATE INDEX reference_look ON reference (hashHigh, hashLow, kind, hidden, trashedAt)
+    WHERE hashHigh IS NOT NULL`,
+  `CREATE INDEX reference_no_look ON reference (contentHash)
+    WHERE kind != 'image' OR hashHigh IS NULL`,
+  // The references of a set were seen together in Duplicates, and all kept.
+  `CREATE TABLE kept_duplicate (
+    seq INTEGER NOT NULL REFERENCES reference (seq) ON DELETE CASCADE,
+    setId TEXT NOT NULL,
+    PRIMARY KEY (seq, setId)
+  ) WITHOUT ROWID`,
+
   `CREATE TABLE board (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
