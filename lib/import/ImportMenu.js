@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import {pickFilesToLink, pickFolderToLink} from '../intake';
+import {pickFilesToLink, pickFolderToLink, warmUpImport} from '../intake';
 import {acceptsDrops} from '../platform/incoming';
 import {pickFolder} from '../platform/link-pickers';
 import {pickFiles, pickFromGallery} from '../platform/pickers';
@@ -54,6 +54,7 @@ export default function ImportMenu({navigation, route}) {
   }, [navigation]);
   // Files may also be dropped or pasted while the menu is open.
   useEffect(() => onImportStart(close), [close]);
+  useEffect(warmUpImport, []);
 
   async function importFrom(pick) {
     setStatus('picking');

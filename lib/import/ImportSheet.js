@@ -54,7 +54,7 @@ export default function ImportSheet({progress}) {
       title={titleOf(t, progress)}
       actions={action}
       onClose={finish}>
-      {running && <Progress progress={progress} />}
+      {running && <Progress />}
       {!running && (stoppedEarly || total === 0) && (
         <Text variant="bodyMedium">
           {t(stoppedEarly ? 'cancelled' : 'noFiles')}

@@ -1,8 +1,10 @@
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
 import {RADIUS} from '../ui/theme';
+import {getImportCounts, subscribeToImport} from './import-session';
 import {timeLeft} from './time-left';
 
 const styles = {
@@ -17,7 +19,8 @@ const styles = {
   bar: {flex: 1},
 };
 
-export default function Progress({progress}) {
+export default function Progress() {
+  const progress = useSyncExternalStore(subscribeToImport, getImportCounts);
   const {t} = useTranslation('import');
   const {colors} = useTheme();
   const {done, total} = progress;

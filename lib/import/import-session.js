@@ -9,27 +9,45 @@ const listeners = new Set();
 const startListeners = new Set();
 let session = null;
 let snapshot = null;
+let counts = null;
 let redraw = null;
+
+const countsOf = ({done, total, startedAt}) => ({
+  done,
+  total: Math.max(total, done),
+  elapsedMs: Date.now() - startedAt,
+});
 
 function publish() {
   clearTimeout(redraw);
   redraw = null;
+  counts = session ? countsOf(session) : counts;
   snapshot = session && {
     running: session.batches.length > 0,
     cancelled: session.controller.signal.aborted,
-    done: session.done,
-    total: Math.max(session.total, session.done),
-    elapsedMs: Date.now() - session.startedAt,
+    ...counts,
     added: session.added,
     skipped: session.skipped,
+    skippedCount: session.skipped.length,
   };
+  listeners.forEach((listener) => listener());
+}
+
+// Mostly only the counts have changed, and then only the bar is drawn again.
+function tick() {
+  if (session.skipped.length !== snapshot.skippedCount) {
+    publish();
+    return;
+  }
+  redraw = null;
+  counts = countsOf(session);
   listeners.forEach((listener) => listener());
 }
 
 function onProgress({skipped}) {
   session.done += 1;
   if (skipped) session.skipped.push(skipped);
-  redraw ??= setTimeout(publish, REDRAW_MS);
+  redraw ??= setTimeout(tick, REDRAW_MS);
 }
 
 async function runBatches() {
@@ -86,6 +104,8 @@ export function dismissImport() {
 }
 
 export const getImport = () => snapshot;
+
+export const getImportCounts = () => counts;
 
 export function subscribeToImport(listener) {
   listeners.add(listener);

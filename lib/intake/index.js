@@ -5,3 +5,4 @@ export * from './links';
 export {fileNameIn} from './match-side-file';
 export {withoutSystemFiles} from './screening';
 export {sweepStrayFiles} from './stray-files';
+export {warmUpImport} from './take-in';

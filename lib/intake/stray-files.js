@@ -51,6 +51,7 @@ async function unusedPicturesIn(folder) {
     .map((name) => `${folder}/${name}`);
 }
 
+// The journal goes last, so that a kill here leaves the reason to sweep again.
 async function sweepJournal() {
   const paths = await listStrayFiles();
   if (paths.length === 0) return;

@@ -1,13 +1,27 @@
 import {expectFiles, newId} from '../db';
 import {ImageDecoder, MediaError} from '../media';
-import {copyIn, move} from '../platform/files';
+import {copyToJournalled, move, warmUpCopying} from '../platform/files';
 import {takeLinked} from './links/take-linked';
 import {screen} from './screening';
 import {mayHaveSideFiles, takeSideFiles} from './side-files';
 
 const FORMAT_OF_EXTENSION = {jpg: 'jpeg', tif: 'tiff'};
 
-const pathOf = (id, format) => `originals/${id.slice(-2)}/${id}.${format}`;
+// Files that come together share a folder, since making one costs as much as a file.
+const FILES_A_FOLDER = 256;
+let planned = 0;
+let folder;
+
+function stemOf(id) {
+  if (planned++ % FILES_A_FOLDER === 0) folder = id.slice(-2);
+  return `originals/${folder}/${id}`;
+}
+
+/** Starts what an import needs, while the user is still choosing files. */
+export function warmUpImport() {
+  warmUpCopying();
+  ImageDecoder.warmUp();
+}
 
 // A right guess saves a rename once the bytes have told the format.
 function guessFormat(name) {
@@ -22,7 +36,8 @@ function guessFormat(name) {
 export function planItem(source) {
   const id = newId();
   if (source.link) return {id, source, strays: []};
-  return {id, source, strays: [pathOf(id, guessFormat(source.name))]};
+  const stem = stemOf(id);
+  return {id, source, stem, strays: [`${stem}.${guessFormat(source.name)}`]};
 }
 
 /**
@@ -30,24 +45,24 @@ export function planItem(source) {
  * `find`s its side files among the other sources, and adds them to `claimed`.
  */
 export async function takeIn(item, {find, claimed, signal}) {
-  const {id, source, strays} = item;
+  const {id, source, stem, strays} = item;
   if (source.link)
     return {...(await takeLinked(source, {find, claimed, signal})), id};
   const [copy] = strays;
   await screen(source);
-  await copyIn(source, copy);
+  const content = await copyToJournalled(source, copy);
   if (signal?.aborted) throw new MediaError('cancelled');
   const {sideFiles, used = []} = mayHaveSideFiles(source)
     ? await takeSideFiles(item, copy, {find, signal})
     : {};
   const facts = await ImageDecoder.inspect(
     copy,
-    {name: source.name, sideFiles},
+    {name: source.name, sideFiles, content},
     {signal},
   );
 
   // iOS plays a video only under the right extension.
-  const uri = pathOf(id, facts.format);
+  const uri = `${stem}.${facts.format}`;
   if (uri !== copy) {
     strays.push(uri);
     await expectFiles([uri]);

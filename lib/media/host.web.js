@@ -17,7 +17,10 @@ function createWorkerLane() {
 
   function start() {
     const worker = new Worker('/media/engine.worker.js');
-    const channel = createChannel((message) => worker.postMessage(message));
+    const channel = createChannel((message) => {
+      const content = message.args?.content;
+      worker.postMessage(message, content ? [content] : []);
+    });
     worker.onmessage = ({data}) => channel.receive(data);
     worker.onerror = restart;
     return {worker, channel};
@@ -25,9 +28,14 @@ function createWorkerLane() {
 
   return {
     restart,
-    async call(...request) {
+    warmUp() {
       running ??= start();
-      return running.channel.call(...request);
+    },
+    async call(method, {content, ...args}, options) {
+      running ??= start();
+      // A file's bytes are handed over once. A second try reads the file.
+      const given = content?.byteLength > 0 ? {...args, content} : args;
+      return running.channel.call(method, given, options);
     },
   };
 }
@@ -40,13 +48,16 @@ function createLane() {
   let current = workerLane;
   return {
     restart: () => current.restart(),
-    call(...request) {
+    warmUp: workerLane.warmUp,
+    call(method, {content, ...args}, options) {
       current = workerLane;
-      return workerLane.call(...request).catch((error) => {
-        if (error.code !== 'needs-dom') throw error;
-        current = frameLane;
-        return frameLane.call(...request);
-      });
+      return workerLane
+        .call(method, {...args, content}, options)
+        .catch((error) => {
+          if (error.code !== 'needs-dom') throw error;
+          current = frameLane;
+          return frameLane.call(method, args, options);
+        });
     },
   };
 }

@@ -12,6 +12,9 @@ export const ImageDecoder = {
   /** How many background jobs run at once. */
   parallelism: lanes.length - 1,
 
+  /** Starts the lanes ahead of their first job. */
+  warmUp: () => lanes.slice(0, -1).forEach((lane) => lane.warmUp?.()),
+
   inspect: (path, args, options) =>
     run('inspect', {path}, {...args, ...options}),
 

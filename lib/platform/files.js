@@ -110,6 +110,10 @@ export function copyIn({bytes, uri, temporary}, path) {
   return writeWhole(path, (staged) => transfer(uri, staged));
 }
 
+// The phone's copy is native, so no bytes pass through and nothing starts up.
+export const copyToJournalled = copyIn;
+export function warmUpCopying() {}
+
 /** A stored file as a source for `copyIn`. */
 export async function sourceAt(path) {
   const uri = await readablePath(path);

@@ -57,30 +57,46 @@ const moveHandle = (handle, to) =>
 
 export const move = async (from, to) => moveHandle(await fileAt(from), to);
 
+/** Resolves to the bytes, if they were few enough to be read in one go. */
 async function fill(access, blob, flush) {
+  let slice;
   for (let at = 0; at < blob.size; at += SLICE_BYTES) {
-    const slice = await blob.slice(at, at + SLICE_BYTES).arrayBuffer();
+    slice = await blob.slice(at, at + SLICE_BYTES).arrayBuffer();
     if (access.write(slice) < slice.byteLength) {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     }
   }
   if (flush) access.flush();
+  return blob.size <= SLICE_BYTES ? slice : undefined;
+}
+
+/** Workers only: writes straight to a new path, so a kill leaves half a file. */
+export async function writeInPlace(path, blob, {flush} = {}) {
+  const handle = await fileAt(path, {create: true});
+  try {
+    const content = await withAccess(handle, (access) =>
+      fill(access, blob, flush),
+    );
+    return {handle, content};
+  } catch (error) {
+    // What can't be removed now goes at the next start.
+    await remove(path).catch(() => {});
+    throw error;
+  }
 }
 
 /** Takes bytes or a Blob. The page hands the job to a Worker. */
 export async function writeBytes(path, bytes, {flush} = {}) {
   const blob = bytes instanceof Blob ? bytes : new Blob([bytes]);
   if (onPage) {
-    await writeInWorker(path, blob);
+    await writeInWorker({path, blob});
     return;
   }
   const staged = `${STAGING}/${startedAt}-${crypto.randomUUID()}`;
+  const {handle} = await writeInPlace(staged, blob, {flush});
   try {
-    const handle = await fileAt(staged, {create: true});
-    await withAccess(handle, (access) => fill(access, blob, flush));
     await moveHandle(handle, path);
   } catch (error) {
-    // What can't be removed now goes at the next start.
     await remove(staged).catch(() => {});
     throw error;
   }
@@ -102,6 +118,15 @@ export async function clearStaging() {
 }
 
 export const copyIn = ({blob, bytes}, path) => writeBytes(path, blob ?? bytes);
+
+/**
+ * As `copyIn`, for a new path that the journal of stray files lists, which needs
+ * no staging. Resolves to a small file's bytes, to save reading it again.
+ */
+export const copyToJournalled = ({blob, bytes}, path) =>
+  writeInWorker({path, blob: blob ?? new Blob([bytes]), inPlace: true});
+
+export {startWriter as warmUpCopying} from './write-in-worker.web';
 
 /** A stored file as a source for `copyIn`. */
 export async function sourceAt(path) {

@@ -1,8 +1,12 @@
-import {writeBytes} from './files.web';
+import {writeBytes, writeInPlace} from './files.web';
 
 // Flushed, because a row will say that the file is there.
-onmessage = ({data: {id, path, blob}}) =>
-  writeBytes(path, blob, {flush: true}).then(
-    () => postMessage({id}),
-    ({name, message}) => postMessage({id, error: {name, message}}),
-  );
+onmessage = async ({data: {id, path, blob, inPlace}}) => {
+  try {
+    const write = inPlace ? writeInPlace : writeBytes;
+    const content = (await write(path, blob, {flush: true}))?.content;
+    postMessage({id, content}, content ? [content] : []);
+  } catch ({name, message}) {
+    postMessage({id, error: {name, message}});
+  }
+};

@@ -6,6 +6,16 @@ const LOCK_WAIT_MS = 3000;
 
 let pool;
 let database;
+let storageError;
+
+// SQLite calls a full quota an "I/O error". The true cause only reaches its log.
+globalThis.sqlite3ApiConfig = {
+  error(...parts) {
+    storageError ??= parts.find((part) => part?.name === 'QuotaExceededError');
+    // eslint-disable-next-line no-console -- as SQLite does by default
+    console.error(...parts);
+  },
+};
 
 /** Only one tab can hold the files. The lock lasts as long as this worker. */
 function claimLibrary() {
@@ -43,9 +53,11 @@ const methods = {
 };
 
 globalThis.onmessage = async ({data: {method, args}}) => {
+  storageError = undefined;
   try {
     postMessage({result: await methods[method](...args)});
-  } catch ({name, message}) {
+  } catch (error) {
+    const {name, message} = storageError ?? error;
     postMessage({error: {name, message}});
   }
 };

@@ -2,13 +2,14 @@ const waiting = new Map();
 let worker = null;
 let lastId = 0;
 
-function start() {
+export function startWriter() {
+  if (worker) return;
   worker = new Worker('/vendor/files.worker.js', {type: 'module'});
-  worker.onmessage = ({data: {id, error}}) => {
+  worker.onmessage = ({data: {id, content, error}}) => {
     const {resolve, reject} = waiting.get(id);
     waiting.delete(id);
     if (error) reject(Object.assign(new Error(), error));
-    else resolve();
+    else resolve(content);
   };
   worker.onerror = () => {
     worker.terminate();
@@ -19,9 +20,9 @@ function start() {
 }
 
 /** Has files.worker.js write for the page. A Blob crosses without a copy. */
-export const writeInWorker = (path, blob) =>
+export const writeInWorker = (request) =>
   new Promise((resolve, reject) => {
-    if (!worker) start();
+    startWriter();
     waiting.set(++lastId, {resolve, reject});
-    worker.postMessage({id: lastId, path, blob});
+    worker.postMessage({id: lastId, ...request});
   });

@@ -1,4 +1,4 @@
-import {fitWithin} from '../picture-sizes';
+import {fitWithin, THUMBNAIL_SIDE} from '../picture-sizes';
 
 // For each EXIF orientation, how the stored unit square lands on the upright one.
 const UPRIGHT = {
@@ -25,10 +25,31 @@ export function createCanvas({width, height}) {
   return canvas;
 }
 
+// In Chromium, a Worker's first stroke on a new canvas waits for the page's
+// thread, which an import keeps busy. So the last thumbnail's canvas is kept.
+const reusable = new WeakSet();
+let spare = null;
+
+function blankCanvas(size) {
+  const {width, height} = size;
+  if (spare?.width === width && spare.height === height) {
+    const canvas = spare;
+    spare = null;
+    const context = canvas.getContext('2d');
+    context.resetTransform();
+    context.clearRect(0, 0, width, height);
+    return canvas;
+  }
+  return createCanvas(size);
+}
+
 /** Frees a canvas, bitmap or frame now, rather than at some collection. */
 export function release(image) {
   if (image.close) {
     image.close();
+  } else if (reusable.delete(image)) {
+    if (spare) spare.width = 0;
+    spare = image;
   } else {
     image.width = 0;
   }
@@ -37,7 +58,7 @@ export function release(image) {
 /** Draws a decoded picture upright at `size`, and keeps the part in `rect`. */
 export function paint(decoded, size, rect = {x: 0, y: 0, ...size}) {
   const {image, orientation = 1} = decoded;
-  const canvas = createCanvas(rect);
+  const canvas = blankCanvas(rect);
   const context = canvas.getContext('2d');
   const stored = orientedSize(size, orientation);
   const [a, b, c, d, e, f] = UPRIGHT[orientation];
@@ -56,7 +77,9 @@ export async function render(source, side) {
   const size = fitWithin(source.pictureSize ?? source, side);
   const decoded = await source.decode(size);
   try {
-    return paint(decoded, size);
+    const canvas = paint(decoded, size);
+    if (side === THUMBNAIL_SIDE) reusable.add(canvas);
+    return canvas;
   } finally {
     release(decoded.image);
   }

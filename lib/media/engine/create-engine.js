@@ -1,6 +1,6 @@
 import {MediaError} from '../media-error';
 import {JOBS} from './jobs';
-import {openFile} from './open-file';
+import {inMemory, openFile} from './open-file';
 
 /**
  * The handlers that a host serves. Each job gets its arguments and a context,
@@ -20,7 +20,10 @@ export function createEngine({storage, maxMegapixels}) {
       stillWorking,
       stopIfCancelled,
       exists: storage.exists,
-      openFile: async (path) => openFile(await storage.open(path)),
+      openFile: async (path) =>
+        args.content && path === args.path
+          ? openFile(inMemory(args.content))
+          : openFile(await storage.open(path)),
       write(path, blob) {
         stopIfCancelled();
         return storage.write(path, blob);

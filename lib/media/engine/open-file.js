@@ -34,3 +34,15 @@ export function openFile({size, modified, url, read, readAll, hashInSlices}) {
     },
   };
 }
+
+/** What `openFile` needs, for a small file whose bytes came with the job. */
+export function inMemory(buffer) {
+  const bytes = new Uint8Array(buffer);
+  return {
+    size: bytes.length,
+    read: async (start, end) => bytes.subarray(start, end),
+    readAll: async () => bytes,
+    hashInSlices: async () =>
+      toHex(await crypto.subtle.digest('SHA-256', bytes)),
+  };
+}
