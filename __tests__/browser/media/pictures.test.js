@@ -3,6 +3,7 @@ const sharp = require('sharp');
 
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
 const {CARD, card, colorError, look} = require('./support/pictures');
+const {adobeRgb, withProfile} = require('./support/profiles');
 
 jest.setTimeout(120000);
 
@@ -84,6 +85,30 @@ describe.each(HOST_NAMES)('pictures in %s', (host) => {
     expect(await colorError(thumbnail, inFile)).toBeLessThan(8);
     const preview = await engine.output('preview', [path]);
     expect(await colorError(preview, inFile)).toBeLessThan(8);
+  });
+
+  test('an Adobe RGB picture keeps its colours', async () => {
+    // The same four colours in each space, by its published primaries and gamma.
+    const stored = card(2200, 1400, [
+      '#b33333',
+      '#629f49',
+      '#4751bc',
+      '#c6ae65',
+    ]);
+    const bytes = withProfile(await stored.jpeg().toBuffer(), adobeRgb());
+    const {thumbnail} = await engine.inspect(bytes);
+    expect(
+      await colorError(thumbnail, ['#d03030', '#30a040', '#4050c0', '#d0b060']),
+    ).toBeLessThan(5);
+  });
+
+  test('pictures of one size leave nothing in the next thumbnail', async () => {
+    const clear = ['#ff0000ff', '#00000000', '#00000000', '#00000000'];
+    await engine.inspect(await card(800, 600).png().toBuffer());
+    const found = await engine.inspect(
+      await card(800, 600, clear).png().toBuffer(),
+    );
+    expect(found).toMatchObject({hasAlpha: true, palette: ['#ff0000']});
   });
 
   test('transparency is kept, and does not count as a colour', async () => {

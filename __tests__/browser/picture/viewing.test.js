@@ -1,5 +1,6 @@
 const sharp = require('sharp');
 
+const {card} = require('../media/support/pictures');
 const {eventually, TABLET} = require('../support/app');
 const {
   BLUE,
@@ -51,6 +52,26 @@ test("zooming shows the original's own pixels, with no seam, and then as squares
       80,
     );
   });
+});
+
+test('black line art on a transparent ground shows in the lightbox and the grid', async () => {
+  const ink = ['#000000ff', '#00000000', '#00000000', '#00000000'];
+  const buffer = await card(600, 400, ink).png().toBuffer();
+  const expectInkOnLight = (view) =>
+    eventually(async () => {
+      const {at} = await seen(view);
+      expect(Math.max(...at(0.4, 0.4))).toBeLessThan(20);
+      expect(Math.min(...at(0.6, 0.6))).toBeGreaterThan(100);
+    });
+  await ui.page.emulateMedia({colorScheme: 'dark'});
+
+  await ui.open({name: 'ink.png', mimeType: 'image/png', buffer});
+  await expectInkOnLight(ui.page.getByTestId('stage'));
+  await ui.page.keyboard.press('Escape');
+  await expectInkOnLight(
+    ui.page.getByTestId('tile').first().getByTestId('thumbnail'),
+  );
+  await ui.page.emulateMedia({colorScheme: 'light'});
 });
 
 test.each(['gif', 'webp'])(
