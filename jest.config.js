@@ -36,6 +36,10 @@ const phone = (platform, folders) => ({
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup.js',
   ],
+  globalSetup: '<rootDir>/__tests__/support/phone-sqlite/build.js',
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/phone-sqlite/after-each-file.js',
+  ],
   moduleNameMapper: {
     ...standIns,
     '^@react-native-async-storage/async-storage$':
