@@ -27,4 +27,5 @@ export {
   listReferences,
   SORT_NAMES,
 } from './views';
+export * from './unread-files';
 export {setLockState} from './visibility';

@@ -68,7 +68,7 @@ export const replaceLinkedFile = (id, {palette, colorBins, ...facts}) =>
       missing: 0,
     };
     await tx.exec(
-      `UPDATE index_entry SET colorBins = ?, extractedText = NULL
+      `UPDATE index_entry SET colorBins = ?, extractedText = NULL, readAttempts = 0
       WHERE seq = (SELECT seq FROM reference WHERE id = ? AND contentHash != ?)`,
       [JSON.stringify(colorBins ?? []), id, facts.contentHash],
     );

@@ -77,8 +77,10 @@ export default [
   `CREATE TABLE index_entry (
     seq INTEGER PRIMARY KEY REFERENCES reference (seq) ON DELETE CASCADE,
     colorBins TEXT NOT NULL,
+    readAttempts INTEGER NOT NULL DEFAULT 0,
     extractedText TEXT
   )`,
+  'CREATE INDEX index_entry_unread ON index_entry (seq, readAttempts) WHERE extractedText IS NULL',
   `CREATE VIRTUAL TABLE search_index USING fts5 (
     words, variants, tokenize = 'ascii', prefix = '1 2 3'
   )`,

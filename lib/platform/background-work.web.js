@@ -1,0 +1,4 @@
+// A tab keeps running behind others without asking.
+export const startBackgroundWork = async () => {};
+
+export const stopBackgroundWork = async () => {};
