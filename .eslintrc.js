@@ -1,5 +1,6 @@
 const FEATURES = [
   'library',
+  'duplicates',
   'import',
   'lightbox',
   'editor',

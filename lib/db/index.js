@@ -7,6 +7,8 @@ export {
 } from './board-items';
 export * from './board-layout';
 export * from './boards';
+export {getDuplicates, keepDuplicates, readDuplicateFacts} from './duplicates';
+export {mergeDuplicates} from './merge-duplicates';
 export {onChange} from './connection';
 export * from './folders';
 export {newId} from './ids';

@@ -20,6 +20,9 @@ export const ImageDecoder = {
 
   hash: (path, options) => run('hash', {path}, options),
 
+  // See docs/duplicates.md.
+  groupDuplicates: (facts, options) => run('groupDuplicates', {facts}, options),
+
   sideFileNames: (path, options) => run('sideFileNames', {path}, options),
 
   thumbnail: (path, outPath, options) =>

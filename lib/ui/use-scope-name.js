@@ -6,5 +6,5 @@ import {useQuery} from '../state/use-query';
 export function useScopeName(scope) {
   const {t} = useTranslation('ui');
   const {data} = useQuery(getScopeName, [scope]);
-  return scope.id ? (data ?? '') : t(`scope.${scope.kind}`);
+  return typeof scope.id === 'string' ? (data ?? '') : t(`scope.${scope.kind}`);
 }

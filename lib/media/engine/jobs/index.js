@@ -1,4 +1,5 @@
 import {fullSize, join} from './full-size';
+import {groupDuplicates} from './group-duplicates';
 import {hash, inspect} from './inspect';
 import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
@@ -7,6 +8,7 @@ import {region, tile} from './tile';
 
 /** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
 export const JOBS = {
+  groupDuplicates,
   hash,
   inspect,
   preview,
