@@ -89,7 +89,11 @@ test('a cancel leaves none of the files', async () => {
   await hold.reached;
   controller.abort();
   expect(await importing).toEqual({added: [], skipped: []});
-  expect([...storedFiles(), ...(await db.listStrayFiles())]).toEqual([]);
+  expect(storedFiles()).toEqual([]);
+  // Only the note that makes the next start check the thumbnails.
+  expect(await db.listStrayFiles()).toEqual([
+    expect.stringContaining('/pending-'),
+  ]);
 });
 
 test('the textures of a model that fails are imported as pictures', async () => {
