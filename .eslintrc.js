@@ -6,6 +6,7 @@ const FEATURES = [
   'editor',
   'board',
   'settings',
+  'indexing',
 ];
 
 // Top to bottom. A folder imports only from the rows below its own.

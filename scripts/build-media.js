@@ -18,7 +18,15 @@ const OPTIONS = {
   resolveExtensions: ['.web.js', '.js', '.mjs', '.json'],
   define: {'import.meta.url': 'globalThis.location.href'},
   // Libraries reach for these only when they run in Node.
-  external: ['node:*', 'fs', 'module', 'path', 'url', 'worker_threads'],
+  external: [
+    'node:*',
+    'crypto',
+    'fs',
+    'module',
+    'path',
+    'url',
+    'worker_threads',
+  ],
   logLevel: 'error',
 };
 

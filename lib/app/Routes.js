@@ -6,6 +6,7 @@ import {BoardScreen} from '../board';
 import {DuplicatesScreen} from '../duplicates';
 import {EditorScreen} from '../editor';
 import {ImportMenu} from '../import';
+import {IndexHost} from '../indexing';
 import {LightboxScreen} from '../lightbox';
 import Tabs from './Tabs';
 
@@ -27,12 +28,19 @@ const ROUTES = [
   {name: 'Import', component: ImportMenu, over: true},
 ];
 
+// Any screen over the tabs has the processor to itself.
+const withIndexing = ({state, children}) => (
+  <IndexHost paused={state.routes.length > 1}>{children}</IndexHost>
+);
+
 export default function Routes() {
   return (
     <NavigationContainer
       theme={useTheme().navigation}
       documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        layout={withIndexing}
+        screenOptions={{headerShown: false}}>
         {ROUTES.map(({name, component, over}) => (
           <Stack.Screen
             key={name}

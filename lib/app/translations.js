@@ -5,6 +5,7 @@ import board from '../board/strings.json';
 import duplicates from '../duplicates/strings.json';
 import editor from '../editor/strings.json';
 import importing from '../import/strings.json';
+import indexing from '../indexing/strings.json';
 import library from '../library/strings.json';
 import {lightboxStrings} from '../lightbox';
 import settings from '../settings/strings.json';
@@ -18,6 +19,7 @@ const en = {
   duplicates,
   editor,
   import: importing,
+  indexing,
   library,
   lightbox: lightboxStrings,
   settings,

@@ -10,6 +10,7 @@ import {releaseSource} from '../platform/files';
 import {causeOf, mayPass} from './causes';
 import {createSideFileFinder} from './match-side-file';
 import {createOrderedBatches} from './ordered-batches';
+import {whileImporting} from './running-imports';
 import {withoutSystemFiles} from './screening';
 import {mayHaveSideFiles} from './side-files';
 import {afterSweep, discardStrayFiles, newThumbnailNote} from './stray-files';
@@ -30,16 +31,7 @@ function createFolderFinder(rootId) {
   };
 }
 
-/**
- * Copies sources into the library, and resolves to `{added, skipped}`: ids,
- * and `{name, code, details}`, both in the order given. It never rejects.
- * Cancelling keeps what was finished. `onProgress` gets `{done, total}`, and
- * `skipped` when that file was. `fields` go into every row.
- */
-export async function importFiles(
-  sources,
-  {folderId, fields, signal, onProgress} = {},
-) {
+async function runImport(sources, {folderId, fields, signal, onProgress} = {}) {
   const items = withoutSystemFiles(sources).map(planItem);
   const folderIdOf = createFolderFinder(folderId);
   const added = [];
@@ -137,6 +129,15 @@ export async function importFiles(
   await Promise.allSettled(sources.map(releaseSource));
   return {added, skipped: listSkipped()};
 }
+
+/**
+ * Copies sources into the library, and resolves to `{added, skipped}`: ids,
+ * and `{name, code, details}`, both in the order given. It never rejects.
+ * Cancelling keeps what was finished. `onProgress` gets `{done, total}`, and
+ * `skipped` when that file was. `fields` go into every row.
+ */
+export const importFiles = (sources, options) =>
+  whileImporting(() => runImport(sources, options));
 
 /**
  * Adds one file that the app made or fetched, such as a saved frame. Resolves

@@ -25,6 +25,8 @@ export const ImageDecoder = {
 
   sideFileNames: (path, options) => run('sideFileNames', {path}, options),
 
+  readText: (path, options) => run('readText', {path}, options),
+
   thumbnail: (path, outPath, options) =>
     run('thumbnail', {path, outPath}, options),
 

@@ -9,7 +9,7 @@ export {frameAt, middleOfFrame, startingAt} from './frame-times';
 export {hashLink} from './hash-link';
 export {mediaPageUrl} from './host';
 export {ImageDecoder} from './image-decoder';
-export {MAX_BYTES} from './limits';
+export {MAX_BYTES, MAX_TEXT} from './limits';
 export {MediaError} from './media-error';
 export {default as MediaHost} from './MediaHost';
 export {default as PageView} from './PageView';

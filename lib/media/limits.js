@@ -4,6 +4,9 @@ export const MAX_BYTES = {image: 500e6, model3d: 500e6, pdf: 500e6, video: 8e9};
 
 export const MAX_MEGAPIXELS = {browser: 250, phone: 110};
 
+// How much of one file is read for search. Each word counts once.
+export const MAX_TEXT = {pages: 1000, scannedPages: 20, characters: 150_000};
+
 export function checkBytes(kind, bytes) {
   const max = MAX_BYTES[kind];
   if (bytes > max) {

@@ -7,6 +7,7 @@ import {changeSettings} from '../state/settings';
 import Choice from '../ui/Choice';
 import Screen from '../ui/Screen';
 import Section from '../ui/Section';
+import IndexingSection from './IndexingSection';
 
 const THEMES = ['system', 'light', 'dark'];
 const styles = {
@@ -41,6 +42,7 @@ export default function SettingsScreen() {
           />
           <Text variant="bodyMedium">{t('theme.hint')}</Text>
         </Section>
+        <IndexingSection />
         <Section title={t('data.title')}>
           <Text variant="bodyMedium">{t('data.hint')}</Text>
         </Section>

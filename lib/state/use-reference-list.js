@@ -6,8 +6,11 @@ import {useQuery} from './use-query';
 const PAGE = 60;
 const NONE = [];
 
+// Indexing changes 'text', which matters only to a search.
+const SEARCH_TOPICS = ['library', 'text'];
+
 let changes = 0;
-onChange(['library'], () => {
+onChange(SEARCH_TOPICS, () => {
   changes += 1;
 });
 
@@ -57,7 +60,10 @@ export function useReferenceList(view, {paused} = {}) {
   const [wanted, setWanted] = useState({});
   const read = useMemo(createReader, []);
   const limit = wanted.viewKey === viewKey ? wanted.limit : PAGE;
-  const {data, error, slow} = useQuery(read, [view, limit], {paused});
+  const {data, error, slow} = useQuery(read, [view, limit], {
+    paused,
+    topics: view.text ? SEARCH_TOPICS : undefined,
+  });
   const more = data?.viewKey === viewKey && data.more;
   const count = data?.references.length;
 

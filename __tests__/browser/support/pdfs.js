@@ -91,7 +91,7 @@ async function makePdf(name, {pages = 12, color, password, decorate} = {}) {
     const page = pdf.addPage(PAGE);
     const fill = (color ?? pageColor(number)).map((level) => level / 255);
     page.drawRectangle({...page.getSize(), color: rgb(...fill)});
-    decorate?.(page, number);
+    await decorate?.(page, number);
   }
   if (password) await encrypt(pdf, password);
   return toFile(name, pdf);

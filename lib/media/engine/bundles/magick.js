@@ -1,18 +1,8 @@
 // ImageMagick, for what the web engine cannot decode, or not in true colours.
-// This bundle is a Worker's script: see magick/worker.js.
+// This bundle is a Worker's script: see side-worker.js.
 import {initializeImageMagick} from '@imagemagick/magick-wasm';
 
-import {toMediaError} from '../../media-error';
 import {decode, measure} from '../magick/read';
+import {serve} from '../side-worker';
 
-const METHODS = {start: initializeImageMagick, decode, measure};
-
-globalThis.onmessage = async ({data: {method, args}}) => {
-  try {
-    const value = await METHODS[method](args);
-    globalThis.postMessage({value}, value?.rgba ? [value.rgba.buffer] : []);
-  } catch (error) {
-    const {code, details} = toMediaError(error);
-    globalThis.postMessage({code, details});
-  }
-};
+serve({start: ([wasm]) => initializeImageMagick(wasm), decode, measure});

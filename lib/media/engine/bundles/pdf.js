@@ -20,6 +20,18 @@ function withLongSide({width, height}, side) {
   };
 }
 
+// Not `getTextContent`, which iterates over a stream in a way that Safari lacks.
+async function textOf(page) {
+  const reader = page.streamTextContent().getReader();
+  const parts = [];
+  for (let next = await reader.read(); !next.done; next = await reader.read()) {
+    next.value.items.forEach(({str, hasEOL}) =>
+      parts.push(str, hasEOL ? '\n' : ''),
+    );
+  }
+  return parts.join('');
+}
+
 function stillOf(page) {
   const viewport = page.getViewport({scale: 1});
   const {width, height} = viewport;
@@ -29,6 +41,7 @@ function stillOf(page) {
     ...withLongSide(viewport, FULL_SIDE),
     points: {width: Math.ceil(width), height: Math.ceil(height)},
     savedSize: withLongSide(viewport, savedSide),
+    text: () => textOf(page),
     async draw(whole, rect = {x: 0, y: 0, ...whole}) {
       const canvas = createCanvas(rect);
       const [scaleX, scaleY] = [whole.width / width, whole.height / height];

@@ -1,6 +1,7 @@
 import {fullSize, join} from './full-size';
 import {groupDuplicates} from './group-duplicates';
 import {hash, inspect} from './inspect';
+import {readText} from './read-text';
 import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
 import {closeSequence, openSequence, saveStill, still} from './stills';
@@ -12,6 +13,7 @@ export const JOBS = {
   hash,
   inspect,
   preview,
+  readText,
   sideFileNames,
   thumbnail,
   tile,
