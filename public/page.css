@@ -21,6 +21,11 @@ body,
   display: flex;
 }
 
+::selection {
+  color: light-dark(#222222, #fafafa);
+  background: light-dark(#b9d8e6, #404040);
+}
+
 * {
   scrollbar-color: var(--scrollbar) transparent;
   scrollbar-width: thin;

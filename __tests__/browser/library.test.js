@@ -90,15 +90,16 @@ test('imports land in the open folder, whose parent shows them too', async () =>
     await app.button('Folders and tags').click();
     await app.button(name).click();
   };
-  const createFolder = async (name) => {
-    await choose('New folder');
+  const createFolder = async (name, parent) => {
+    await choose(parent ? `Options for ${parent}` : 'New folder');
+    if (parent) await app.button('New subfolder').click();
     await app.page.getByRole('textbox', {name: 'Name'}).fill(name);
     await app.page.keyboard.press('Enter');
     await app.page.getByRole('heading', {name, level: 1}).waitFor();
   };
   await app.importFiles([await pngOf('loose.png')]);
   await createFolder('Figure');
-  await createFolder('Hands');
+  await createFolder('Hands', 'Figure');
   await app.page.getByText('This folder is empty').waitFor();
   await app.importFiles([await pngOf('fist.png')]);
 

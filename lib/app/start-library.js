@@ -1,10 +1,13 @@
 import {openLibrary} from '../db';
-import {sweepStrayFiles} from '../intake';
+import {purgeExpiredTrash, sweepStrayFiles} from '../intake';
 import {prepareStorage} from '../platform/files';
 
 export async function startLibrary() {
   await prepareStorage();
   await openLibrary();
   // Not awaited: the first screen need not wait for it.
-  sweepStrayFiles();
+  // A purge that fails is tried again at the next start.
+  sweepStrayFiles()
+    .then(purgeExpiredTrash)
+    .catch(() => {});
 }

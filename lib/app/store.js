@@ -5,11 +5,21 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import {openBoardSlice} from '../board';
 import {lightboxSlice} from '../lightbox';
-import {libraryViewSlice, revealSlice} from '../state/library-view';
+import {
+  colourFilterSlice,
+  libraryViewSlice,
+  revealSlice,
+} from '../state/library-view';
+import {recentColoursSlice} from '../state/recent-colours';
 import {settingsSlice} from '../state/settings';
 
-const PERSISTED = [settingsSlice, libraryViewSlice, lightboxSlice];
-const TRANSIENT = [openBoardSlice, revealSlice];
+const PERSISTED = [
+  recentColoursSlice,
+  settingsSlice,
+  libraryViewSlice,
+  lightboxSlice,
+];
+const TRANSIENT = [colourFilterSlice, openBoardSlice, revealSlice];
 
 /** Resolves to the store once the saved settings are in it. */
 export function createStore() {

@@ -10,7 +10,14 @@ export * from './boards';
 export {getDuplicates, keepDuplicates, readDuplicateFacts} from './duplicates';
 export {mergeDuplicates} from './merge-duplicates';
 export {onChange} from './connection';
-export * from './folders';
+export {
+  createFolder,
+  deleteFolder,
+  ensureFolderPath,
+  listFolders,
+  moveFolder,
+  renameFolder,
+} from './folders';
 export {newId} from './ids';
 export {LibraryError} from './library-error';
 export * from './links';
@@ -18,6 +25,11 @@ export {foldName, MAX_NAME_LENGTH, stripAccents} from './names';
 export {openLibrary} from './open-library';
 export * from './references';
 export * from './similar';
+export {
+  deleteSmartFolder,
+  listSmartFolders,
+  saveSmartFolder,
+} from './smart-folders';
 export * from './stray-files';
 export * from './tags';
 export * from './trash';
@@ -25,6 +37,7 @@ export {
   ALL,
   countReferences,
   getScopeName,
+  listColours,
   listReferenceIds,
   listReferences,
   SORT_NAMES,

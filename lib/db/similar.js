@@ -18,7 +18,7 @@ const total = (x) =>
 export async function listSimilar({id, perceptualHash}, view) {
   if (!perceptualHash) return [];
   const [high, low] = hashHalves(perceptualHash);
-  const {sql, params} = viewClauses(view);
+  const {sql, params} = await viewClauses(view);
   const nearest = await query(
     `SELECT id, ${total('x')} AS distance FROM (
       SELECT id, seq, ${fours('high')} + ${fours('low')} AS x FROM (

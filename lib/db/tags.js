@@ -1,15 +1,18 @@
 import {query, transaction} from './connection';
 import {IN_LIST, newId} from './ids';
+import {LibraryError} from './library-error';
 import {cleanName, foldName, sortName} from './names';
 import {reindex} from './search-index';
 
-/** The tags of the references in the library, each with its count. */
+/** Each tag with its count, but for those that only hidden references have. */
 export const listTags = () =>
   query(
-    `SELECT tag.id, tag.name, count(*) AS count FROM tag
-    JOIN reference_tag ON tagId = tag.id
-    JOIN visible_reference r USING (seq) WHERE shelf = 'library'
-    GROUP BY tag.id ORDER BY tag.sortName`,
+    `SELECT tag.id, tag.name, count(*) FILTER (WHERE shelf = 'library') AS count
+    FROM tag LEFT JOIN reference_tag link ON tagId = tag.id
+    LEFT JOIN visible_reference r ON r.seq = link.seq
+    GROUP BY tag.id
+    HAVING count(link.seq) = 0 OR count(*) FILTER (WHERE shelf != 'hidden') > 0
+    ORDER BY tag.sortName`,
   );
 
 /** The tags that every one of these references has. */
@@ -22,19 +25,33 @@ export const listSharedTags = (ids) =>
     [JSON.stringify(ids), ids.length],
   );
 
+async function findTag(tx, name) {
+  const rows = await tx.query('SELECT id FROM tag WHERE foldedName = ?', [
+    foldName(name),
+  ]);
+  return rows[0]?.id;
+}
+
+async function findOrCreate(tx, typedName) {
+  const name = cleanName(typedName);
+  await tx.exec(
+    'INSERT OR IGNORE INTO tag (id, name, foldedName, sortName) VALUES (?, ?, ?, ?)',
+    [newId(), name, foldName(name), sortName(name)],
+  );
+  return findTag(tx, name);
+}
+
+/** Resolves to the id of the tag with this name, made if there is none. */
+export const createTag = (typedName) =>
+  transaction(['library'], (tx) => findOrCreate(tx, typedName));
+
 /** Tags the references, with a new tag when none has this name. */
 export const addTag = (ids, typedName) =>
   transaction(['library'], async (tx) => {
-    const name = cleanName(typedName);
-    await tx.exec(
-      'INSERT OR IGNORE INTO tag (id, name, foldedName, sortName) VALUES (?, ?, ?, ?)',
-      [newId(), name, foldName(name), sortName(name)],
-    );
     await tx.exec(
       `INSERT OR IGNORE INTO reference_tag (tagId, seq)
-      SELECT tag.id, seq FROM tag, reference
-      WHERE foldedName = ? AND reference.id ${IN_LIST}`,
-      [foldName(name), JSON.stringify(ids)],
+      SELECT ?, seq FROM reference WHERE id ${IN_LIST}`,
+      [await findOrCreate(tx, typedName), JSON.stringify(ids)],
     );
     await reindex(tx, ids);
   });
@@ -48,3 +65,31 @@ export const removeTag = (ids, tagId) =>
     );
     await reindex(tx, ids);
   });
+
+/** Runs a change to a tag, then reindexes everything that had it. */
+const changeTag = (id, change) =>
+  transaction(['library'], async (tx) => {
+    const tagged = await tx.query(
+      'SELECT id FROM reference_tag JOIN reference USING (seq) WHERE tagId = ?',
+      [id],
+    );
+    await change(tx);
+    await reindex(
+      tx,
+      tagged.map((row) => row.id),
+    );
+  });
+
+export const renameTag = (id, typedName) =>
+  changeTag(id, async (tx) => {
+    const name = cleanName(typedName);
+    if (((await findTag(tx, name)) ?? id) !== id)
+      throw new LibraryError('name-taken');
+    await tx.exec(
+      'UPDATE tag SET name = ?, foldedName = ?, sortName = ? WHERE id = ?',
+      [name, foldName(name), sortName(name), id],
+    );
+  });
+
+export const deleteTag = (id) =>
+  changeTag(id, (tx) => tx.exec('DELETE FROM tag WHERE id = ?', [id]));

@@ -1,5 +1,6 @@
-import {transaction} from './connection';
+import {query, transaction} from './connection';
 import {IN_LIST} from './ids';
+import {storedPathsOf, toReference} from './reference-rows';
 
 const setTrashedAt = (ids, time) =>
   transaction(['library'], (tx) =>
@@ -11,3 +12,31 @@ const setTrashedAt = (ids, time) =>
 
 export const trashReferences = (ids) => setTrashedAt(ids, Date.now());
 export const restoreReferences = (ids) => setTrashedAt(ids, null);
+
+export const TRASH_DAYS = 30;
+
+/** The ids that have been in Trash too long. The purge sees locked ones too. */
+export async function listExpiredTrash(now = Date.now()) {
+  const rows = await query('SELECT id FROM reference WHERE trashedAt <= ?', [
+    now - TRASH_DAYS * 24 * 60 * 60 * 1000,
+  ]);
+  return rows.map(({id}) => id);
+}
+
+/**
+ * Deletes the rows of those that are in Trash, and lists their files as strays.
+ * Resolves to the references that are gone.
+ */
+export const deleteTrashed = (ids) =>
+  transaction(['library'], async (tx) => {
+    const rows = await tx.query(
+      `DELETE FROM reference WHERE trashedAt IS NOT NULL AND id ${IN_LIST} RETURNING *`,
+      [JSON.stringify(ids)],
+    );
+    const references = rows.map(toReference);
+    await tx.exec(
+      'INSERT OR IGNORE INTO stray_file SELECT value FROM json_each(?)',
+      [JSON.stringify(references.flatMap(storedPathsOf))],
+    );
+    return references;
+  });

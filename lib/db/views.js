@@ -1,7 +1,10 @@
-// A view is what a grid shows: {scope: {kind, id}, text, sort}.
+// A view is what a grid shows: {scope: {kind, id}, text, colour, sort}.
+import {colourCondition, colourOfBin} from './colours';
 import {query} from './connection';
+import {folderTree} from './folders';
 import {toReference} from './reference-rows';
 import {matchQuery} from './search-words';
+import {smartFolderCondition} from './smart-folders';
 
 export const ALL = {kind: 'all'};
 
@@ -19,14 +22,11 @@ const SCOPES = {
     `${IN_LIBRARY} AND r.id IN (SELECT refId FROM canvas_item WHERE boardId = ?)`,
     id,
   ],
-  folder: (id) => [
-    `${IN_LIBRARY} AND folderId IN (
-      WITH RECURSIVE tree (id) AS (
-        VALUES (?) UNION SELECT folder.id FROM folder JOIN tree ON parentId = tree.id
-      ) SELECT id FROM tree
-    )`,
-    id,
-  ],
+  folder: (id) => [`${IN_LIBRARY} AND folderId IN (${folderTree})`, id],
+  async smart(id) {
+    const [condition, ...params] = await smartFolderCondition(id);
+    return [`${IN_LIBRARY} AND (${condition})`, ...params];
+  },
 };
 
 const SORTS = {
@@ -40,8 +40,11 @@ const SORTS = {
 export const SORT_NAMES = Object.keys(SORTS);
 
 /** The FROM and WHERE clauses of a view, over `visible_reference r`. */
-export function viewClauses({scope = ALL, text = ''}) {
-  const [condition, ...params] = SCOPES[scope.kind](scope.id);
+export async function viewClauses({scope = ALL, text = '', colour}) {
+  const [inScope, ...params] = await SCOPES[scope.kind](scope.id);
+  const condition = colour
+    ? `${inScope} AND ${colourCondition(colour)}`
+    : inScope;
   const match = matchQuery(text);
   if (!match) {
     return {
@@ -59,8 +62,8 @@ export function viewClauses({scope = ALL, text = ''}) {
   };
 }
 
-function selectSorted(columns, view, {after, limit = -1} = {}) {
-  const {sql, params, seq} = viewClauses(view);
+async function selectSorted(columns, view, {after, limit = -1} = {}) {
+  const {sql, params, seq} = await viewClauses(view);
   const {keys, descending} = SORTS[view.sort ?? 'newest'];
   const terms = keys.map((key) => (key === 'seq' ? seq : `r.${key}`));
   const beyond = `AND (${terms}) ${descending ? '<' : '>'} (${keys.map(() => '?')})`;
@@ -79,7 +82,7 @@ export const listReferenceIds = async (view) =>
   (await selectSorted('r.id', view)).map(({id}) => id);
 
 export async function countReferences(view) {
-  const {sql, params} = viewClauses(view);
+  const {sql, params} = await viewClauses(view);
   const [{count}] = await query(`SELECT count(*) AS count ${sql}`, params);
   return count;
 }
@@ -87,6 +90,7 @@ export async function countReferences(view) {
 const NAMED_SCOPES = {
   folder: 'visible_folder',
   tag: 'tag',
+  smart: 'smart_folder',
   board: 'visible_board',
 };
 
@@ -98,4 +102,17 @@ export async function getScopeName({kind, id}) {
     [id],
   );
   return rows[0]?.name ?? null;
+}
+
+const COLOURS_OFFERED = 18;
+
+/** The colours that a view holds, the most common first. Each finds something. */
+export async function listColours(view) {
+  const {sql, params} = await viewClauses({...view, colour: null});
+  const rows = await query(
+    `SELECT bin FROM colour_share WHERE seq IN (SELECT r.seq ${sql})
+    GROUP BY bin ORDER BY count(*) DESC, bin LIMIT ${COLOURS_OFFERED}`,
+    params,
+  );
+  return rows.map(({bin}) => colourOfBin(bin));
 }

@@ -4,6 +4,7 @@ export {watchInbox} from './inbox';
 export * from './links';
 export {fileNameIn} from './match-side-file';
 export {isImporting, subscribeToImporting} from './running-imports';
+export {purgeExpiredTrash, purgeReferences} from './purge';
 export {withoutSystemFiles} from './screening';
 export {sweepStrayFiles} from './stray-files';
 export {warmUpImport} from './take-in';

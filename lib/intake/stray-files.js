@@ -8,7 +8,7 @@ import {
   newId,
   strayFilesAmong,
 } from '../db';
-import {PREVIEW_FOLDER, THUMBNAIL_FOLDER} from '../media';
+import {PICTURE_FOLDERS, THUMBNAIL_FOLDER} from '../media';
 import {clearStaging, namesIn, remove} from '../platform/files';
 import {clearPickerCopies} from '../platform/pickers';
 
@@ -43,24 +43,26 @@ export const newThumbnailNote = () => `${THUMBNAIL_FOLDER}/pending-${newId()}`;
 // An edited picture's name adds a dash and its recipe.
 const keyOf = (name) => name.split(/[-.]/)[0];
 
-async function unusedPicturesIn(folder) {
-  const names = await namesIn(folder);
-  const unused = new Set(await findUnusedPictureKeys(names.map(keyOf)));
-  return names
-    .filter((name) => unused.has(keyOf(name)))
-    .map((name) => `${folder}/${name}`);
+/** Removes the cached pictures that no reference has, of the keys that are `suspect`. */
+export async function discardUnusedPictures(suspect = () => true) {
+  for (const folder of PICTURE_FOLDERS) {
+    const names = (await namesIn(folder)).filter((name) =>
+      suspect(keyOf(name)),
+    );
+    const unused = new Set(await findUnusedPictureKeys(names.map(keyOf)));
+    await discard(
+      names
+        .filter((name) => unused.has(keyOf(name)))
+        .map((name) => `${folder}/${name}`),
+    );
+  }
 }
 
-// The journal goes last, so that a kill here leaves the reason to sweep again.
 async function sweepJournal() {
   const paths = await listStrayFiles();
   if (paths.length === 0) return;
-  await discard([
-    ...(await unusedPicturesIn(THUMBNAIL_FOLDER)),
-    // Slow formats get their preview during the import too.
-    ...(await unusedPicturesIn(PREVIEW_FOLDER)),
-    ...paths,
-  ]);
+  await discardUnusedPictures();
+  await discard(paths);
 }
 
 /** Removes what a killed import left behind. Call once, at start. */

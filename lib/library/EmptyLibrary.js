@@ -9,16 +9,19 @@ import EmptyState from '../ui/EmptyState';
 import {useScopeName} from '../ui/use-scope-name';
 
 /** Why the grid has no tiles, and the way on. */
-export default function EmptyLibrary({view: {scope, text}, onImport}) {
+export default function EmptyLibrary({view: {scope, text, colour}, onImport}) {
   const {t} = useTranslation('library');
   const dispatch = useDispatch();
   const scopeName = useScopeName(scope);
-  if (text.trim()) {
+  const wanted = [text.trim(), colour].filter(Boolean).join(' + ');
+  if (wanted) {
     return (
       <EmptyState
         icon={mdiMagnify}
-        title={t('empty.search.title', {text: text.trim()})}
-        hint={t('empty.search.hint', {scope: scopeName})}>
+        title={t('empty.search.title', {text: wanted})}
+        hint={t(colour ? 'empty.search.colourHint' : 'empty.search.hint', {
+          scope: scopeName,
+        })}>
         {scope.kind !== 'all' && (
           <Button onPress={() => dispatch(changeLibraryView({scope: ALL}))}>
             {t('empty.search.everywhere')}

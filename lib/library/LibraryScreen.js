@@ -1,8 +1,13 @@
-import {mdiAlertCircleOutline, mdiMenu, mdiPlus} from '@mdi/js';
+import {
+  mdiAlertCircleOutline,
+  mdiCheckboxMultipleMarkedOutline,
+  mdiMenu,
+  mdiPlus,
+} from '@mdi/js';
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {countReferences} from '../db';
@@ -18,10 +23,15 @@ import SearchField from '../ui/SearchField';
 import TileGrid from '../ui/TileGrid';
 import {useWide} from '../ui/use-wide';
 import ArrangeMenu from './ArrangeMenu';
+import ColourChip from './ColourChip';
 import EmptyLibrary from './EmptyLibrary';
-import ScopePicker from './ScopePicker';
+import SelectionBar from './selection/SelectionBar';
+import {useSelection} from './selection/use-selection';
+import ScopePicker from './sidebar/ScopePicker';
 import {ROW_HEIGHTS} from './tile-sizes';
+import TrashNotice from './TrashNotice';
 import {useReveal} from './use-reveal';
+import {useTilePresses} from './use-tile-presses';
 import ViewTitle from './ViewTitle';
 
 const DOCKED_SIDEBAR_FROM = 900;
@@ -45,30 +55,25 @@ export default function LibraryScreen({navigation}) {
   const wide = useWide();
   const docked = useWindowDimensions().width >= DOCKED_SIDEBAR_FROM;
   const {scope, sort, tileSize} = useSelector(({libraryView}) => libraryView);
+  const colour = useSelector(({colourFilter}) => colourFilter);
   const folderId = useSelector(selectOpenFolderId);
   const [text, setText] = useState('');
   const [drawerOpen, setDrawerOpen] = useState(false);
 
-  const view = useMemo(() => ({scope, text, sort}), [scope, text, sort]);
+  const view = useMemo(
+    () => ({scope, text, colour, sort}),
+    [scope, text, colour, sort],
+  );
   const list = useReferenceList(view, {paused: !focused});
   // Asked after the list, so that tiles never wait for a count.
-  const {data: count} = useQuery(countReferences, [{scope, text}], {
+  const {data: count} = useQuery(countReferences, [{scope, text, colour}], {
     paused: !focused,
   });
   const reveal = useReveal(list, focused);
 
-  // In a ref, so that typing does not draw every tile again.
-  const currentView = useRef(view);
-  useEffect(() => {
-    currentView.current = view;
-  }, [view]);
-  const open = useCallback(
-    ({id}) => {
-      Keyboard.dismiss();
-      navigation.navigate('Lightbox', {id, view: currentView.current});
-    },
-    [navigation],
-  );
+  const selection = useSelection(view, list.references, focused);
+  const presses = useTilePresses(view, selection);
+
   const closeDrawer = useCallback(() => setDrawerOpen(false), []);
   const startImport = () => navigation.navigate('Import', {folderId});
   const hasTiles = list.references.length > 0;
@@ -98,7 +103,18 @@ export default function LibraryScreen({navigation}) {
           <ArrangeMenu />
         </View>
         <AccessNotice />
-        <ViewTitle scope={scope} count={count} slow={list.slow} />
+        <ViewTitle scope={scope} count={count} slow={list.slow}>
+          {(hasTiles || colour) && <ColourChip view={view} />}
+          {hasTiles && (
+            <IconButton
+              icon={mdiCheckboxMultipleMarkedOutline}
+              label={t('selection.start')}
+              active={Boolean(selection.selected)}
+              onPress={selection.selected ? selection.stop : selection.start}
+            />
+          )}
+        </ViewTitle>
+        {scope.kind === 'trash' && hasTiles && <TrashNotice scope={scope} />}
         {list.error && (
           <EmptyState
             icon={mdiAlertCircleOutline}
@@ -116,13 +132,18 @@ export default function LibraryScreen({navigation}) {
               rowHeight={ROW_HEIGHTS[tileSize][wide ? 'wide' : 'narrow']}
               clearance={FAB_CLEARANCE}
               resetKey={list.shownKey}
-              onPress={open}
+              selected={selection.selected}
+              {...presses}
               onEndReached={list.loadMore}
               {...reveal}
             />
-            <Fab icon={mdiPlus} onPress={startImport}>
-              {t('import')}
-            </Fab>
+            {selection.selected ? (
+              <SelectionBar scope={scope} selection={selection} />
+            ) : (
+              <Fab icon={mdiPlus} onPress={startImport}>
+                {t('import')}
+              </Fab>
+            )}
           </>
         )}
       </View>

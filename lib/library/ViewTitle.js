@@ -6,40 +6,43 @@ import Spinner from '../ui/Spinner';
 import {useScopeName} from '../ui/use-scope-name';
 
 const styles = {
-  title: {
+  bar: {
     flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: 10,
-    paddingHorizontal: 12,
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 4,
     paddingBottom: 8,
   },
-  name: {flexShrink: 1},
-  spinner: {position: 'absolute', right: 12},
+  title: {flex: 1},
 };
 
-export default function ViewTitle({scope, count, slow}) {
+/** The scope's name and count, then `children`. */
+export default function ViewTitle({scope, count, slow, children}) {
   const {t} = useTranslation('library');
   const {colors} = useTheme();
   const name = useScopeName(scope);
   return (
-    <View style={styles.title}>
-      <Text
-        role="heading"
-        aria-level={1}
-        variant="titleMedium"
-        numberOfLines={1}
-        style={styles.name}>
-        {name}
-      </Text>
-      {count > 0 && (
+    <View style={styles.bar}>
+      <View style={styles.title}>
         <Text
-          aria-live="polite"
-          variant="bodySmall"
-          style={{color: colors.secondaryText}}>
-          {t('count', {count})}
+          role="heading"
+          aria-level={1}
+          variant="titleMedium"
+          numberOfLines={1}>
+          {name}
         </Text>
-      )}
-      {slow && <Spinner style={styles.spinner} />}
+        {count > 0 && (
+          <Text
+            aria-live="polite"
+            variant="bodySmall"
+            style={{color: colors.secondaryText}}>
+            {t('count', {count})}
+          </Text>
+        )}
+      </View>
+      {slow && <Spinner />}
+      {children}
     </View>
   );
 }

@@ -28,6 +28,7 @@ export default function Lightbox({sequence, view, onClose}) {
   const stage = useStage(sequence);
   const {putAway, remove} = useRemoval(sequence);
   const [panelName, setPanelName] = useState(null);
+  const [panelProps, setPanelProps] = useState(null);
   const [controlsShown, setControlsShown] = useState(true);
   const [slots] = useState(() => ({
     bar: createSlot(),
@@ -71,7 +72,10 @@ export default function Lightbox({sequence, view, onClose}) {
     view: {scope: ALL, ...view},
     show: sequence.show,
     close: onClose,
-    openPanel: setPanelName,
+    openPanel(name, props) {
+      setPanelName(name);
+      setPanelProps(props);
+    },
     closePanel,
     remove,
     putAway,
@@ -91,7 +95,7 @@ export default function Lightbox({sequence, view, onClose}) {
               title={t(`${panel.name}.title`)}
               scrolls={panel.scrolls}
               onClose={closePanel}>
-              <panel.Content reference={reference} />
+              <panel.Content {...panelProps} reference={reference} />
             </Panel>
           )
         }>

@@ -6,7 +6,7 @@ export const LightboxContext = createContext(null);
 /**
  * - `reference`, and the `view` ({scope, text, sort}) that it was opened from
  * - `show(reference)`: goes to another one, in the view or not
- * - `close()`, `openPanel(name)`, `closePanel()`
+ * - `close()`, `openPanel(name, props)`, `closePanel()`
  * - `remove()`: to Trash, or out of it, with Undo
  * - `putAway({change, undo, message})`: any other write that takes the reference
  *   out of the view. `change` and `undo` are given `[id]`.

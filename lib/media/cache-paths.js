@@ -1,7 +1,9 @@
 // A cached picture is a JPEG or a PNG, and every reader goes by its bytes. It
 // still needs an extension: iOS adds ".png" to a file URL that has none.
 export const THUMBNAIL_FOLDER = 'cache/thumbnails';
-export const PREVIEW_FOLDER = 'cache/previews';
+const PREVIEW_FOLDER = 'cache/previews';
+const TILE_FOLDER = 'cache/tiles';
+export const PICTURE_FOLDERS = [THUMBNAIL_FOLDER, PREVIEW_FOLDER, TILE_FOLDER];
 
 export const thumbnailPath = (hash, folder = THUMBNAIL_FOLDER) =>
   `${folder}/${hash}.img`;
@@ -9,4 +11,4 @@ export const thumbnailPath = (hash, folder = THUMBNAIL_FOLDER) =>
 export const previewPath = (hash) => `${PREVIEW_FOLDER}/${hash}.img`;
 
 export const tilePath = (hash, {level, column, row}) =>
-  `cache/tiles/${hash}/${level}-${column}-${row}.img`;
+  `${TILE_FOLDER}/${hash}/${level}-${column}-${row}.img`;

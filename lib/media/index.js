@@ -1,6 +1,6 @@
 export {
   previewPath,
-  PREVIEW_FOLDER,
+  PICTURE_FOLDERS,
   THUMBNAIL_FOLDER,
   thumbnailPath,
   tilePath,

@@ -23,3 +23,12 @@ export const revealSlice = createSlice({
 });
 
 export const {revealReference} = revealSlice.actions;
+
+/** The colour that the Library is searched by, or null. */
+export const colourFilterSlice = createSlice({
+  name: 'colourFilter',
+  initialState: null,
+  reducers: {filterByColour: (_, {payload}) => payload},
+});
+
+export const {filterByColour} = colourFilterSlice.actions;

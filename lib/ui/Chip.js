@@ -1,7 +1,8 @@
+import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
 import Icon from './Icon';
-import {TARGET} from './theme';
+import {RADIUS, TARGET} from './theme';
 import Touchable from './Touchable';
 
 const styles = {
@@ -16,16 +17,25 @@ const styles = {
     paddingHorizontal: 12,
     borderWidth: 1,
   },
+  swatch: {width: 18, height: 18, borderRadius: RADIUS, borderWidth: 1},
   label: {flexShrink: 1},
 };
 
-export default function Chip({icon, trailingIcon, children, ...props}) {
+export default function Chip({icon, swatch, trailingIcon, children, ...props}) {
   const {colors} = useTheme();
   const borderColor = props.selected ? colors.accent : colors.divider;
   return (
     <Touchable
       style={[styles.chip, {backgroundColor: colors.raised, borderColor}]}
       {...props}>
+      {swatch && (
+        <View
+          style={[
+            styles.swatch,
+            {backgroundColor: swatch, borderColor: colors.outline},
+          ]}
+        />
+      )}
       {icon && <Icon name={icon} size={16} color={colors.accent} />}
       <Text
         variant="bodyMedium"

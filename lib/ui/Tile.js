@@ -11,6 +11,7 @@ import {useTheme} from 'react-native-paper';
 
 import Icon from './Icon';
 import MissingBadge from './links/MissingBadge';
+import SelectionMark from './SelectionMark';
 import {RADIUS} from './theme';
 import Thumbnail from './Thumbnail';
 
@@ -42,7 +43,8 @@ const styles = {
 export const captionHeight = (fontScale) =>
   CAPTION_GAP + Math.ceil(2 * LINE_HEIGHT * fontScale);
 
-function Tile({reference, width, height, onPress, ref}) {
+/** `selected` is undefined unless the grid is in multi-select. */
+function Tile({reference, width, height, selected, onPress, onLongPress, ref}) {
   const {t} = useTranslation('ui');
   const {colors, fonts} = useTheme();
   const {fontFamily} = fonts.bodySmall;
@@ -59,7 +61,10 @@ function Tile({reference, width, height, onPress, ref}) {
       testID="tile"
       role="button"
       aria-label={t('tile.label', {fileName, facts})}
-      onPress={() => onPress(reference)}
+      aria-pressed={selected}
+      accessibilityState={{selected}}
+      onPress={(event) => onPress(reference, event?.nativeEvent)}
+      onLongPress={onLongPress && (() => onLongPress(reference))}
       style={({pressed}) => [styles.tile, {width}, pressed && styles.pressed]}>
       {missing ? <View style={styles.missing}>{thumbnail}</View> : thumbnail}
       <Text
@@ -78,6 +83,9 @@ function Tile({reference, width, height, onPress, ref}) {
             <Icon key={mark} name={mark} size={14} color={colors.onBadge} />
           ))}
         </View>
+      )}
+      {selected !== undefined && (
+        <SelectionMark selected={selected} width={width} height={height} />
       )}
     </Pressable>
   );

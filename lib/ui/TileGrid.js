@@ -40,7 +40,9 @@ export default function TileGrid({
   resetKey,
   revealId,
   TileComponent = Tile,
+  selected,
   onPress,
+  onLongPress,
   onEndReached,
   onRevealed,
 }) {
@@ -91,7 +93,9 @@ export default function TileGrid({
           reference={reference}
           width={widths[column]}
           height={height}
+          selected={selected?.has(reference.id)}
           onPress={onPress}
+          onLongPress={onLongPress}
         />
       ))}
     </View>

@@ -55,6 +55,8 @@ test('a note saves as it is typed, to its own reference, however fast the paging
   }
   expect(await field('Note').inputValue()).toBe('');
   await close();
+  await app.search('shadow');
+  await expectTiles(['b.jpg']);
 
   await app.restart();
   await app.search('rim light');
@@ -106,6 +108,7 @@ test('Info gives the facts, and a swatch copies its hex', async () => {
   await open('c.png', 'Info');
   const info = await app.page.getByRole('dialog', {name: 'Info'}).innerText();
   expect(info).toMatch(/200 × 300[^]*PNG[^]*\d k?B[^]*Copied into library/);
+  await app.button(CARD[0]).click();
   await app.button(`Copy ${CARD[0]}`).click();
   await app.page.getByText(`Copied ${CARD[0]}`).waitFor();
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe(

@@ -81,6 +81,21 @@ export default [
     extractedText TEXT
   )`,
   'CREATE INDEX index_entry_unread ON index_entry (seq, readAttempts) WHERE extractedText IS NULL',
+  // The bins that hold 5% or more of a picture. The triggers keep it up to date.
+  `CREATE TABLE colour_share (
+    bin INTEGER NOT NULL,
+    seq INTEGER NOT NULL REFERENCES reference (seq) ON DELETE CASCADE,
+    PRIMARY KEY (seq, bin)
+  ) WITHOUT ROWID`,
+  'CREATE INDEX colour_share_bin ON colour_share (bin, seq)',
+  ...['INSERT', 'UPDATE OF colorBins'].map(
+    (change, number) => `CREATE TRIGGER colour_share_${number}
+    AFTER ${change} ON index_entry BEGIN
+      DELETE FROM colour_share WHERE seq = new.seq;
+      INSERT INTO colour_share (bin, seq)
+      SELECT key, new.seq FROM json_each(new.colorBins) WHERE value >= 50;
+    END`,
+  ),
   `CREATE VIRTUAL TABLE search_index USING fts5 (
     words, variants, tokenize = 'ascii', prefix = '1 2 3'
   )`,

@@ -1,6 +1,7 @@
 import aids from './aids';
 import board from './board';
 import edit from './edit';
+import colour from './colour';
 import info from './info';
 import more from './more';
 import shortcuts from './shortcuts';
@@ -17,4 +18,13 @@ import similar from './similar';
  * - optionally `when(reference)`, and `marked(look)` to tint its button
  * `Content` and `Control` are given the `reference`, and stay mounted while paging.
  */
-export const PANELS = [info, more, aids, edit, similar, board, shortcuts];
+export const PANELS = [
+  info,
+  more,
+  aids,
+  edit,
+  similar,
+  board,
+  shortcuts,
+  colour,
+];

@@ -10,10 +10,9 @@ const MIN_CONTRAST = {text: 4.5, icon: 3};
 const SHOTS = path.join(__dirname, '../../../../build/audit');
 
 // A spinner never holds still, so each screenshot stops it at the same angle.
-const screenshot = (page, style) =>
-  page.screenshot({animations: 'disabled', style});
+const screenshot = (page) => page.screenshot({animations: 'disabled'});
 const WITHOUT_INK = `
-  *, ::placeholder { -webkit-text-fill-color: transparent !important }
+  *, ::placeholder, ::selection { -webkit-text-fill-color: transparent !important; color: transparent !important }
   svg[viewBox="0 0 24 24"] { visibility: hidden !important }`;
 
 /** The screen in both themes, once it has stopped changing. */
@@ -53,7 +52,9 @@ async function auditScreen(
   const places = await page.evaluate(survey, rootId);
   const scale = await page.evaluate(() => devicePixelRatio);
   const shot = await readShot(light, scale);
-  const bare = await readShot(await screenshot(page, WITHOUT_INK), scale);
+  const withoutInk = await page.addStyleTag({content: WITHOUT_INK});
+  const bare = await readShot(await screenshot(page), scale);
+  await withoutInk.evaluate((style) => style.remove());
   mkdirSync(SHOTS, {recursive: true});
   writeFileSync(path.join(SHOTS, `${name}.png`), light);
 

@@ -15,7 +15,7 @@ async function film(app, act) {
     findLightSquare(await readShot(frame)) ? 'L' : 'd';
   const untilLibrary = () =>
     eventually(async () => expect(await letterOf(frames.at(-1))).toBe('L'));
-  await session.send('Page.startScreencast', {format: 'jpeg', quality: 90});
+  await session.send('Page.startScreencast', {format: 'png'});
   await untilLibrary();
   await act();
   await untilLibrary();

@@ -74,7 +74,10 @@ function survey(rootId) {
         );
       });
   });
-  const icons = all('svg[viewBox="0 0 24 24"]', active).flatMap((icon) =>
+  const icons = all(
+    'svg[viewBox="0 0 24 24"]:not(:has([fill="transparent"]))',
+    active,
+  ).flatMap((icon) =>
     ink(
       'icon',
       icon,

@@ -77,6 +77,10 @@ const info = {
       await app.button(`Folder: All ${app.shade}`).waitFor();
       await app.page.getByText('Copied into library').scrollIntoViewIfNeeded();
     },
+    'search by colour': async (app) => {
+      await click(app, 'Search by this colour');
+      await app.panel('This colour').getByTestId('tile').first().waitFor();
+    },
   },
 };
 

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -5,31 +6,31 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {createFolder} from '../db';
-import {changeLibraryView, selectOpenFolderId} from '../state/library-view';
-import Overlay from '../ui/Overlay';
-import PromptDialog from '../ui/PromptDialog';
-import {useScopeName} from '../ui/use-scope-name';
+import {ALL} from '../../db';
+import {changeLibraryView} from '../../state/library-view';
+import Overlay from '../../ui/Overlay';
+import ScopeEditor from './ScopeEditor';
 import Sidebar from './Sidebar';
 
 const styles = {
-  docked: {width: 240, borderRightWidth: 1},
-  drawer: {flex: 1, width: 300, maxWidth: '85%'},
+  docked: {width: 260, borderRightWidth: 1},
+  drawer: {flex: 1, width: 310, maxWidth: '85%'},
 };
 
 /** The sidebar: `docked` beside the grid, or a drawer over it while `open`. */
 function ScopePicker({docked, open, paused, onClose}) {
   const {t} = useTranslation('library');
   const {colors} = useTheme();
-  const insets = useSafeAreaInsets();
+  const {top, bottom, left} = useSafeAreaInsets();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const scope = useSelector(({libraryView}) => libraryView.scope);
-  const parentId = useSelector(selectOpenFolderId);
-  const scopeName = useScopeName(scope);
-  const [naming, setNaming] = useState(false);
+  const [editing, setEditing] = useState(null);
 
+  const show = (chosen) => dispatch(changeLibraryView({scope: chosen}));
   const choose = (chosen) => {
-    dispatch(changeLibraryView({scope: chosen}));
+    if (chosen.kind === 'duplicates') navigation.navigate('Duplicates');
+    else show(chosen);
     onClose();
   };
   const sidebar = (
@@ -37,7 +38,7 @@ function ScopePicker({docked, open, paused, onClose}) {
       scope={scope}
       paused={paused}
       onChoose={choose}
-      onNewFolder={() => setNaming(true)}
+      onEdit={setEditing}
     />
   );
   return (
@@ -57,25 +58,17 @@ function ScopePicker({docked, open, paused, onClose}) {
           onClose={onClose}
           style={[
             styles.drawer,
-            {
-              paddingTop: insets.top,
-              paddingBottom: insets.bottom,
-              paddingLeft: insets.left,
-            },
+            {paddingTop: top, paddingBottom: bottom, paddingLeft: left},
           ]}>
           {sidebar}
         </Overlay>
       )}
-      {naming && (
-        <PromptDialog
-          title={
-            parentId ? t('newFolderIn', {name: scopeName}) : t('newFolder')
-          }
-          action={t('ui:create')}
-          onSubmit={async (name) =>
-            choose({kind: 'folder', id: await createFolder(name, parentId)})
-          }
-          onClose={() => setNaming(false)}
+      {editing && (
+        <ScopeEditor
+          {...editing}
+          onMade={choose}
+          onDeleted={(id) => id === scope.id && show(ALL)}
+          onClose={() => setEditing(null)}
         />
       )}
     </>
