@@ -2,6 +2,7 @@
 import {colourCondition, colourOfBin} from './colours';
 import {query} from './connection';
 import {folderTree} from './folders';
+import {IN_LIST} from './ids';
 import {toReference} from './reference-rows';
 import {matchQuery} from './search-words';
 import {smartFolderCondition} from './smart-folders';
@@ -18,6 +19,7 @@ const SCOPES = {
     `${IN_LIBRARY} AND r.seq IN (SELECT seq FROM reference_tag WHERE tagId = ?)`,
     id,
   ],
+  listed: (ids) => [`${IN_LIBRARY} AND r.id ${IN_LIST}`, JSON.stringify(ids)],
   board: (id) => [
     `${IN_LIBRARY} AND r.id IN (SELECT refId FROM canvas_item WHERE boardId = ?)`,
     id,

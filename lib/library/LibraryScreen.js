@@ -17,6 +17,7 @@ import {useReferenceList} from '../state/use-reference-list';
 import EmptyState from '../ui/EmptyState';
 import Fab, {FAB_CLEARANCE} from '../ui/Fab';
 import IconButton from '../ui/IconButton';
+import IndexNotice from '../ui/IndexNotice';
 import AccessNotice from '../ui/links/AccessNotice';
 import Screen from '../ui/Screen';
 import SearchField from '../ui/SearchField';
@@ -67,6 +68,7 @@ export default function LibraryScreen({navigation}) {
   const list = useReferenceList(view, {paused: !focused});
   // Asked after the list, so that tiles never wait for a count.
   const {data: count} = useQuery(countReferences, [{scope, text, colour}], {
+    topics: text ? ['library', 'text'] : ['library'],
     paused: !focused,
   });
   const reveal = useReveal(list, focused);
@@ -115,6 +117,7 @@ export default function LibraryScreen({navigation}) {
           )}
         </ViewTitle>
         {scope.kind === 'trash' && hasTiles && <TrashNotice scope={scope} />}
+        {text !== '' && <IndexNotice />}
         {list.error && (
           <EmptyState
             icon={mdiAlertCircleOutline}
