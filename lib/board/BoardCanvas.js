@@ -32,20 +32,12 @@ const feeding = (pointers) => ({
   onTouchesCancel: pointers.cancel,
 });
 
-function useReferencesOf(items) {
-  const ids = useMemo(
-    () => [...new Set(items.flatMap(({refId}) => refId ?? []))].sort(),
-    [items],
-  );
-  return useQuery(getPlacedReferences, [ids]).data;
-}
-
 /** The canvas and what floats over it. `onOpen` gets a reference's id. */
 export default function BoardCanvas({stage, canvasRef, clearance, onOpen}) {
   const {t} = useTranslation('board');
   const {colors, dark} = useTheme();
   const board = useSelector(selectBoard);
-  const references = useReferencesOf(board.items);
+  const references = useQuery(getPlacedReferences, [stage.referenceIds()]).data;
   const [first, ...others] = selectedItems(board);
   const opened = others.length === 0 && references?.get(first?.refId);
 
@@ -68,7 +60,7 @@ export default function BoardCanvas({stage, canvasRef, clearance, onOpen}) {
 
   const gesture = usePanGesture(useMemo(() => feeding(pointers), [pointers]));
 
-  const items = t('items', {count: board.items.length});
+  const items = t('items', {count: stage.items().length});
   return (
     <View style={styles.fill}>
       <GestureDetector gesture={gesture}>
@@ -92,7 +84,7 @@ export default function BoardCanvas({stage, canvasRef, clearance, onOpen}) {
           />
         </View>
       </GestureDetector>
-      <CanvasNotice items={board.items} references={references} />
+      <CanvasNotice items={stage.items()} references={references} />
       <Cluster
         stage={stage}
         clearance={clearance}

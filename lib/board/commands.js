@@ -45,7 +45,7 @@ export const COMMANDS = {
   fit: {
     icon: mdiFitToScreenOutline,
     keys: ['0'],
-    run: (stage) => stage.look(fit(stage.size, stage.board().items)),
+    run: (stage) => stage.look(fit(stage.size, stage.items())),
   },
 };
 

@@ -68,3 +68,12 @@ export function resizeItems(items, corner, dx, dy) {
     h: item.h * scale,
   }));
 }
+
+/** Turns a point about another, clockwise on the screen. */
+export function turn(point, about, degrees) {
+  if (!degrees) return point;
+  const cos = Math.cos((degrees * Math.PI) / 180);
+  const sin = Math.sin((degrees * Math.PI) / 180);
+  const [dx, dy] = [point.x - about.x, point.y - about.y];
+  return {x: about.x + dx * cos - dy * sin, y: about.y + dx * sin + dy * cos};
+}

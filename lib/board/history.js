@@ -5,15 +5,6 @@ export const MAX_STEPS = 50;
 
 export const invert = ({before, after}) => ({before: after, after: before});
 
-/** Items stay in order, back to front. */
-export function applyStep(items, {before, after}) {
-  const touched = new Set([...before, ...after].map(({id}) => id));
-  return items
-    .filter(({id}) => !touched.has(id))
-    .concat(after)
-    .sort((a, b) => a.z - b.z || (a.id < b.id ? -1 : 1));
-}
-
 /** What the database must do to follow a step. */
 export function writesOf({before, after}) {
   const kept = new Set(after.map(({id}) => id));
@@ -22,3 +13,6 @@ export function writesOf({before, after}) {
     remove: before.map(({id}) => id).filter((id) => !kept.has(id)),
   };
 }
+
+export const backToFront = (a, b) =>
+  a.z - b.z || Number(a.id > b.id) - Number(a.id < b.id);

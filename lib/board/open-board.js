@@ -1,8 +1,18 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 
-import {applyStep, MAX_STEPS} from './history';
+import {backToFront, MAX_STEPS} from './history';
+import {applyStep, EMPTY_TABLE, itemIn} from './item-table';
 
-const CLOSED = {id: null, items: [], selection: [], past: [], future: []};
+const CLOSED = {
+  id: null,
+  table: EMPTY_TABLE,
+  // Counts the changes to the table. `step` made the last, unless it was read anew.
+  revision: 0,
+  step: null,
+  selection: [],
+  past: [],
+  future: [],
+};
 
 /** Reads the plain state, since a draft would wrap each of thousands of items. */
 const merging =
@@ -10,9 +20,20 @@ const merging =
   (draft, {payload}) => {
     const board = original(draft);
     const next = {...board, ...changesTo(board, payload)};
-    const present = new Set(next.items.map(({id}) => id));
-    return {...next, selection: next.selection.filter((id) => present.has(id))};
+    if (next.table === board.table) return next;
+    return {
+      ...next,
+      revision: board.revision + 1,
+      selection: next.selection.filter((id) => itemIn(next.table, id)),
+    };
   };
+
+const taking = (historyAfter) =>
+  merging((board, step) => ({
+    table: applyStep(board.table, step),
+    step,
+    ...historyAfter(board, step),
+  }));
 
 /** The board on screen, with its undo history. Change it through edits.js. */
 export const openBoardSlice = createSlice({
@@ -20,33 +41,33 @@ export const openBoardSlice = createSlice({
   initialState: CLOSED,
   reducers: {
     // The history lasts while the board is open, such as over a visit to the lightbox.
-    loaded: merging((board, {id, items}) =>
-      board.id === id ? {items} : {...CLOSED, id, items},
-    ),
-    closed: () => CLOSED,
+    loaded: merging((board, {id, items}) => ({
+      ...(board.id !== id && CLOSED),
+      id,
+      table: applyStep(EMPTY_TABLE, {before: [], after: items}),
+      step: null,
+    })),
+    closed: merging(() => CLOSED),
     selected: merging((_, selection) => ({selection})),
-    stepped: merging(({items, past}, step) => ({
-      items: applyStep(items, step),
+    stepped: taking(({past}, step) => ({
       past: [...past, step].slice(-MAX_STEPS),
       future: [],
     })),
-    undone: merging(({items, past, future}, step) => ({
-      items: applyStep(items, step),
+    undone: taking(({past, future}) => ({
       past: past.slice(0, -1),
       future: [...future, past.at(-1)],
     })),
-    redone: merging(({items, past, future}, step) => ({
-      items: applyStep(items, step),
+    redone: taking(({past, future}, step) => ({
       past: [...past, step],
       future: future.slice(0, -1),
     })),
-    rolledBack: merging((board, saved) => (board.id === saved.id ? saved : {})),
+    rolledBack: merging((board, saved) =>
+      board.id === saved.id ? {...saved, step: null} : {},
+    ),
   },
 });
 
 export const selectBoard = ({openBoard}) => openBoard;
 
-export function selectedItems({items, selection}) {
-  const chosen = new Set(selection);
-  return items.filter(({id}) => chosen.has(id));
-}
+export const selectedItems = ({table, selection}) =>
+  selection.map((id) => itemIn(table, id)).sort(backToFront);

@@ -5,10 +5,7 @@ import {edit, select} from './edits';
 import {centredOn} from './geometry';
 
 function add(stage, reference, box) {
-  const added = referenceItems(
-    [{...box, refId: reference.id}],
-    stage.board().items,
-  );
+  const added = referenceItems([{...box, refId: reference.id}], stage.items());
   stage.dispatch(edit([], added));
   stage.dispatch(select(added.map(({id}) => id)));
 }
@@ -16,7 +13,7 @@ function add(stage, reference, box) {
 /** Places a reference in the free spot nearest the middle, and shows it. */
 export function placeInView(stage, reference) {
   const size = startingSize(aspectOf(reference));
-  const [box] = packBoxes([size], stage.board().items, stage.camera);
+  const [box] = packBoxes([size], stage.items(), stage.camera);
   add(stage, reference, box);
   if (stage.ready()) stage.look(reveal(stage.camera, stage.size, box));
   stage.settle();

@@ -1,14 +1,20 @@
 import {saveViewport} from '../db';
 import {saving} from '../ui/failures';
 import {reveal, toBoard} from './camera';
+import {createItemIndex} from './item-index';
 import {selectBoard} from './open-board';
 
 const SETTLE_MS = 150;
 
 /**
- * What changes on every frame of a gesture, kept out of React and Redux: the
- * `camera`, and the `lifted` items that stand in for their saved selves until
- * they are dropped. Tools write to it and the renderer reads it.
+ * What changes on every frame of a gesture, kept out of React and Redux. Tools
+ * write to it and the renderer reads it:
+ * - `camera`, and `moving` until it rests
+ * - `lifted`: items, back to front, that stand in for their saved selves until dropped
+ * - `draft`: the stroke, shape or connector being drawn, as an item without an id
+ * - `hidden`: the ids of the strokes that the eraser has crossed, a new Set each time
+ * - `marquee`: a box in board units
+ * It also has the item index's `items()`, `revision()` and `onItems(listener)`.
  */
 export function createStage(store, boardId) {
   const listeners = new Set();
@@ -19,7 +25,11 @@ export function createStage(store, boardId) {
     camera: null,
     size: null,
     lifted: [],
+    draft: null,
+    hidden: new Set(),
+    marquee: null,
     moving: false,
+    ...createItemIndex(store),
     dispatch: store.dispatch,
     board: () => selectBoard(store.getState()),
     ready: () => Boolean(stage.camera && stage.size),

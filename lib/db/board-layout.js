@@ -18,6 +18,19 @@ export const boundsOf = (boxes) =>
     return {x, y, w, h};
   });
 
+/** The upright box around an item as it is drawn: turned, with its line and arrowhead. */
+export function extentOf(item) {
+  const {x, y, w, h, rotation, strokeWidth = 0} = item;
+  if (!rotation && !strokeWidth) return {x, y, w, h};
+  const pointed = item.shape === 'arrow' || item.type === 'connector';
+  const margin = pointed ? 4 + 2 * strokeWidth : strokeWidth / 2;
+  const cos = Math.abs(Math.cos(((rotation ?? 0) * Math.PI) / 180));
+  const sin = Math.abs(Math.sin(((rotation ?? 0) * Math.PI) / 180));
+  const across = w * cos + h * sin + 2 * margin;
+  const down = w * sin + h * cos + 2 * margin;
+  return {x: x + (w - across) / 2, y: y + (h - down) / 2, w: across, h: down};
+}
+
 /** The size that a picture of these proportions has when it is first placed. */
 export function startingSize(aspect) {
   const w = Math.min(MAX_WIDTH, ROW_HEIGHT * aspect);
@@ -57,6 +70,6 @@ function freeSpot({w, h}, taken, near) {
 /** Boxes of these sizes, side by side, clear of `taken` and close to `near`. */
 export function packBoxes(sizes, taken, near) {
   const boxes = inRows(sizes);
-  const {x, y} = freeSpot(boundsOf(boxes), taken, near);
+  const {x, y} = freeSpot(boundsOf(boxes), taken.map(extentOf), near);
   return boxes.map((box) => ({...box, x: box.x + x, y: box.y + y}));
 }

@@ -11,6 +11,17 @@ export const WIDE = 700;
 export const MONOSPACE = Platform.select({ios: 'Menlo', default: 'monospace'});
 export const SHADOW = {boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)'};
 
+// What is made on a board keeps its colours in both themes.
+export const NOTE_PAPERS = [
+  '#fff3a3',
+  '#b2dbbf',
+  '#bfe0f0',
+  '#ffc9d6',
+  '#ffffff',
+];
+export const NOTE_INK = '#222222';
+export const FIRST_PEN_COLOUR = '#247ba0';
+
 const LIGHT = {
   ground: '#ecf0f1',
   panel: '#f6f8f8',

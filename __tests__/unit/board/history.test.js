@@ -39,7 +39,7 @@ beforeEach(async () => {
   pointers = createPointers(stage, selectTool, () => {});
 });
 
-const items = () => stage.board().items;
+const items = () => [...stage.items()];
 const frameOf = (item) => boxOnScreen(stage.camera, SIZE, item);
 const written = () =>
   new Promise((resolve) => {
@@ -132,7 +132,7 @@ test('a failed write takes back its change and those built on it, and says so', 
   disk.failing = null;
   await expectSaved();
   await stage.dispatch(edit(items(), moveItems(items(), 7, 0)));
-  expect((await listBoardItems(boardId))[0].x).toBe(before.items[0].x + 7);
+  expect((await listBoardItems(boardId))[0].x).toBe(before[0].x + 7);
 });
 
 test('a second finger takes back a move, and pans and zooms instead', async () => {

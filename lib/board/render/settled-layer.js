@@ -25,12 +25,13 @@ export function createSettledLayer(stage, textures) {
     const near = items.filter((item) => overlaps(item, region));
     const density = camera.zoom * PixelRatio.get();
     textures.follow(planTextures(near, references, view, density));
-    last = {items, references, camera, size, region, near};
+    last = {revision: stage.revision(), references, camera, size, region, near};
   }
 
-  function needsPlan(items, references) {
+  function needsPlan(references) {
     const {camera, size, moving} = stage;
-    if (last?.items !== items || last.references !== references) return true;
+    if (last?.revision !== stage.revision() || last.references !== references)
+      return true;
     return moving
       ? !contains(last.region, visibleBox(camera, size))
       : last.camera !== camera || last.size !== size;
@@ -48,8 +49,8 @@ export function createSettledLayer(stage, textures) {
     },
     /** Returns `[behind, inFront]`, recorded again only when they must be. */
     pictures(scene) {
-      const {items} = stage.board();
-      if (needsPlan(items, scene.references)) plan(items, scene.references);
+      const items = stage.items();
+      if (needsPlan(scene.references)) plan(items, scene.references);
       const liftedKey = stage.lifted.map(({id}) => id).join();
       if (!stale && last.liftedKey === liftedKey) return pictures;
 

@@ -5,8 +5,8 @@ import {dragItems} from './drag-items';
 
 /** Drags the item under the pointer, with the rest of its selection. */
 export function startMove(stage, from) {
-  const {items, selection} = stage.board();
-  const grabbed = itemAt(items, stage.toBoard(from));
+  const {selection} = stage.board();
+  const grabbed = itemAt(stage.items(), stage.toBoard(from));
   if (!grabbed) return null;
   if (!selection.includes(grabbed.id)) stage.dispatch(select([grabbed.id]));
   const moved = selectedItems(stage.board());

@@ -10,7 +10,7 @@ import {startResize} from './resize';
  */
 export const selectTool = {
   tap(stage, point) {
-    const item = itemAt(stage.board().items, stage.toBoard(point));
+    const item = itemAt(stage.items(), stage.toBoard(point));
     stage.dispatch(select(item ? [item.id] : []));
   },
   drag: (stage, from) =>
