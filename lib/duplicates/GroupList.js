@@ -41,8 +41,8 @@ export default function GroupList({groups, paused, onOpen}) {
     <FlatList
       data={width > 0 ? groups : []}
       keyExtractor={keyOf}
-      initialNumToRender={3}
-      maxToRenderPerBatch={3}
+      initialNumToRender={2}
+      maxToRenderPerBatch={1}
       windowSize={5}
       style={styles.list}
       contentContainerStyle={{paddingBottom: bottom + TOAST_ROOM}}

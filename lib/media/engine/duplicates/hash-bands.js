@@ -1,7 +1,7 @@
 const MAX_DISTANCE = 5;
 
-// Five differing bits can spoil five bands at most, so near hashes share one
-// of these six whole. Each is [half, shift, bits].
+// Of five differing bits, one half of the hash has two at most. They leave one
+// of that half's three bands whole. Each band is [half, shift, bits].
 const BANDS = ['high', 'low'].flatMap((half) => [
   [half, 0, 11],
   [half, 11, 11],
@@ -14,54 +14,59 @@ function countBits(x) {
   return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-/** The hashes sorted by one band, so that each bucket is a run in memory. */
-function sortByBand(hashes, [half, shift, bits]) {
-  const keys = hashes[half].map((x) => (x >>> shift) & ((1 << bits) - 1));
-  const [items, places, high, low] = [0, 1, 2, 3].map(
-    () => new Int32Array(keys.length),
-  );
-  const ends = new Int32Array((1 << bits) + 1);
-  for (let item = 0; item < keys.length; item++) ends[keys[item] + 1] += 1;
-  for (let key = 1; key < ends.length; key++) ends[key] += ends[key - 1];
-  for (let item = 0; item < keys.length; item++) {
-    const place = ends[keys[item]]++;
-    places[item] = place;
-    items[place] = item;
-    high[place] = hashes.high[item];
-    low[place] = hashes.low[item];
+/** The items and their halves sorted by one band: each bucket is a run in memory. */
+function sortByBand(unsorted, shift, bits) {
+  const count = unsorted.length;
+  const mask = (1 << bits) - 1;
+  const items = new Int32Array(count);
+  const halves = new Int32Array(count);
+  const ends = new Int32Array(mask + 2);
+  for (let item = 0; item < count; item++) {
+    ends[((unsorted[item] >>> shift) & mask) + 1] += 1;
   }
-  return {keys, ends, items, places, high, low};
+  for (let key = 1; key < ends.length; key++) ends[key] += ends[key - 1];
+  for (let item = 0; item < count; item++) {
+    const place = ends[(unsorted[item] >>> shift) & mask]++;
+    items[place] = item;
+    halves[place] = unsorted[item];
+  }
+  return {ends, items, halves};
 }
 
-function addNear(found, item, {keys, ends, items, places, high, low}) {
-  const own = places[item];
-  const ownHigh = high[own];
-  const ownLow = low[own];
-  for (let place = own + 1, end = ends[keys[item]]; place < end; place++) {
-    if (
-      countBits(ownHigh ^ high[place]) + countBits(ownLow ^ low[place]) <=
-      MAX_DISTANCE
-    ) {
-      found.push(items[place]);
+const clearOneBit = (x) => x & (x - 1);
+
+/** Calls `visit(a, b)` for a bucket's items whose halves differ in two bits at most. */
+function scanBucket({items, halves}, start, end, visit) {
+  for (let first = start; first < end; first++) {
+    const half = halves[first];
+    for (let second = first + 1; second < end; second++) {
+      if (clearOneBit(clearOneBit(half ^ halves[second])) === 0) {
+        visit(items[first], items[second]);
+      }
     }
   }
 }
 
-/** Indexes 64-bit hashes, given as two Int32Arrays. An item is a place in them. */
-export function indexHashes({high, low}) {
-  const bands = BANDS.map((band) => sortByBand({high, low}, band));
+/**
+ * Takes distinct 64-bit hashes as two Int32Arrays. An item is a place in them.
+ * `neighbours` maps an item to the later ones that are near it, if it has any.
+ */
+export function findNeighbours(hashes) {
+  const {high, low} = hashes;
   const distance = (a, b) =>
     countBits(high[a] ^ high[b]) + countBits(low[a] ^ low[b]);
-  return {
-    areNear: (a, b) => distance(a, b) <= MAX_DISTANCE,
-    /** The later items that are near this one, nearest first. */
-    nearAfter(item) {
-      const found = [];
-      for (const band of bands) addNear(found, item, band);
-      if (found.length < 2) return found;
-      return [...new Set(found)].sort(
-        (a, b) => distance(item, a) - distance(item, b) || a - b,
-      );
-    },
-  };
+  const areNear = (a, b) => distance(a, b) <= MAX_DISTANCE;
+
+  const neighbours = new Map();
+  function link(a, b) {
+    if (!areNear(a, b)) return;
+    neighbours.set(a, (neighbours.get(a) ?? new Set()).add(b));
+  }
+  for (const [half, shift, bits] of BANDS) {
+    const band = sortByBand(hashes[half], shift, bits);
+    band.ends.forEach((end, key) =>
+      scanBucket(band, key > 0 ? band.ends[key - 1] : 0, end, link),
+    );
+  }
+  return {areNear, distance, neighbours};
 }

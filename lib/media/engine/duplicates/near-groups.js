@@ -1,4 +1,4 @@
-import {indexHashes} from './hash-bands';
+import {findNeighbours} from './hash-bands';
 
 /** Equal hashes become one item, so a thousand copies cost as much as one. */
 function distinctHashes({seqs, highs, lows}) {
@@ -34,7 +34,7 @@ function distinctHashes({seqs, highs, lows}) {
  */
 export function nearGroups(images, isKept) {
   const hashes = distinctHashes(images);
-  const {areNear, nearAfter} = indexHashes(hashes);
+  const {areNear, distance, neighbours} = findNeighbours(hashes);
   const taken = new Uint8Array(hashes.count);
 
   function groupAround(leader, candidates) {
@@ -53,13 +53,15 @@ export function nearGroups(images, isKept) {
   }
 
   const groups = [];
-  const isFree = (item) => !taken[item];
   for (let leader = 0; leader < hashes.count; leader++) {
-    if (isFree(leader)) {
-      const candidates = nearAfter(leader).filter(isFree);
-      const group =
-        (candidates.length > 0 || hashes.hasCopies(leader)) &&
-        groupAround(leader, candidates);
+    if (
+      !taken[leader] &&
+      (neighbours.has(leader) || hashes.hasCopies(leader))
+    ) {
+      const nearestFirst = [...(neighbours.get(leader) ?? [])]
+        .filter((item) => !taken[item])
+        .sort((a, b) => distance(leader, a) - distance(leader, b) || a - b);
+      const group = groupAround(leader, nearestFirst);
       if (group) groups.push(group);
     }
   }
