@@ -54,9 +54,10 @@ describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
     expect(outcome).toBe(host === 'bare webview' ? 'unsupported' : 'jxl');
   });
 
-  test('a photo is near its small copy, and far from other photos', async () => {
+  test('a photo groups with its small copy, and with no other photo', async () => {
     const hashes = [];
     const distances = [];
+    const copyHashes = [];
     for (const {file, width, height, sha256, quadrants} of photos) {
       const bytes = readSample(file);
       const smaller = await sharp(bytes)
@@ -71,11 +72,25 @@ describeSamples.each(HOST_NAMES)('samples in %s', (host) => {
       expect(await colorError(found.thumbnail, quadrants)).toBeLessThan(8);
       distances.push(bitsApart(found.perceptualHash, copy.perceptualHash));
       hashes.push(found.perceptualHash);
+      copyHashes.push(copy.perceptualHash);
     }
     const betweenPhotos = hashes.flatMap((hash, i) =>
       hashes.slice(0, i).map((other) => bitsApart(hash, other)),
     );
     expect(Math.max(...distances)).toBeLessThanOrEqual(5);
     expect(Math.min(...betweenPhotos)).toBeGreaterThan(5);
+
+    const all = [...hashes, ...copyHashes];
+    const column = (read) => JSON.stringify(all.map(read));
+    const groups = await engine.call('groupDuplicates', {
+      seqs: column((_, at) => at),
+      highs: column((hash) => parseInt(hash.slice(0, 8), 16)),
+      lows: column((hash) => parseInt(hash.slice(8), 16)),
+      identical: '[]',
+      kept: '[]',
+    });
+    expect(groups.reverse()).toEqual(
+      hashes.map((_, at) => [at, at + hashes.length]),
+    );
   });
 });
