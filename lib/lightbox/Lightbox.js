@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ALL, updateReferences} from '../db';
@@ -63,7 +63,15 @@ export default function Lightbox({sequence, view, onClose}) {
     remove: () => !reference.trashedAt && remove(),
     close: onClose,
   };
-  const run = (name) => (viewerCommands.current[name] ?? commands[name])?.();
+  const ownCommands = useRef(commands);
+  useLayoutEffect(() => {
+    ownCommands.current = commands;
+  });
+  // Always the same function, so that buttons need not render at a page turn.
+  const run = useCallback(
+    (name) => (viewerCommands.current[name] ?? ownCommands.current[name])?.(),
+    [],
+  );
   useLayer(onClose, {keys: keyMap(run)});
 
   // eslint-disable-next-line react/jsx-no-constructed-context-values -- all that renders this also changes it

@@ -9,6 +9,8 @@ import * as sequence from './sequence';
 const ROWS_AROUND = 8;
 // In the order in which their pictures are asked for.
 const PAGES = [0, 1, -1, 2];
+// Previews are made this far ahead: a second of quick paging.
+const UPCOMING = [1, 2, 3, 4, 5];
 // The list can be 100,000 ids, and a note is saved at every key.
 const RELIST_MS = 400;
 
@@ -51,6 +53,12 @@ export function useSequence(firstId, view) {
   if (current && current !== last) setLast(current);
   const reference = current ?? last;
 
+  const [travel, setTravel] = useState(1);
+  const step = (direction) => {
+    setTravel(direction);
+    setState((old) => sequence.step(old, direction));
+  };
+
   const show = useCallback((wanted) => {
     setLast(wanted);
     setState((old) => sequence.show(old, wanted.id));
@@ -68,11 +76,14 @@ export function useSequence(firstId, view) {
         page.reference &&
         (page.offset === 0 || page.reference.id !== reference?.id),
     ),
+    upcoming: UPCOMING.map((by) => rows?.get(ids[index + by * travel])).filter(
+      Boolean,
+    ),
     hasPrevious: index > 0,
     hasNext: index < ids.length - 1,
     show,
     relist,
-    step: (direction) => setState((old) => sequence.step(old, direction)),
+    step,
     drop: (id) => setState((old) => sequence.without(old, id)),
   };
 }

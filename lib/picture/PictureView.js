@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -12,7 +12,7 @@ const ReferenceLayers = lazySkia(() => import('./skia/ReferenceLayers'));
 
 const styles = {hidden: {opacity: 0}};
 
-function Layer({url, testID}) {
+const Layer = memo(({url, testID, onLoaded}) => {
   const source = {uri: url};
   return (
     <Image
@@ -20,12 +20,13 @@ function Layer({url, testID}) {
       source={source}
       // Without it the browser draws nothing in the first frame.
       defaultSource={source}
+      onLoad={onLoaded && (() => onLoaded(url))}
       resizeMode="stretch"
       fadeDuration={0}
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});
 
 /** A video's frame or a PDF's page stays until the next one has loaded. */
 function useLoaded(reference, onError) {
@@ -59,13 +60,15 @@ export default function PictureView({
 }) {
   const {colors} = useTheme();
   const reference = useLoaded(wanted, onError);
-  const first = usePicture(
-    reference,
-    reference.loadUrl ? 'preview' : 'thumbnail',
-  );
+  const isStill = Boolean(reference.loadUrl);
+  const first = usePicture(reference, isStill ? 'preview' : 'thumbnail');
   const preview = usePicture(reference, 'preview');
 
   const {hasAlpha} = reference;
+  // A thumbnail under the preview would be drawn for nothing, or show through.
+  const [loadedUrl, setLoadedUrl] = useState(null);
+  const covered =
+    preview.url && (hasAlpha || isStill || preview.url === loadedUrl);
   const aided = hasAids(aids);
   const animate = active && Boolean(reference.animated);
   const drawn = aided || animate || (hasAlpha && backing === 'checker');
@@ -92,8 +95,14 @@ export default function PictureView({
             hasAlpha && {backgroundColor},
             aided && arrivedAided && styles.hidden,
           ]}>
-          {first.url && !(hasAlpha && preview.url) && <Layer url={first.url} />}
-          {preview.url && <Layer testID="preview" url={preview.url} />}
+          {first.url && !covered && <Layer url={first.url} />}
+          {preview.url && (
+            <Layer
+              testID="preview"
+              url={preview.url}
+              onLoaded={isStill ? undefined : setLoadedUrl}
+            />
+          )}
         </View>
       </CameraView>
       {(hasCanvas || detail) && (

@@ -2,7 +2,7 @@ import {ImageDecoder} from '../media';
 import {remove} from '../platform/files';
 
 // Small enough that drawing and encoding one never holds the screen for long.
-const PART_SIDE = 768;
+const PART_SIDE = 512;
 
 function regionsOf({width, height}) {
   const regions = [];

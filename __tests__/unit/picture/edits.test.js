@@ -169,7 +169,7 @@ describe('a picture of several tiles', () => {
     const read = async (path) => pixelsOf(await readStored(path));
     const full = await read((await exportPicture(reference)).path);
     // This block lies across two parts of the export.
-    expect(full.at(779, 59)).toEqual(full.at(720, 0));
+    expect(full.at(539, 59)).toEqual(full.at(480, 0));
     expect(aspectOf(reference)).toBeCloseTo(2400 / 1080);
 
     for (const size of ['thumbnail', 'preview']) {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
@@ -22,27 +23,37 @@ const styles = {
   },
 };
 
-/** The labelled buttons of the bottom bar. */
-export default function Actions({panels, openPanel}) {
+const Action = memo(({panel: {name, icon, route}, open, marked, run}) => {
   const {t} = useTranslation('lightbox');
   const {colors} = useTheme();
+  const color = open || marked ? colors.accent : colors.text;
+  return (
+    <Touchable
+      aria-expanded={route ? undefined : open}
+      style={styles.action}
+      onPress={() => run(name)}>
+      <Icon name={icon} size={22} color={color} />
+      <Text variant="labelMedium" style={{color}}>
+        {t(`${name}.title`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** The labelled buttons of the bottom bar. */
+export default function Actions({panels, openPanel}) {
   const {reference, look, run} = useLightbox();
-  const renderAction = ({name, icon, route, marked, Control}) => {
-    if (Control) return <Control key={name} reference={reference} />;
-    const open = name === openPanel?.name;
-    const color = open || marked?.(look) ? colors.accent : colors.text;
-    return (
-      <Touchable
-        key={name}
-        aria-expanded={route ? undefined : open}
-        style={styles.action}
-        onPress={() => run(name)}>
-        <Icon name={icon} size={22} color={color} />
-        <Text variant="labelMedium" style={{color}}>
-          {t(`${name}.title`)}
-        </Text>
-      </Touchable>
+  const renderAction = (panel) =>
+    panel.Control ? (
+      <panel.Control key={panel.name} reference={reference} />
+    ) : (
+      <Action
+        key={panel.name}
+        panel={panel}
+        open={panel === openPanel}
+        marked={panel.marked?.(look)}
+        run={run}
+      />
     );
-  };
   return <View style={styles.actions}>{panels.map(renderAction)}</View>;
 }

@@ -1,17 +1,16 @@
 import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
-import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useDeferredValue, useEffect} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
-import IconButton from '../../ui/IconButton';
 import {RADIUS, SHADOW} from '../../ui/theme';
 import {raiseToasts} from '../../ui/toasts';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';
 import Actions from './Actions';
+import CommandButton from './CommandButton';
 import Filmstrip from './Filmstrip';
 import Scrim from './Scrim';
 import ZoomButtons from './ZoomButtons';
@@ -45,11 +44,13 @@ export default function BottomBar({
   insets,
   fading,
 }) {
-  const {t} = useTranslation('lightbox');
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
   const {reference, run, show} = useLightbox();
   const viewerBar = useSlot('bar');
+  // The filmstrip follows a page turn, and does not hold up its picture.
+  const ids = useDeferredValue(sequence.ids);
+  const index = useDeferredValue(sequence.index);
   const {width, height} = stage.frame.stage;
   const oneRow = width >= ONE_ROW_FROM * fontScale;
   const cramped = !oneRow && openPanel && height < ROOMY_FROM;
@@ -57,7 +58,11 @@ export default function BottomBar({
   const stacked = !oneRow && !compact;
   const actions = <Actions panels={panels} openPanel={openPanel} />;
   const zoom = !viewerOf(reference).ownsGestures && !reference.missing && (
-    <ZoomButtons stage={stage} />
+    <ZoomButtons
+      zoom={stage.settled.zoom}
+      ownPixels={stage.stops.pixels}
+      run={run}
+    />
   );
   useEffect(() => () => raiseToasts(0), []);
   return (
@@ -79,26 +84,22 @@ export default function BottomBar({
           <View style={styles.bar}>
             {viewerBar}
             <View style={styles.row}>
-              <IconButton
+              <CommandButton
+                command="previous"
+                run={run}
                 icon={mdiChevronLeft}
-                label={t('commands.previous')}
                 disabled={!sequence.hasPrevious}
-                onPress={() => run('previous')}
               />
               {compact ? (
                 <View style={styles.middle}>{zoom}</View>
               ) : (
-                <Filmstrip
-                  ids={sequence.ids}
-                  index={sequence.index}
-                  onPress={show}
-                />
+                <Filmstrip ids={ids} index={index} onPress={show} />
               )}
-              <IconButton
+              <CommandButton
+                command="next"
+                run={run}
                 icon={mdiChevronRight}
-                label={t('commands.next')}
                 disabled={!sequence.hasNext}
-                onPress={() => run('next')}
               />
               {oneRow && actions}
               {oneRow && zoom}

@@ -55,7 +55,7 @@ const Cell = memo(({reference, left, current, onPress}) => {
  * The view's thumbnails, with the current one in the middle. Only the cells near
  * the screen exist, and a jump of any length is drawn at once, unlike FlatList's.
  */
-export default function Filmstrip({ids, index, onPress}) {
+function Filmstrip({ids, index, onPress}) {
   const {t} = useTranslation('lightbox');
   const scroller = useRef(null);
   const [width, setWidth] = useState(0);
@@ -105,3 +105,5 @@ export default function Filmstrip({ids, index, onPress}) {
     </ScrollView>
   );
 }
+
+export default memo(Filmstrip);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -16,16 +17,21 @@ const styles = StyleSheet.create({
   bottom: {top: -FADE_HEIGHT},
 });
 
-/** A bar at the 'top' or 'bottom' `edge`: even under its controls, then fading. */
-export default function Scrim({edge, style, children}) {
+const FadingEdge = memo(({edge}) => {
   const {scrim, scrimMiddle, scrimEnd} = useTheme().colors;
   const fade =
     edge === 'top'
       ? {colors: [scrim, scrimMiddle, scrimEnd], locations: [0, 0.4, 1]}
       : {colors: [scrimEnd, scrimMiddle, scrim], locations: [0, 0.6, 1]};
+  return <Gradient {...fade} style={[styles.fade, styles[edge]]} />;
+});
+
+/** A bar at the 'top' or 'bottom' `edge`: even under its controls, then fading. */
+export default function Scrim({edge, style, children}) {
+  const {scrim} = useTheme().colors;
   return (
     <View testID={`${edge}-bar`} style={{backgroundColor: scrim}}>
-      <Gradient {...fade} style={[styles.fade, styles[edge]]} />
+      <FadingEdge edge={edge} />
       <View style={style}>{children}</View>
     </View>
   );

@@ -5,6 +5,7 @@ import {Text, useTheme} from 'react-native-paper';
 
 import IconButton from '../../ui/IconButton';
 import {useLightbox} from '../context';
+import CommandButton from './CommandButton';
 import Scrim from './Scrim';
 
 const styles = {
@@ -29,11 +30,7 @@ export default function TopBar({sequence, panels, openPanel, insets}) {
   return (
     <Scrim edge="top" style={insets}>
       <View style={styles.bar}>
-        <IconButton
-          icon={mdiClose}
-          label={t('ui:close')}
-          onPress={() => run('close')}
-        />
+        <CommandButton command="close" run={run} icon={mdiClose} />
         <View aria-live="polite" style={styles.titles}>
           <Text
             role="heading"
@@ -54,23 +51,24 @@ export default function TopBar({sequence, panels, openPanel, insets}) {
             onPress={remove}
           />
         ) : (
-          <IconButton
+          <CommandButton
+            command="favourite"
+            run={run}
             icon={reference.favourite ? mdiHeart : mdiHeartOutline}
-            label={t('favourite')}
             active={reference.favourite}
-            onPress={() => run('favourite')}
           />
         )}
         {panels.map(({name, icon, Control}) =>
           Control ? (
             <Control key={name} reference={reference} />
           ) : (
-            <IconButton
+            <CommandButton
               key={name}
+              command={name}
+              run={run}
               icon={icon}
-              label={t(`${name}.title`)}
+              label={`${name}.title`}
               active={name === openPanel?.name}
-              onPress={() => run(name)}
             />
           ),
         )}

@@ -1,12 +1,12 @@
 import {mdiFullscreen, mdiMinus, mdiPlus} from '@mdi/js';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import IconButton from '../../ui/IconButton';
 import {MONOSPACE, TARGET} from '../../ui/theme';
 import Touchable from '../../ui/Touchable';
-import {useLightbox} from '../context';
+import CommandButton from './CommandButton';
 
 const styles = {
   buttons: {flexDirection: 'row', alignItems: 'center'},
@@ -20,21 +20,13 @@ const styles = {
 };
 
 /** The zoom is shown against the original's pixels, and goes between them and fit. */
-export default function ZoomButtons({stage: {settled, stops}}) {
+function ZoomButtons({zoom, ownPixels, run}) {
   const {t} = useTranslation('lightbox');
-  const {run} = useLightbox();
-  const button = (command, icon) => (
-    <IconButton
-      icon={icon}
-      label={t(`commands.${command}`)}
-      onPress={() => run(command)}
-    />
-  );
-  const jump = settled.zoom === 1 ? 'zoomToPixels' : 'zoomToFit';
-  const percent = Math.round((100 * settled.zoom) / stops.pixels);
+  const jump = zoom === 1 ? 'zoomToPixels' : 'zoomToFit';
+  const percent = Math.round((100 * zoom) / ownPixels);
   return (
     <View style={styles.buttons}>
-      {button('zoomOut', mdiMinus)}
+      <CommandButton command="zoomOut" run={run} icon={mdiMinus} />
       <Touchable
         aria-label={t('zoomLevel', {percent, action: t(`commands.${jump}`)})}
         style={styles.level}
@@ -43,12 +35,15 @@ export default function ZoomButtons({stage: {settled, stops}}) {
           {t('zoom', {percent})}
         </Text>
       </Touchable>
-      {button('zoomIn', mdiPlus)}
-      <IconButton
+      <CommandButton command="zoomIn" run={run} icon={mdiPlus} />
+      <CommandButton
+        command="toggleControls"
+        run={run}
         icon={mdiFullscreen}
-        label={t('hideControls')}
-        onPress={() => run('toggleControls')}
+        label="hideControls"
       />
     </View>
   );
 }
+
+export default memo(ZoomButtons);

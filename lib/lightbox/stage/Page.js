@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {useAwaitsAccess} from '../../ui/links/use-link-status';
@@ -8,7 +8,15 @@ import image from '../viewers/image';
 
 // How much a picture has shrunk when it is pulled down by the stage's height.
 const SHRINK = 0.4;
-const styles = {page: {position: 'absolute', top: 0, overflow: 'hidden'}};
+const styles = {
+  page: {
+    position: 'absolute',
+    top: 0,
+    overflow: 'hidden',
+    // Lets the browser start to draw a page while it waits out of sight.
+    willChange: 'transform',
+  },
+};
 
 /** One reference at its `place` on the track. Only the `active` one has its own viewer. */
 function Page({place, span, position, lift, fitWidth, fitHeight, ...props}) {
@@ -26,6 +34,9 @@ function Page({place, span, position, lift, fitWidth, fitHeight, ...props}) {
       {scale: 1 - (SHRINK * Math.max(0, lift.get())) / stage.height},
     ],
   }));
+  // A page that joins out of sight does not hold up the turn that brought it.
+  const mounted = useDeferredValue(true, active);
+  if (!mounted && !active) return null;
   return (
     <Animated.View
       testID={active ? 'current-page' : 'ready-page'}

@@ -14,6 +14,7 @@ import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';
 import {fitInside, FITTED} from './geometry';
 import Page from './Page';
+import Upcoming from './Upcoming';
 import {useDrag} from './use-drag';
 import {useTaps} from './use-taps';
 import {useTrack} from './use-track';
@@ -104,6 +105,9 @@ export default function Stage({sequence, stage, onSwipeDown}) {
         </View>
       </GestureDetector>
       <Overlay stage={stage} />
+      {sequence.upcoming.map((reference) => (
+        <Upcoming key={reference.id} reference={reference} />
+      ))}
     </View>
   );
 }
