@@ -8,6 +8,7 @@ import IconButton from '../ui/IconButton';
 import {TARGET} from '../ui/theme';
 import Touchable from '../ui/Touchable';
 import CommandButton from './CommandButton';
+import ExportButton from './export/ExportButton';
 import RenameDialog from './RenameDialog';
 
 const styles = {
@@ -48,6 +49,7 @@ export default function BoardBar({board, stage, onBack}) {
       </View>
       <CommandButton name="undo" stage={stage} />
       <CommandButton name="redo" stage={stage} />
+      <ExportButton board={board} stage={stage} />
       {board && renaming && (
         <RenameDialog board={board} onClose={() => setRenaming(false)} />
       )}

@@ -44,6 +44,10 @@ export const ImageDecoder = {
   join: (parts, size, outPath, options) =>
     run('join', {parts, ...size, outPath}, options),
 
+  // See docs/board-export.md.
+  writePdf: (drawing, outPath, options) =>
+    run('writePdf', {...drawing, outPath}, options),
+
   // A video or a PDF. See docs/video-and-pdf.md.
   openSequence: (path, options) =>
     run('openSequence', {path}, {...options, pinned: true}),

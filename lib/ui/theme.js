@@ -68,6 +68,7 @@ const PICTURE = {
   cropShade: 'rgba(16, 16, 16, 0.8)',
   badge: 'rgba(16, 16, 16, 0.8)',
   onBadge: '#fafafa',
+  marquee: 'rgba(36, 123, 160, 0.12)',
   blackSurround: '#000000',
   // Dark enough for secondary text to keep 4.5:1 over a pure white picture.
   scrim: 'rgba(0, 0, 0, 0.78)',

@@ -1,49 +1,61 @@
-import {mdiImageOffOutline} from '@mdi/js';
-import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
+import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 
 import {aspectOf} from '../../picture';
-import {centreOf, fitInside} from '../geometry';
+import {fitInside} from '../geometry';
+import {loadingMarks, missingMarks, ownBox, playMarks} from '../marks';
 import {toRect} from './brushes';
+import {paintMarks, paintOf} from './paint-marks';
 
-const ICON_SIDE = 24;
-const ICON_SHARE = 0.3;
+const wholeOf = (image) => ({
+  x: 0,
+  y: 0,
+  width: image.width(),
+  height: image.height(),
+});
 
-const drawImage = (canvas, image, box) =>
+/** The phone's Skia throws on an undefined paint, so "none" is null. */
+function drawLayer(canvas, {image, source, box}, backing, paint) {
+  if (backing) canvas.drawRect(toRect(box), backing);
   canvas.drawImageRectOptions(
     image,
-    {x: 0, y: 0, width: image.width(), height: image.height()},
+    source ?? wholeOf(image),
     toRect(box),
     FilterMode.Linear,
-    MipmapMode.Linear,
+    MipmapMode.Nearest,
+    paint,
   );
+}
 
-function drawMissingMark(canvas, item, brushes) {
-  const {x, y} = centreOf(item);
-  const scale = (ICON_SHARE * Math.min(item.w, item.h)) / ICON_SIDE;
-  const icon = Skia.Path.MakeFromSVGString(mdiImageOffOutline);
-  canvas.save();
-  canvas.translate(x, y);
-  canvas.scale(scale, scale);
-  canvas.translate(-ICON_SIDE / 2, -ICON_SIDE / 2);
-  canvas.drawPath(icon, brushes.icon);
-  canvas.restore();
-  icon.dispose();
+/** A tile's box is on the board, as if the item were not turned. */
+function drawTile(canvas, item, {image, box}, backing) {
+  const own = {...box, x: box.x - item.x, y: box.y - item.y};
+  // Soft edges would show as seams between tiles.
+  backing?.setAntiAlias(false);
+  drawLayer(canvas, {image, box: own}, backing, null);
+  backing?.setAntiAlias(true);
 }
 
 export function paintReference(canvas, item, scene) {
-  const {brushes, references, textures, lifted} = scene;
+  const {colors, references, textures, lifted, exporting} = scene;
   const reference = references.get(item.refId);
-  const {image, failed, tiles} = textures.of(item);
+  const {image, source, failed, tiles} = textures.of(item);
   if (!reference || !image) {
-    canvas.drawRect(toRect(item), brushes.placeholder);
-    if (reference === null || failed) drawMissingMark(canvas, item, brushes);
+    const marksOf = reference === null || failed ? missingMarks : loadingMarks;
+    paintMarks(canvas, marksOf(item, colors));
     return;
   }
   // An edit can change a picture's proportions after it was placed.
-  const box = fitInside(item, aspectOf(reference));
-  const layers = [{image, box}, ...(lifted ? [] : tiles)];
-  for (const layer of layers) {
-    if (reference.hasAlpha) canvas.drawRect(toRect(layer.box), brushes.backing);
-    drawImage(canvas, layer.image, layer.box);
+  const box = fitInside(ownBox(item), aspectOf(reference));
+  const smooth = paintOf(colors.pictureBacking);
+  const backing = reference.hasAlpha ? smooth : null;
+  drawLayer(
+    canvas,
+    {image, source, box},
+    backing,
+    item.rotation ? smooth : null,
+  );
+  if (!lifted) tiles.forEach((tile) => drawTile(canvas, item, tile, backing));
+  if (reference.kind === 'video' && !exporting) {
+    paintMarks(canvas, playMarks(item, colors));
   }
 }

@@ -1,7 +1,8 @@
-import {boundsOf} from '../../db';
-import {boxOnScreen} from '../camera';
-import {selectedItems} from '../open-board';
-import {createBrushes, record} from './brushes';
+import {PixelRatio} from 'react-native';
+
+import {visibleBox} from '../camera';
+import {overlayOf} from '../overlay';
+import {record} from './brushes';
 import {paintItems} from './paint-items';
 import {paintSelection} from './paint-selection';
 import {createSettledLayer} from './settled-layer';
@@ -9,7 +10,6 @@ import {createTextures} from './textures';
 
 /** Hands `show` a picture of the stage, at most once a frame and only on change. */
 export function createRenderer(stage, colors, show) {
-  const brushes = createBrushes(colors);
   const textures = createTextures();
   const settled = createSettledLayer(stage, textures);
   let references = new Map();
@@ -18,7 +18,9 @@ export function createRenderer(stage, colors, show) {
 
   function paint(canvas) {
     const {camera, size, lifted} = stage;
-    const scene = {brushes, references, textures};
+    const density = camera.zoom * PixelRatio.get();
+    const region = visibleBox(camera, size);
+    const scene = {colors, references, textures, density, region};
     const [behind, inFront] = settled.pictures(scene);
     canvas.save();
     canvas.translate(
@@ -29,12 +31,9 @@ export function createRenderer(stage, colors, show) {
     canvas.drawPicture(behind);
     paintItems(canvas, lifted, {...scene, lifted: true});
     canvas.drawPicture(inFront);
+    if (stage.draft) paintItems(canvas, [stage.draft], scene);
     canvas.restore();
-
-    const selected = lifted.length ? lifted : selectedItems(stage.board());
-    if (selected.length === 0) return;
-    const box = boxOnScreen(camera, size, boundsOf(selected));
-    paintSelection(canvas, box, brushes);
+    paintSelection(canvas, overlayOf(stage), colors);
   }
 
   function draw() {
@@ -69,7 +68,6 @@ export function createRenderer(stage, colors, show) {
       unsubscribe();
       textures.release();
       settled.dispose();
-      Object.values(brushes).forEach((brush) => brush.dispose());
       shown?.dispose();
     },
   };

@@ -62,7 +62,9 @@ export function createSettledLayer(stage, textures) {
         resting.filter(({z}) => z <= split),
         resting.filter(({z}) => z > split),
       ].map((part) =>
-        record(last.region, (canvas) => paintItems(canvas, part, scene)),
+        record(last.region, (canvas) =>
+          paintItems(canvas, part, {...scene, region: last.region}),
+        ),
       );
       last.liftedKey = liftedKey;
       stale = false;

@@ -6,6 +6,7 @@ import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
 import {closeSequence, openSequence, saveStill, still} from './stills';
 import {region, tile} from './tile';
+import {writePdf} from './write-pdf';
 
 /** Each job is `(args, job) => result`, and has a method in image-decoder.js. */
 export const JOBS = {
@@ -20,6 +21,7 @@ export const JOBS = {
   region,
   fullSize,
   join,
+  writePdf,
   openSequence,
   still,
   saveStill,

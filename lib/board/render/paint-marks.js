@@ -1,0 +1,53 @@
+import {
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+} from '@shopify/react-native-skia';
+
+import {drawLine} from '../../platform/note-text';
+import {createRecentCache} from '../../platform/recent-cache';
+import {toRect} from './brushes';
+
+const ICON_SIDE = 24;
+
+const recall = createRecentCache(256, {drop: (paint) => paint.dispose()});
+
+/** A shared paint that fills, or draws a round line of some `width`. */
+export const paintOf = (color, width = 0) =>
+  recall(`${color} ${width}`, () => {
+    const paint = Skia.Paint();
+    paint.setAntiAlias(true);
+    paint.setColor(Skia.Color(color));
+    paint.setStyle(width ? PaintStyle.Stroke : PaintStyle.Fill);
+    paint.setStrokeWidth(width);
+    paint.setStrokeCap(StrokeCap.Round);
+    paint.setStrokeJoin(StrokeJoin.Round);
+    return paint;
+  });
+
+function drawOnce(canvas, path, paint) {
+  canvas.drawPath(path, paint);
+  path.dispose();
+}
+
+function paintIcon(canvas, {icon, box, fill}) {
+  canvas.save();
+  canvas.translate(box.x, box.y);
+  canvas.scale(box.w / ICON_SIDE, box.h / ICON_SIDE);
+  drawOnce(canvas, Skia.Path.MakeFromSVGString(icon), paintOf(fill));
+  canvas.restore();
+}
+
+const paintPath = (canvas, {path, stroke, width}) =>
+  drawOnce(canvas, Skia.Path.MakeFromCmds(path), paintOf(stroke, width));
+
+/** `view` is the `{density, region}` that text is made sharp for. */
+export function paintMarks(canvas, marks, view) {
+  for (const mark of marks) {
+    if (mark.path) paintPath(canvas, mark);
+    else if (mark.text) drawLine(canvas, mark, view);
+    else if (mark.icon) paintIcon(canvas, mark);
+    else canvas.drawRect(toRect(mark.box), paintOf(mark.fill));
+  }
+}
