@@ -5,6 +5,7 @@ const FEATURES = [
   'lightbox',
   'editor',
   'board',
+  'practice',
   'settings',
   'indexing',
 ];

@@ -42,6 +42,7 @@ const phone = (platform, folders) => ({
   ],
   moduleNameMapper: {
     ...standIns,
+    '^@notifee/react-native$': '<rootDir>/__tests__/support/notifee.js',
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest',
     '^@react-native-vector-icons/material-design-icons$':

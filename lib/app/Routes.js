@@ -8,6 +8,7 @@ import {EditorScreen} from '../editor';
 import {ImportMenu} from '../import';
 import {IndexHost} from '../indexing';
 import {LightboxScreen} from '../lightbox';
+import {SessionScreen} from '../practice';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -25,6 +26,7 @@ const ROUTES = [
   {name: 'Duplicates', component: DuplicatesScreen},
   {name: 'Lightbox', component: LightboxScreen, over: true},
   {name: 'Editor', component: EditorScreen, over: true},
+  {name: 'Session', component: SessionScreen, over: true},
   {name: 'Import', component: ImportMenu, over: true},
 ];
 

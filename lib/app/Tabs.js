@@ -1,4 +1,6 @@
 import {
+  mdiCalendarCheckOutline,
+  mdiTimerOutline,
   mdiCogOutline,
   mdiImageMultipleOutline,
   mdiViewDashboardOutline,
@@ -11,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BoardsScreen} from '../board';
 import {ImportHost} from '../import';
 import {LibraryScreen} from '../library';
+import {PracticeScreen, ProgressScreen, ReminderHost} from '../practice';
 import {SettingsScreen} from '../settings';
 import Icon from '../ui/Icon';
 import {TAB_BAR_HEIGHT} from '../ui/theme';
@@ -20,6 +23,8 @@ const Tab = createBottomTabNavigator();
 const TABS = [
   {name: 'Library', component: LibraryScreen, icon: mdiImageMultipleOutline},
   {name: 'Boards', component: BoardsScreen, icon: mdiViewDashboardOutline},
+  {name: 'Practice', component: PracticeScreen, icon: mdiTimerOutline},
+  {name: 'Progress', component: ProgressScreen, icon: mdiCalendarCheckOutline},
   {name: 'Settings', component: SettingsScreen, icon: mdiCogOutline},
 ];
 
@@ -54,6 +59,7 @@ export default function Tabs() {
         ))}
       </Tab.Navigator>
       <ImportHost />
+      <ReminderHost />
     </>
   );
 }

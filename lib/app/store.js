@@ -5,6 +5,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import {openBoardSlice} from '../board';
 import {lightboxSlice} from '../lightbox';
+import {practiceSlice} from '../practice';
 import {
   colourFilterSlice,
   libraryViewSlice,
@@ -14,6 +15,7 @@ import {recentColoursSlice} from '../state/recent-colours';
 import {settingsSlice} from '../state/settings';
 
 const PERSISTED = [
+  practiceSlice,
   recentColoursSlice,
   settingsSlice,
   libraryViewSlice,

@@ -8,6 +8,7 @@ import importing from '../import/strings.json';
 import indexing from '../indexing/strings.json';
 import library from '../library/strings.json';
 import {lightboxStrings} from '../lightbox';
+import practice from '../practice/strings.json';
 import settings from '../settings/strings.json';
 import ui from '../ui/strings.json';
 import app from './strings.json';
@@ -22,6 +23,7 @@ const en = {
   indexing,
   library,
   lightbox: lightboxStrings,
+  practice,
   settings,
   ui,
 };

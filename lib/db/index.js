@@ -23,6 +23,7 @@ export {LibraryError} from './library-error';
 export * from './links';
 export {foldName, MAX_NAME_LENGTH, stripAccents} from './names';
 export {openLibrary} from './open-library';
+export * from './practice';
 export * from './references';
 export * from './similar';
 export {

@@ -11,7 +11,7 @@ import {useAwaitsCharger, useUnreadFiles} from '../state/use-indexing';
 import Button from '../ui/Button';
 import {saving} from '../ui/failures';
 import Section from '../ui/Section';
-import SwitchRow from './SwitchRow';
+import SwitchRow from '../ui/SwitchRow';
 
 const styles = {
   failed: {flexDirection: 'row', alignItems: 'center', gap: 8},

@@ -5,20 +5,13 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {changeSettings} from '../state/settings';
 import Choice from '../ui/Choice';
+import {PAGE} from '../ui/page-style';
 import Screen from '../ui/Screen';
 import Section from '../ui/Section';
 import IndexingSection from './IndexingSection';
+import RemindersSection from './RemindersSection';
 
 const THEMES = ['system', 'light', 'dark'];
-const styles = {
-  content: {
-    padding: 16,
-    gap: 24,
-    width: '100%',
-    maxWidth: 640,
-    alignSelf: 'center',
-  },
-};
 
 export default function SettingsScreen() {
   const {t} = useTranslation('settings');
@@ -26,7 +19,7 @@ export default function SettingsScreen() {
   const theme = useSelector(({settings}) => settings.theme);
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={PAGE}>
         <Text role="heading" aria-level={1} variant="titleLarge">
           {t('title')}
         </Text>
@@ -43,6 +36,7 @@ export default function SettingsScreen() {
           <Text variant="bodyMedium">{t('theme.hint')}</Text>
         </Section>
         <IndexingSection />
+        <RemindersSection />
         <Section title={t('data.title')}>
           <Text variant="bodyMedium">{t('data.hint')}</Text>
         </Section>

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import {TARGET} from '../ui/theme';
-import Touchable from '../ui/Touchable';
+import {TARGET} from './theme';
+import Touchable from './Touchable';
 
 const styles = {
   row: {
