@@ -28,6 +28,11 @@ export function colourOfBin(bin) {
   return tinycolor({r, g, b}).toHexString();
 }
 
-/** True for the rows of `r` that hold the colour. */
-export const colourCondition = (colour) =>
-  `r.seq IN (SELECT seq FROM colour_share WHERE bin IN (${binsOf(colour)}))`;
+/** Selects the seq of each reference that holds the colour. */
+export const holdingColour = (colour) =>
+  `SELECT DISTINCT seq FROM colour_share INDEXED BY colour_share_bin
+  WHERE bin IN (${binsOf(colour)})`;
+
+/** True when the reference `seq` holds the colour. */
+export const holdsColour = (seq, colour) =>
+  `EXISTS (SELECT 1 FROM colour_share WHERE seq = ${seq} AND +bin IN (${binsOf(colour)}))`;

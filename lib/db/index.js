@@ -34,8 +34,8 @@ export {
 export * from './stray-files';
 export * from './tags';
 export * from './trash';
+export {ALL} from './view-filters';
 export {
-  ALL,
   countReferences,
   getScopeName,
   listColours,

@@ -11,6 +11,8 @@ const PRAGMAS = [
   'synchronous = NORMAL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
+  // In KiB. Holds the indexes that browsing 100,000 references goes through.
+  'cache_size = -32768',
 ];
 
 function explain(error) {

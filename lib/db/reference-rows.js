@@ -16,6 +16,15 @@ export const GIVEN_COLUMNS = [
   'sourceFrame',
 ];
 
+const OTHER_COLUMNS =
+  `seq hashHigh hashLow sortName addedAt favourite hidden missing
+  trashedAt folderId parentId palette editRecipe details note shelf`.split(
+    /\s+/,
+  );
+
+/** A row of visible_reference as a JSON object, in SQL. */
+export const ROW_AS_JSON = `json_object(${[...GIVEN_COLUMNS, ...OTHER_COLUMNS].map((column) => `'${column}', ${column}`)})`;
+
 /** What only some kinds of file have (hasAlpha, codec) goes into `details`. */
 export const splitFacts = (facts) => ({
   columns: Object.fromEntries(

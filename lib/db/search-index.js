@@ -27,3 +27,13 @@ export async function reindex(tx, ids) {
     );
   }
 }
+
+/** Lets these references be found by `text` too, without cutting their words again. */
+export function indexAlso(tx, seqs, text) {
+  const {words, variants} = indexColumns(text);
+  return tx.exec(
+    `UPDATE search_index SET words = words || ' ' || ?, variants = variants || ' ' || ?
+    WHERE rowid ${IN_LIST}`,
+    [words, variants, JSON.stringify(seqs)],
+  );
+}

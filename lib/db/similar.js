@@ -1,7 +1,7 @@
 import {query} from './connection';
 import {hashHalves} from './reference-rows';
 import {getReferences} from './references';
-import {viewClauses} from './views';
+import {bySeq, filtersOf} from './view-filters';
 
 const MAX_DISTANCE = 12;
 const MAX_RESULTS = 50;
@@ -18,16 +18,17 @@ const total = (x) =>
 export async function listSimilar({id, perceptualHash}, view) {
   if (!perceptualHash) return [];
   const [high, low] = hashHalves(perceptualHash);
-  const {sql, params} = await viewClauses(view);
+  const {sql, params} = bySeq(await filtersOf(view));
   const nearest = await query(
-    `SELECT id, ${total('x')} AS distance FROM (
-      SELECT id, seq, ${fours('high')} + ${fours('low')} AS x FROM (
-        SELECT id, seq, ${pairs('high')} AS high, ${pairs('low')} AS low FROM (
-          SELECT r.id, r.seq, ${xor('hashHigh')} AS high, ${xor('hashLow')} AS low
-          ${sql} AND r.id != ? LIMIT -1
+    `SELECT (SELECT id FROM reference WHERE seq = near.seq) AS id, ${total('x')} AS distance FROM (
+      SELECT seq, ${fours('high')} + ${fours('low')} AS x FROM (
+        SELECT seq, ${pairs('high')} AS high, ${pairs('low')} AS low FROM (
+          SELECT r.seq, ${xor('hashHigh')} AS high, ${xor('hashLow')} AS low
+          ${sql} AND hashHigh IS NOT NULL
+          AND r.seq IS NOT (SELECT seq FROM reference WHERE id = ?) LIMIT -1
         ) LIMIT -1
       ) LIMIT -1
-    ) WHERE distance <= ${MAX_DISTANCE}
+    ) near WHERE distance <= ${MAX_DISTANCE}
     ORDER BY distance, seq DESC LIMIT ${MAX_RESULTS}`,
     [high, high, low, low, ...params, id],
   );

@@ -1,4 +1,4 @@
-import {colourCondition} from './colours';
+import {holdingColour} from './colours';
 import {query, transaction} from './connection';
 import {newId} from './ids';
 import {LibraryError} from './library-error';
@@ -32,7 +32,10 @@ const RULES = {
     valid: (value) => Number.isInteger(value) && value > 0,
     sql: ({value}) => ['r.addedAt >= ?', Date.now() - value * DAY_MS],
   },
-  colour: {valid: isText, sql: ({value}) => [colourCondition(value)]},
+  colour: {
+    valid: isText,
+    sql: ({value}) => [`r.seq IN (${holdingColour(value)})`],
+  },
   text: {
     valid: (value) => isText(value) && matchQuery(value) !== '',
     sql: ({value}) => [

@@ -2,16 +2,20 @@ import {query, transaction} from './connection';
 import {IN_LIST, newId} from './ids';
 import {LibraryError} from './library-error';
 import {cleanName, foldName, sortName} from './names';
-import {reindex} from './search-index';
+import {indexAlso, reindex} from './search-index';
 
 /** Each tag with its count, but for those that only hidden references have. */
 export const listTags = () =>
   query(
-    `SELECT tag.id, tag.name, count(*) FILTER (WHERE shelf = 'library') AS count
-    FROM tag LEFT JOIN reference_tag link ON tagId = tag.id
-    LEFT JOIN visible_reference r ON r.seq = link.seq
-    GROUP BY tag.id
-    HAVING count(link.seq) = 0 OR count(*) FILTER (WHERE shelf != 'hidden') > 0
+    `SELECT tag.id, tag.name, uses - ifnull(outside, 0) AS count
+    FROM tag LEFT JOIN (
+      SELECT tagId, count(*) AS outside FROM reference_tag
+      WHERE seq IN outside_library GROUP BY +tagId
+    ) ON tagId = tag.id
+    WHERE outside IS NULL OR outside < uses OR EXISTS (
+      SELECT 1 FROM reference_tag link CROSS JOIN visible_reference USING (seq)
+      WHERE link.tagId = tag.id AND shelf = 'trash'
+    )
     ORDER BY tag.sortName`,
   );
 
@@ -48,12 +52,20 @@ export const createTag = (typedName) =>
 /** Tags the references, with a new tag when none has this name. */
 export const addTag = (ids, typedName) =>
   transaction(['library'], async (tx) => {
-    await tx.exec(
-      `INSERT OR IGNORE INTO reference_tag (tagId, seq)
-      SELECT ?, seq FROM reference WHERE id ${IN_LIST}`,
-      [await findOrCreate(tx, typedName), JSON.stringify(ids)],
+    const tagId = await findOrCreate(tx, typedName);
+    const [{name, seqs}] = await tx.query(
+      `SELECT name, (
+        SELECT json_group_array(seq) FROM reference r WHERE r.id ${IN_LIST}
+        AND NOT EXISTS (SELECT 1 FROM reference_tag WHERE tagId = tag.id AND seq = r.seq)
+      ) AS seqs FROM tag WHERE id = ?`,
+      [JSON.stringify(ids), tagId],
     );
-    await reindex(tx, ids);
+    await tx.exec(
+      `INSERT INTO reference_tag (tagId, seq)
+      SELECT ?, value FROM json_each(?) ORDER BY value`,
+      [tagId, seqs],
+    );
+    await indexAlso(tx, JSON.parse(seqs), name);
   });
 
 export const removeTag = (ids, tagId) =>

@@ -1,35 +1,14 @@
-// A view is what a grid shows: {scope: {kind, id}, text, colour, sort}.
-import {colourCondition, colourOfBin} from './colours';
+import {colourOfBin} from './colours';
 import {query} from './connection';
-import {folderTree} from './folders';
-import {IN_LIST} from './ids';
-import {toReference} from './reference-rows';
-import {matchQuery} from './search-words';
-import {smartFolderCondition} from './smart-folders';
-
-export const ALL = {kind: 'all'};
-
-const IN_LIBRARY = "shelf = 'library'";
-const SCOPES = {
-  all: () => [IN_LIBRARY],
-  favourites: () => [`${IN_LIBRARY} AND favourite = 1`],
-  hidden: () => ['hidden = 1 AND trashedAt IS NULL'],
-  trash: () => ['trashedAt IS NOT NULL'],
-  tag: (id) => [
-    `${IN_LIBRARY} AND r.seq IN (SELECT seq FROM reference_tag WHERE tagId = ?)`,
-    id,
-  ],
-  listed: (ids) => [`${IN_LIBRARY} AND r.id ${IN_LIST}`, JSON.stringify(ids)],
-  board: (id) => [
-    `${IN_LIBRARY} AND r.id IN (SELECT refId FROM canvas_item WHERE boardId = ?)`,
-    id,
-  ],
-  folder: (id) => [`${IN_LIBRARY} AND folderId IN (${folderTree})`, id],
-  async smart(id) {
-    const [condition, ...params] = await smartFolderCondition(id);
-    return [`${IN_LIBRARY} AND (${condition})`, ...params];
-  },
-};
+import {ROW_AS_JSON, toReference} from './reference-rows';
+import {
+  allSetsOf,
+  bySeq,
+  bySortIndex,
+  filtersOf,
+  joinParts,
+  seqsOnly,
+} from './view-filters';
 
 const SORTS = {
   newest: {keys: ['seq'], descending: true},
@@ -41,50 +20,54 @@ const SORTS = {
 };
 export const SORT_NAMES = Object.keys(SORTS);
 
-/** The FROM and WHERE clauses of a view, over `visible_reference r`. */
-export async function viewClauses({scope = ALL, text = '', colour}) {
-  const [inScope, ...params] = await SCOPES[scope.kind](scope.id);
-  const condition = colour
-    ? `${inScope} AND ${colourCondition(colour)}`
-    : inScope;
-  const match = matchQuery(text);
-  if (!match) {
-    return {
-      sql: `FROM visible_reference r WHERE ${condition}`,
-      params,
-      seq: 'r.seq',
-    };
-  }
-  return {
-    sql: `FROM search_index CROSS JOIN visible_reference r ON r.seq = search_index.rowid
-      WHERE search_index MATCH ? AND ${condition}`,
-    params: [match, ...params],
-    // Ordered by its own rowid, FTS5 stops at the end of the page.
-    seq: 'search_index.rowid',
-  };
+// Up to this many references are quicker to fetch and sort than to find along
+// the index of a sort order.
+const FEW = 500;
+
+async function keepsMany(filters) {
+  const sets = allSetsOf(filters);
+  if (sets.length === 0) return true;
+  const {sql, params} = joinParts(
+    sets.map((set) => ({
+      ...set,
+      sql: `EXISTS (SELECT 1 FROM (${set.sql}) LIMIT 1 OFFSET ${FEW})`,
+    })),
+    ' AND ',
+  );
+  const [{many}] = await query(`SELECT ${sql} AS many`, params);
+  return Boolean(many);
 }
 
-async function selectSorted(columns, view, {after, limit = -1} = {}) {
-  const {sql, params, seq} = await viewClauses(view);
+const ROWS = {columns: 'r.*', item: ROW_AS_JSON};
+const IDS = {columns: 'r.id', item: 'id'};
+
+// The rows come as one JSON text, which either driver hands over far faster.
+async function selectSorted({columns, item}, view, {after, limit = -1} = {}) {
+  const filters = await filtersOf(view);
   const {keys, descending} = SORTS[view.sort ?? 'newest'];
+  const mayWalk = keys[0] !== 'seq' || allSetsOf(filters)[0]?.has;
+  const walks = mayWalk && (await keepsMany(filters));
+  const {sql, params, seq} = walks ? bySortIndex(filters) : bySeq(filters);
   const terms = keys.map((key) => (key === 'seq' ? seq : `r.${key}`));
   const beyond = `AND (${terms}) ${descending ? '<' : '>'} (${keys.map(() => '?')})`;
-  return query(
-    `SELECT ${columns} ${sql} ${after ? beyond : ''}
-    ORDER BY ${terms.map((term) => (descending ? `${term} DESC` : term))} LIMIT ?`,
+  const [{list}] = await query(
+    `SELECT json_group_array(${item}) AS list FROM (
+      SELECT ${columns} ${sql} ${after ? beyond : ''}
+      ORDER BY ${terms.map((term) => (descending ? `${term} DESC` : term))} LIMIT ?
+    )`,
     [...params, ...(after ? keys.map((key) => after[key]) : []), limit],
   );
+  return JSON.parse(list);
 }
 
 /** Up to `limit` references that follow the reference `after`. */
 export const listReferences = async (view, page) =>
-  (await selectSorted('r.*', view, page)).map(toReference);
+  (await selectSorted(ROWS, view, page)).map(toReference);
 
-export const listReferenceIds = async (view) =>
-  (await selectSorted('r.id', view)).map(({id}) => id);
+export const listReferenceIds = (view) => selectSorted(IDS, view);
 
 export async function countReferences(view) {
-  const {sql, params} = await viewClauses(view);
+  const {sql, params} = seqsOnly(await filtersOf(view));
   const [{count}] = await query(`SELECT count(*) AS count ${sql}`, params);
   return count;
 }
@@ -107,14 +90,23 @@ export async function getScopeName({kind, id}) {
 }
 
 const COLOURS_OFFERED = 18;
+const COLOUR_SAMPLE = 2000;
 
-/** The colours that a view holds, the most common first. Each finds something. */
+/**
+ * The colours that a view holds, the most common first. Each finds something.
+ * A large view is judged by its newest references, if they hold enough colours.
+ */
 export async function listColours(view) {
-  const {sql, params} = await viewClauses({...view, colour: null});
-  const rows = await query(
-    `SELECT bin FROM colour_share WHERE seq IN (SELECT r.seq ${sql})
-    GROUP BY bin ORDER BY count(*) DESC, bin LIMIT ${COLOURS_OFFERED}`,
-    params,
-  );
+  const {sql, params, seq} = bySeq(await filtersOf({...view, colour: null}));
+  const commonestIn = (limit) =>
+    query(
+      `SELECT bin FROM colour_share
+      WHERE seq IN (SELECT r.seq ${sql} ORDER BY ${seq} DESC LIMIT ?)
+      GROUP BY bin ORDER BY count(*) DESC, bin LIMIT ${COLOURS_OFFERED}`,
+      [...params, limit],
+    );
+  const sampled = await commonestIn(COLOUR_SAMPLE);
+  const rows =
+    sampled.length < COLOURS_OFFERED ? await commonestIn(-1) : sampled;
   return rows.map(({bin}) => colourOfBin(bin));
 }

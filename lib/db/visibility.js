@@ -19,6 +19,16 @@ const RULE = [
   `CREATE TEMP VIEW concealed_board AS
     SELECT id FROM board, lock_state WHERE locked AND state = 'locked'`,
 
+  `CREATE TEMP VIEW concealed_reference AS
+    SELECT seq FROM lock_state CROSS JOIN reference
+    WHERE state = 'locked' AND hidden = 1
+    UNION ALL
+    SELECT seq FROM reference WHERE folderId IN concealed_folder
+    UNION ALL
+    SELECT seq FROM reference WHERE id IN (
+      SELECT refId FROM canvas_item WHERE boardId IN concealed_board
+    )`,
+
   `CREATE TEMP VIEW visible_folder AS
     SELECT * FROM folder WHERE id NOT IN concealed_folder`,
 
@@ -32,14 +42,18 @@ const RULE = [
       ELSE 'library'
     END AS shelf
     FROM reference
-    WHERE (SELECT state FROM lock_state) != 'locked' OR (
-      NOT hidden
-      AND (folderId IS NULL OR folderId NOT IN concealed_folder)
-      AND id NOT IN (
-        SELECT refId FROM canvas_item
-        WHERE refId IS NOT NULL AND boardId IN concealed_board
-      )
-    )`,
+    WHERE (SELECT state FROM lock_state) != 'locked'
+    OR seq NOT IN concealed_reference`,
+
+  // Every reference that is not visible on the shelf 'library'. A count leaves
+  // these few out, and so need not read the row of each of the others.
+  `CREATE TEMP VIEW outside_library AS
+    SELECT seq FROM reference WHERE trashedAt IS NOT NULL
+    UNION ALL
+    SELECT seq FROM lock_state CROSS JOIN reference
+    WHERE state = 'off' AND hidden = 1
+    UNION ALL
+    SELECT seq FROM concealed_reference`,
 ];
 
 export async function installVisibilityRule() {

@@ -53,11 +53,13 @@ export default [
   "CREATE INDEX reference_linked ON reference (storage) WHERE storage = 'linked'",
   'CREATE INDEX reference_trash ON reference (trashedAt) WHERE trashedAt IS NOT NULL',
 
+  // uses counts a tag's references, visible or not. The triggers keep it.
   `CREATE TABLE tag (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
     foldedName TEXT NOT NULL UNIQUE,
-    sortName TEXT NOT NULL
+    sortName TEXT NOT NULL,
+    uses INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE TABLE reference_tag (
     tagId TEXT NOT NULL REFERENCES tag (id) ON DELETE CASCADE,
@@ -65,6 +67,12 @@ export default [
     PRIMARY KEY (tagId, seq)
   ) WITHOUT ROWID`,
   'CREATE INDEX reference_tag_reference ON reference_tag (seq)',
+  `CREATE TRIGGER tag_used AFTER INSERT ON reference_tag BEGIN
+    UPDATE tag SET uses = uses + 1 WHERE id = new.tagId;
+  END`,
+  `CREATE TRIGGER tag_unused AFTER DELETE ON reference_tag BEGIN
+    UPDATE tag SET uses = uses - 1 WHERE id = old.tagId;
+  END`,
 
   `CREATE TABLE smart_folder (
     id TEXT PRIMARY KEY,
@@ -96,8 +104,9 @@ export default [
       SELECT key, new.seq FROM json_each(new.colorBins) WHERE value >= 50;
     END`,
   ),
+  // A prefix with no index of its own gathers every match before the first row.
   `CREATE VIRTUAL TABLE search_index USING fts5 (
-    words, variants, tokenize = 'ascii', prefix = '1 2 3'
+    words, variants, tokenize = 'ascii', prefix = '1 2 3 4 5 6 7 8'
   )`,
   `CREATE TRIGGER reference_unindex AFTER DELETE ON reference BEGIN
     DELETE FROM search_index WHERE rowid = old.seq;
