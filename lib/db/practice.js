@@ -1,7 +1,7 @@
 import {query, transaction} from './connection';
 import {newId} from './ids';
 import {cleanName} from './names';
-import {viewClauses} from './views';
+import {bySeq, filtersOf} from './view-filters';
 
 /** A shorter session counts toward no goal and no streak. */
 export const MIN_COUNTED_SEC = 60;
@@ -37,7 +37,7 @@ const put = (tx, table, record) =>
 const write = (work) => transaction(['practice'], work);
 
 async function selectDrawable(columns, scope) {
-  const {sql, params} = await viewClauses({scope});
+  const {sql, params} = bySeq(await filtersOf({scope}));
   // Without a hash there is no picture: a locked PDF, a video with no codec.
   return query(
     `SELECT ${columns} ${sql} AND NOT missing AND perceptualHash IS NOT NULL`,
