@@ -1,4 +1,5 @@
 import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {deviceLock} from 'react-native-biometrics';
 
 NativeModules.RNDeviceInfo = {addListener() {}, removeListeners() {}};
 
@@ -12,3 +13,5 @@ export const battery = {
 };
 
 export const getPowerState = async () => ({batteryState: battery.state});
+
+export const isPinOrFingerprintSet = async () => deviceLock.hasPin;

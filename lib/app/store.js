@@ -6,6 +6,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import {openBoardSlice} from '../board';
 import {lightboxSlice} from '../lightbox';
 import {practiceSlice} from '../practice';
+import {shareSettingsOf} from '../state/current-settings';
 import {
   colourFilterSlice,
   libraryViewSlice,
@@ -42,6 +43,7 @@ export function createStore() {
     middleware: (defaults) =>
       defaults({serializableCheck: false, immutableCheck: false}),
   });
+  shareSettingsOf(store);
   return new Promise((resolve) => {
     persistStore(store, null, () => resolve(store));
   });

@@ -7,6 +7,7 @@ export const settingsSlice = createSlice({
     crashReports: true,
     indexOnlyCharging: true,
     lockEnabled: false,
+    lockPasskey: null,
     theme: 'system',
   },
   reducers: {changeSettings: (state, {payload}) => ({...state, ...payload})},
