@@ -3,7 +3,7 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
-import {openBoardSlice} from '../board';
+import {openBoardSlice, penSlice} from '../board';
 import {lightboxSlice} from '../lightbox';
 import {practiceSlice} from '../practice';
 import {shareSettingsOf} from '../state/current-settings';
@@ -17,6 +17,7 @@ import {settingsSlice} from '../state/settings';
 
 const PERSISTED = [
   practiceSlice,
+  penSlice,
   recentColoursSlice,
   settingsSlice,
   libraryViewSlice,

@@ -1,5 +1,5 @@
 import {mdiAlertCircleOutline} from '@mdi/js';
-import {useCallback, useEffect} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
 
@@ -28,14 +28,13 @@ export default function BoardScreen({navigation, route}) {
   // On an iPhone, a pan to the right would otherwise swipe the screen away.
   useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation]);
 
-  const open = useCallback(
-    (refId) =>
-      navigation.navigate('Lightbox', {
-        id: refId,
-        view: {scope: {kind: 'board', id}},
-      }),
-    [navigation, id],
-  );
+  useEffect(() => {
+    const view = {scope: {kind: 'board', id}};
+    stage.update({
+      showReference: (refId) =>
+        navigation.navigate('Lightbox', {id: refId, view}),
+    });
+  }, [navigation, stage, id]);
 
   function content() {
     if (error || board === null) {
@@ -48,7 +47,7 @@ export default function BoardScreen({navigation, route}) {
       );
     }
     if (!loaded || !stage.camera) return <Spinner style={styles.spinner} />;
-    return <Workspace key={id} stage={stage} onOpen={open} />;
+    return <Workspace key={id} stage={stage} />;
   }
 
   return (

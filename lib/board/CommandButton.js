@@ -1,17 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import IconButton from '../ui/IconButton';
 import {COMMANDS, isEnabled, runCommand} from './commands';
-import {selectBoard} from './open-board';
+import {useStageValue} from './use-stage-value';
 
-export default function CommandButton({name, stage}) {
+/** An `optional` button shows only while its command can run. */
+export default function CommandButton({name, stage, optional}) {
   const {t} = useTranslation('board');
-  const enabled = useSelector((state) => isEnabled(name, selectBoard(state)));
+  const {icon, active: isActive} = COMMANDS[name];
+  const enabled = useStageValue(stage, () => isEnabled(name, stage));
+  const active = useStageValue(stage, () => isActive?.(stage));
+  if (optional && !enabled) return null;
   return (
     <IconButton
-      icon={COMMANDS[name].icon}
+      icon={icon}
       label={t(`commands.${name}`)}
+      active={active}
+      selected={active}
       disabled={!enabled}
       onPress={() => runCommand(name, stage)}
     />

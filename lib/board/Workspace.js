@@ -1,4 +1,4 @@
-import {useMemo, useRef} from 'react';
+import {memo, useMemo, useRef} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,26 +9,38 @@ import {contains} from './geometry';
 import {placeAt, placeInView} from './place';
 import TileDrag from './tray/TileDrag';
 import Tray from './tray/Tray';
+import {useIncomingFiles} from './use-incoming-files';
+import {useStageValue} from './use-stage-value';
 
 const styles = {fill: {flex: 1}, beside: {flexDirection: 'row-reverse'}};
 
+function placing(stage, canvasRef) {
+  const place = (references) => placeInView(stage, references);
+  const drop = (references, inWindow, onMiss) =>
+    canvasRef.current.measureInWindow((x, y, w, h) => {
+      if (contains({x, y, w, h}, inWindow)) {
+        placeAt(stage, references, {x: inWindow.x - x, y: inWindow.y - y});
+      } else onMiss?.(references);
+    });
+  const receive = (references, inWindow) =>
+    inWindow && canvasRef.current
+      ? drop(references, inWindow, place)
+      : place(references);
+  return {place, drop, receive};
+}
+
 /** The canvas with the tray: under it on a phone, and beside it on a tablet. */
-export default function Workspace({stage, onOpen}) {
+function Workspace({stage}) {
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
   const wide = useWide();
   const canvasRef = useRef(null);
-  const {place, drop} = useMemo(
-    () => ({
-      place: (reference) => placeInView(stage, reference),
-      drop: (reference, inWindow) =>
-        canvasRef.current.measureInWindow((x, y, w, h) => {
-          if (!contains({x, y, w, h}, inWindow)) return;
-          placeAt(stage, reference, {x: inWindow.x - x, y: inWindow.y - y});
-        }),
-    }),
+  const {place, drop, receive} = useMemo(
+    () => placing(stage, canvasRef),
     [stage],
   );
+  useIncomingFiles(stage, receive);
+  const typing = useStageValue(stage, () => Boolean(stage.typing));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <TileDrag onDrop={drop}>
@@ -37,13 +49,15 @@ export default function Workspace({stage, onOpen}) {
             <BoardCanvas
               stage={stage}
               canvasRef={canvasRef}
-              clearance={wide ? bottom : 0}
-              onOpen={onOpen}
+              clearance={wide || typing ? bottom : 0}
             />
           </View>
-          <Tray onPlace={place} />
+          {/* A phone has no room for the tray, the keyboard and a note. */}
+          <Tray hidden={typing && !wide} onPlace={place} />
         </View>
       </TileDrag>
     </KeyboardAvoidingView>
   );
 }
+
+export default memo(Workspace);

@@ -7,7 +7,7 @@ export const MIN_ZOOM = 0.05;
 export const MAX_ZOOM = 8;
 const MARGIN = 24;
 
-const clampZoom = (zoom) => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+export const clampZoom = (zoom) => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 
 export const toBoard = ({x, y, zoom}, size, point) => ({
   x: x + (point.x - size.width / 2) / zoom,

@@ -25,8 +25,12 @@ const perform = (action) => (dispatch, getState) => {
   return writes;
 };
 
-/** One undo step, in which the items `before` become the items `after`. */
-export const edit = (before, after) => perform(stepped({before, after}));
+/**
+ * One undo step, in which the items `before` become the items `after`. Edits in a
+ * row of the same items, with the same `key`, are undone as one.
+ */
+export const edit = (before, after, key) =>
+  perform(stepped({before, after, key}));
 
 export const undo = () => (dispatch, getState) => {
   const step = selectBoard(getState()).past.at(-1);

@@ -1,7 +1,4 @@
 // Points are {x, y}. Boxes, and so items, are {x, y, w, h}.
-import {boundsOf} from '../db';
-
-const MIN_SIDE = 16;
 
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -42,32 +39,15 @@ export function fitInside(box, aspect) {
   return centredOn(centreOf(box), {w, h: w / aspect});
 }
 
-/** The frontmost item under a point. */
-export const itemAt = (items, point) =>
-  items.findLast((item) => contains(item, point));
+export const boxBetween = (a, b) => ({
+  x: Math.min(a.x, b.x),
+  y: Math.min(a.y, b.y),
+  w: Math.abs(a.x - b.x),
+  h: Math.abs(a.y - b.y),
+});
 
 export const moveItems = (items, dx, dy) =>
   items.map((item) => ({...item, x: item.x + dx, y: item.y + dy}));
-
-/** Drags a corner of the items' bounds. The facing corner and all proportions stay. */
-export function resizeItems(items, corner, dx, dy) {
-  const bounds = boundsOf(items);
-  const corners = cornersOf(bounds);
-  const anchor = corners[(corner + 2) % 4];
-  const across = corners[corner].x - anchor.x;
-  const down = corners[corner].y - anchor.y;
-  const scale = Math.max(
-    MIN_SIDE / Math.max(bounds.w, bounds.h),
-    1 + (dx * across + dy * down) / (across ** 2 + down ** 2),
-  );
-  return items.map((item) => ({
-    ...item,
-    x: anchor.x + (item.x - anchor.x) * scale,
-    y: anchor.y + (item.y - anchor.y) * scale,
-    w: item.w * scale,
-    h: item.h * scale,
-  }));
-}
 
 /** Turns a point about another, clockwise on the screen. */
 export function turn(point, about, degrees) {

@@ -3,6 +3,13 @@
 
 export const MAX_STEPS = 50;
 
+export function remember(past, step) {
+  const last = past.at(-1);
+  return step.key && step.key === last?.key
+    ? [...past.slice(0, -1), {...step, before: last.before}]
+    : [...past, step].slice(-MAX_STEPS);
+}
+
 export const invert = ({before, after}) => ({before: after, after: before});
 
 /** What the database must do to follow a step. */

@@ -1,6 +1,6 @@
-import {createSlice, original} from '@reduxjs/toolkit';
+import {createSelector, createSlice, original} from '@reduxjs/toolkit';
 
-import {backToFront, MAX_STEPS} from './history';
+import {backToFront, remember} from './history';
 import {applyStep, EMPTY_TABLE, itemIn} from './item-table';
 
 const CLOSED = {
@@ -50,7 +50,7 @@ export const openBoardSlice = createSlice({
     closed: merging(() => CLOSED),
     selected: merging((_, selection) => ({selection})),
     stepped: taking(({past}, step) => ({
-      past: [...past, step].slice(-MAX_STEPS),
+      past: remember(past, step),
       future: [],
     })),
     undone: taking(({past, future}) => ({
@@ -69,5 +69,9 @@ export const openBoardSlice = createSlice({
 
 export const selectBoard = ({openBoard}) => openBoard;
 
-export const selectedItems = ({table, selection}) =>
-  selection.map((id) => itemIn(table, id)).sort(backToFront);
+/** Back to front. The same array until the table or the selection changes. */
+export const selectedItems = createSelector(
+  [({table}) => table, ({selection}) => selection],
+  (table, selection) =>
+    selection.map((id) => itemIn(table, id)).sort(backToFront),
+);

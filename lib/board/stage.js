@@ -3,6 +3,7 @@ import {saving} from '../ui/failures';
 import {reveal, toBoard} from './camera';
 import {createItemIndex} from './item-index';
 import {selectBoard} from './open-board';
+import {selectPen} from './pen';
 
 const SETTLE_MS = 150;
 
@@ -29,7 +30,25 @@ export function createStage(store, boardId) {
     hidden: new Set(),
     marquee: null,
     moving: false,
+    tool: 'select',
+    // The note being typed, {id, stepKey}; the id of the clip that plays; the open sheet.
+    typing: null,
+    playing: null,
+    sheet: null,
+    // Set by the screen.
+    references: new Map(),
+    showReference: null,
     ...createItemIndex(store),
+    pen: () => selectPen(store.getState()),
+    referenceOf: ({refId}) => stage.references.get(refId),
+    chooseTool: (tool) => stage.update({tool}),
+    dragging: () =>
+      Boolean(
+        stage.lifted.length ||
+        stage.hidden.size ||
+        stage.draft ||
+        stage.marquee,
+      ),
     dispatch: store.dispatch,
     board: () => selectBoard(store.getState()),
     ready: () => Boolean(stage.camera && stage.size),

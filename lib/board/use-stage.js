@@ -23,7 +23,10 @@ export function useStage(boardId) {
         () => setOutcome({loaded: true}),
         (error) => setOutcome({error}),
       );
-      return stage.settle;
+      return () => {
+        stage.settle();
+        stage.update({playing: null, typing: null});
+      };
     }, [store, stage, boardId]),
   );
   useEffect(

@@ -54,10 +54,11 @@ export async function readItems(reader, boardId) {
 }
 
 export async function writeItems(tx, boardId, {put = [], remove = []}) {
-  await tx.exec(`DELETE FROM canvas_item WHERE boardId = ? AND id ${IN_LIST}`, [
-    boardId,
-    JSON.stringify(remove),
-  ]);
+  // The + keeps SQLite off the board's index, through which it would visit every item.
+  await tx.exec(
+    `DELETE FROM canvas_item WHERE +boardId = ? AND id ${IN_LIST}`,
+    [boardId, JSON.stringify(remove)],
+  );
   await tx.exec(
     `INSERT OR REPLACE INTO canvas_item (boardId, ${COLUMNS})
     SELECT ?, ${COLUMNS.map((column) => `json_extract(value, '$.${column}')`)}

@@ -38,8 +38,8 @@ export function startingSize(aspect) {
 }
 
 function inRows(sizes) {
-  const length = sizes.reduce((sum, {w}) => sum + w + GAP, 0);
-  const rowLength = Math.sqrt(length * (ROW_HEIGHT + GAP) * BLOCK_ASPECT);
+  const area = sizes.reduce((sum, {w, h}) => sum + (w + GAP) * (h + GAP), 0);
+  const rowLength = Math.sqrt(area * BLOCK_ASPECT);
   let x = 0;
   let y = 0;
   let bottom = 0;

@@ -5,10 +5,16 @@ import {useSelector} from 'react-redux';
 
 import {watchInbox, watchLinks} from '../intake';
 import {listenForFiles} from '../platform/incoming';
+import {incomingClaimant} from '../state/incoming-claim';
 import {selectOpenFolderId} from '../state/library-view';
 import {showToast} from '../ui/toasts';
 import DropHighlight from './DropHighlight';
-import {getImport, startImport, subscribeToImport} from './import-session';
+import {
+  dismissImport,
+  getImport,
+  startImport,
+  subscribeToImport,
+} from './import-session';
 import ImportSheet from './ImportSheet';
 
 /**
@@ -33,14 +39,17 @@ export default function ImportHost() {
       return finished;
     };
   });
-  useEffect(
-    () =>
-      listenForFiles({
-        onFiles: (sources) => latest.current(sources),
-        onHover: setHovering,
-      }),
-    [],
-  );
+  useEffect(() => {
+    function onFiles(sources, point) {
+      const finished = latest.current(sources);
+      const claimant = incomingClaimant();
+      if (!claimant) return;
+      claimant(finished, point);
+      // The claimant shows what came in, so the sheet is kept only for what did not.
+      finished.then(() => getImport()?.skippedCount === 0 && dismissImport());
+    }
+    return listenForFiles({onFiles, onHover: setHovering});
+  }, []);
   useEffect(
     () => watchInbox((sources) => latest.current(sources), t('share.unnamed')),
     [t],

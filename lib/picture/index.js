@@ -16,6 +16,7 @@ export {
   rotated,
   unorient,
 } from './recipe';
+export {useOriginalUrl} from './use-original-url';
 export {usePicture} from './use-picture';
 export {useStill, useStills} from './use-stills';
 export {writeInParts} from './write-in-parts';

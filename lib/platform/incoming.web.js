@@ -55,7 +55,8 @@ const holdsFiles = (transfer) => transfer?.types.includes('Files');
 
 /**
  * Reports files and folders dropped on the window, or pasted outside a text
- * field, as sources. Returns a function that stops listening.
+ * field, as sources, with a drop's point.
+ * Returns a function that stops listening.
  */
 export function listenForFiles({onFiles, onHover}) {
   let depth = 0;
@@ -69,7 +70,7 @@ export function listenForFiles({onFiles, onHover}) {
   const fromOutside = (handle) => (event) => {
     if (startedInside || !holdsFiles(event.dataTransfer)) return;
     event.preventDefault();
-    handle(event.dataTransfer);
+    handle(event.dataTransfer, {x: event.clientX, y: event.clientY});
   };
 
   const listeners = {
@@ -84,9 +85,9 @@ export function listenForFiles({onFiles, onHover}) {
     dragover: fromOutside((transfer) => {
       transfer.dropEffect = 'copy';
     }),
-    drop: fromOutside((transfer) => {
+    drop: fromOutside((transfer, point) => {
       setDepth(0);
-      sourcesOf(transfer).then(onFiles);
+      sourcesOf(transfer).then((sources) => onFiles(sources, point));
     }),
     paste: (event) => {
       const typing = event.target.closest?.('input, textarea');

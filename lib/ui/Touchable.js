@@ -5,8 +5,11 @@ import {RADIUS} from './theme';
 
 const styles = {base: {borderRadius: RADIUS}};
 
-/** A button of any content, which shows that it is hovered, pressed or `selected`. */
-export default function Touchable({selected, style, ...props}) {
+/**
+ * A button of any content, which shows that it is hovered, pressed or `selected`.
+ * A `tint` is a fill that stays through all three.
+ */
+export default function Touchable({selected, tint, style, ...props}) {
   const {colors} = useTheme();
   return (
     <Pressable
@@ -18,6 +21,7 @@ export default function Touchable({selected, style, ...props}) {
         (selected || ((pressed || hovered) && !props.disabled)) && {
           backgroundColor: colors.selected,
         },
+        tint && {backgroundColor: tint, opacity: pressed ? 0.8 : 1},
       ]}
     />
   );

@@ -13,6 +13,7 @@ const dismissTop = () => layers.at(-1)?.current.onDismiss();
 function pressEscape(typing) {
   const top = layers.at(-1).current;
   if (typing && !top.modal) Keyboard.dismiss();
+  else if (top.keys.Escape) top.keys.Escape({});
   else if (top.escape) top.onDismiss();
 }
 

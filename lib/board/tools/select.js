@@ -1,18 +1,30 @@
-import {select} from '../edits';
-import {itemAt} from '../geometry';
+import {selectItems} from '../changes';
+import {openItem, togglePlaying} from '../open-item';
+import {startMarquee} from './marquee';
 import {startMove} from './move';
 import {startPan} from './pan';
+import {itemUnder, toggleAt} from './picking';
 import {startResize} from './resize';
+import {startRotate} from './rotate';
 
-/**
- * A tool says what one pointer does. `drag` returns `{move, end, cancel}`.
- * Points are in the canvas's own coordinates.
- */
 export const selectTool = {
-  tap(stage, point) {
-    const item = itemAt(stage.items(), stage.toBoard(point));
-    stage.dispatch(select(item ? [item.id] : []));
+  tap(stage, point, {shift}) {
+    if (shift) {
+      toggleAt(stage, point);
+      return;
+    }
+    const item = itemUnder(stage, point);
+    selectItems(stage, item ? [item] : []);
+    if (item) togglePlaying(stage, item);
   },
-  drag: (stage, from) =>
-    startResize(stage, from) ?? startMove(stage, from) ?? startPan(stage, from),
+  doubleTap(stage, point) {
+    const item = itemUnder(stage, point);
+    if (item) openItem(stage, item);
+  },
+  drag: (stage, from, {shift}) =>
+    startRotate(stage, from, shift) ??
+    startResize(stage, from) ??
+    (shift
+      ? startMarquee(stage, from)
+      : (startMove(stage, from) ?? startPan(stage, from))),
 };

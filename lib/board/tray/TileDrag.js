@@ -34,7 +34,7 @@ export default function TileDrag({onDrop, children}) {
       move: (point) => position.setValue(point),
       end(reference, point) {
         setDragged(null);
-        if (point) onDrop(reference, point);
+        if (point) onDrop([reference], point);
       },
     }),
     [onDrop, position],

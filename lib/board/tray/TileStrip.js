@@ -20,6 +20,7 @@ const widthOf = (reference) =>
 export default function TileStrip({
   references,
   resetKey,
+  selected,
   onPress,
   onEndReached,
 }) {
@@ -28,6 +29,7 @@ export default function TileStrip({
       key={resetKey}
       horizontal
       data={references}
+      extraData={selected}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       windowSize={5}
@@ -37,6 +39,7 @@ export default function TileStrip({
           reference={item}
           width={widthOf(item)}
           height={STRIP_PICTURE_HEIGHT}
+          selected={selected?.has(item.id)}
           onPress={onPress}
         />
       )}

@@ -1,4 +1,5 @@
 import {
+  mdiCheckboxMultipleMarkedOutline,
   mdiChevronDown,
   mdiChevronLeft,
   mdiChevronRight,
@@ -11,6 +12,7 @@ import {Text, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useReferenceList} from '../../state/use-reference-list';
+import Button from '../../ui/Button';
 import IconButton from '../../ui/IconButton';
 import SearchField from '../../ui/SearchField';
 import {captionHeight} from '../../ui/Tile';
@@ -18,6 +20,7 @@ import TileGrid from '../../ui/TileGrid';
 import {useWide} from '../../ui/use-wide';
 import TileStrip, {STRIP_PICTURE_HEIGHT} from './TileStrip';
 import TrayTile from './TrayTile';
+import {usePicking} from './use-picking';
 
 const GAP = 8;
 const styles = {
@@ -32,12 +35,13 @@ const styles = {
     paddingVertical: 6,
   },
   title: {paddingHorizontal: 8},
+  hidden: {display: 'none'},
   fill: {flex: 1},
   search: {marginHorizontal: 12, marginBottom: 12},
   message: {padding: 12, textAlign: 'center'},
 };
 
-function References({text, onPlace}) {
+function References({text, picking}) {
   const {t} = useTranslation('board');
   const {colors} = useTheme();
   const wide = useWide();
@@ -57,7 +61,8 @@ function References({text, onPlace}) {
   const tiles = {
     references: list.references,
     resetKey: list.shownKey,
-    onPress: onPlace,
+    selected: picking.picked,
+    onPress: picking.press,
     onEndReached: list.loadMore,
   };
   return wide ? (
@@ -68,7 +73,7 @@ function References({text, onPlace}) {
 }
 
 /** The library's references, to search and to place. */
-export default function Tray({onPlace}) {
+export default function Tray({hidden, onPlace}) {
   const {t} = useTranslation('board');
   const {colors} = useTheme();
   const {bottom} = useSafeAreaInsets();
@@ -76,6 +81,8 @@ export default function Tray({onPlace}) {
   const wide = useWide();
   const [open, setOpen] = useState(true);
   const [text, setText] = useState('');
+  const picking = usePicking(onPlace);
+  const {picked} = picking;
   const [hide, show] = wide
     ? [mdiChevronLeft, mdiChevronRight]
     : [mdiChevronDown, mdiChevronUp];
@@ -91,9 +98,20 @@ export default function Tray({onPlace}) {
       style={[
         wide ? [styles.beside, open && styles.open] : styles.under,
         {borderColor: colors.divider, paddingBottom: bottom},
+        hidden && styles.hidden,
       ]}>
       <View style={styles.header}>
-        {(open || !wide) && (
+        {open && picked && (
+          <View style={wide && styles.fill}>
+            <Button
+              primary
+              disabled={picked.size === 0}
+              onPress={picking.place}>
+              {t('tray.place', {count: picked.size})}
+            </Button>
+          </View>
+        )}
+        {(open ? !picked : !wide) && (
           <Text
             role="heading"
             aria-level={2}
@@ -103,6 +121,14 @@ export default function Tray({onPlace}) {
           </Text>
         )}
         {open && !wide && search(styles.fill)}
+        {open && (
+          <IconButton
+            icon={mdiCheckboxMultipleMarkedOutline}
+            label={t('tray.several')}
+            active={Boolean(picked)}
+            onPress={picked ? picking.stop : picking.start}
+          />
+        )}
         <IconButton
           icon={open ? hide : show}
           label={t(open ? 'tray.hide' : 'tray.show')}
@@ -112,7 +138,7 @@ export default function Tray({onPlace}) {
       {open && wide && search(styles.search)}
       {open && (
         <View style={wide ? styles.fill : {height: stripHeight}}>
-          <References text={text} onPlace={onPlace} />
+          <References text={text} picking={picking} />
         </View>
       )}
     </View>

@@ -3,14 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {PREVIEW_SIDE} from '../../../media';
-import {CameraView, PictureView, useStill} from '../../../picture';
+import {
+  CameraView,
+  PictureView,
+  useStill,
+  useOriginalUrl,
+} from '../../../picture';
 import {HAS_PDF_READER, PdfReader} from '../../../platform/pdf-reader';
 import {useContentSize, useViewerCommands} from '../../context';
 import {ViewerBar} from '../../slots';
 import {clamp} from '../../stage/geometry';
 import Still from '../Still';
 import Unreadable from '../Unreadable';
-import {useOriginalUrl} from '../use-original-url';
 import {useSaveCapture} from '../use-save-capture';
 import PdfBar from './PdfBar';
 

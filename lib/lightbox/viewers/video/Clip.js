@@ -2,14 +2,18 @@ import {mdiFilmstripOff} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {CameraView, PictureView, useStill} from '../../../picture';
+import {
+  CameraView,
+  PictureView,
+  useStill,
+  useOriginalUrl,
+} from '../../../picture';
 import {VideoPlayer} from '../../../platform/video-player';
 import EmptyState from '../../../ui/EmptyState';
 import {useViewerCommands} from '../../context';
 import {ViewerBar} from '../../slots';
 import Still from '../Still';
 import Unreadable from '../Unreadable';
-import {useOriginalUrl} from '../use-original-url';
 import {useSaveCapture} from '../use-save-capture';
 import {usePlayback} from './use-playback';
 import VideoBar from './VideoBar';

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {releaseUrl, urlOf} from '../../platform/files';
+import {releaseUrl, urlOf} from '../platform/files';
 
 /** The URL of a reference's own file for a player, once it is known. */
 export function useOriginalUrl({uri}) {

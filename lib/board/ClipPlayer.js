@@ -1,0 +1,57 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {aspectOf, useOriginalUrl} from '../picture';
+import {VideoPlayer} from '../platform/video-player';
+import {showToast} from '../ui/toasts';
+import {fitInside} from './geometry';
+import {useItemPlace, useStageValue} from './use-stage-value';
+
+const styles = StyleSheet.create({
+  clip: {alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
+});
+
+const ignore = () => {};
+
+function Player({stage, reference, place}) {
+  const {t} = useTranslation('board');
+  const url = useOriginalUrl(reference);
+  const {w, h} = fitInside(
+    {x: 0, y: 0, w: place.width, h: place.height},
+    aspectOf(reference),
+  );
+  const fail = () => {
+    stage.update({playing: null});
+    showToast(t('clipFailed', {name: reference.fileName}));
+  };
+  return (
+    <View style={[styles.clip, place]}>
+      {url && (
+        <VideoPlayer
+          playing
+          loop
+          url={url}
+          style={{width: w, height: h}}
+          onReady={ignore}
+          onTime={ignore}
+          onEnd={ignore}
+          onError={fail}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The one player, laid over the item `id`. Taps pass through it to the canvas. */
+export default function ClipPlayer({stage, id}) {
+  const {item, place} = useItemPlace(stage, id);
+  const reference = useStageValue(stage, () => item && stage.referenceOf(item));
+  // So that undo, or a restore from Trash, brings back the poster and not the sound.
+  useEffect(() => {
+    if (!reference) stage.update({playing: null});
+  }, [stage, reference]);
+  return reference ? (
+    <Player stage={stage} reference={reference} place={place} />
+  ) : null;
+}

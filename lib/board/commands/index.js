@@ -1,0 +1,29 @@
+// A command is {icon, keys, enabled(stage), active(stage), run(stage)}. Its label
+// is `commands.<name>` in strings.json, and every one has a button.
+import {BOARD_COMMANDS} from './board';
+import {SELECTION_COMMANDS} from './selection';
+import {TOOL_COMMANDS} from './tools';
+
+export const COMMANDS = {
+  ...BOARD_COMMANDS,
+  ...TOOL_COMMANDS,
+  ...SELECTION_COMMANDS,
+};
+
+export const isEnabled = (name, stage) =>
+  Boolean(COMMANDS[name].enabled?.(stage) ?? true);
+
+export function runCommand(name, stage) {
+  // Not during a drag, whose items could be undone from under it.
+  if (!stage.ready() || stage.dragging() || !isEnabled(name, stage)) return;
+  if (stage.typing) stage.update({typing: null});
+  COMMANDS[name].run(stage);
+  stage.settle();
+}
+
+export const shortcutsOf = (stage) =>
+  Object.fromEntries(
+    Object.entries(COMMANDS).flatMap(([name, {keys = []}]) =>
+      keys.map((key) => [key, () => runCommand(name, stage)]),
+    ),
+  );

@@ -1,0 +1,57 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import ColourPicker from '../../ui/colour/ColourPicker';
+import NoteBar from '../notes/NoteBar';
+import PaletteSheet from '../palettes/PaletteSheet';
+import {useStageValue} from '../use-stage-value';
+import CanvasNotice from './CanvasNotice';
+import Cluster from './Cluster';
+import ToolBar from './ToolBar';
+
+const styles = StyleSheet.create({
+  frame: {
+    ...StyleSheet.absoluteFill,
+    padding: 10,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  top: {flex: 1, alignItems: 'center', gap: 10, pointerEvents: 'box-none'},
+});
+
+/** All that floats over the canvas, `clearance` above its bottom. */
+function Controls({stage, clearance}) {
+  const {t} = useTranslation('board');
+  const typing = useStageValue(stage, () => stage.typing);
+  const sheet = useStageValue(stage, () => stage.sheet);
+  const closeSheet = () => stage.update({sheet: null});
+  return (
+    <View style={[styles.frame, {bottom: clearance}]}>
+      {typing ? (
+        <NoteBar stage={stage} />
+      ) : (
+        <>
+          <View style={styles.top}>
+            <ToolBar stage={stage} />
+            <CanvasNotice stage={stage} />
+          </View>
+          <Cluster stage={stage} />
+        </>
+      )}
+      {sheet?.name === 'palette' && (
+        <PaletteSheet stage={stage} item={sheet.item} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'colour' && (
+        <ColourPicker
+          title={t('colour')}
+          initial={sheet.initial}
+          onPick={sheet.onPick}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+export default memo(Controls);

@@ -1,0 +1,48 @@
+import {mdiDotsHorizontal} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import Menu from '../../ui/Menu';
+import CommandButton from '../CommandButton';
+import Card from './Card';
+import CommandRows from './CommandRows';
+
+const BUTTONS = [
+  'play',
+  'open',
+  'edit',
+  'takePalette',
+  'recolour',
+  'group',
+  'ungroup',
+  'pack',
+  'duplicate',
+  'remove',
+];
+const STACKING = ['toFront', 'forward', 'backward', 'toBack'];
+const NUDGES = ['left', 'up', 'down', 'right'];
+const styles = {nudges: {flexDirection: 'row', justifyContent: 'space-around'}};
+
+/** What can be done to the selection. At most seven buttons apply at once. */
+export default function SelectionBar({stage}) {
+  const {t} = useTranslation('board');
+  return (
+    <Card>
+      {BUTTONS.map((name) => (
+        <CommandButton key={name} optional name={name} stage={stage} />
+      ))}
+      <Menu icon={mdiDotsHorizontal} label={t('arrange')}>
+        {(close) => (
+          <>
+            <CommandRows names={STACKING} stage={stage} onChosen={close} />
+            <View style={styles.nudges}>
+              {NUDGES.map((name) => (
+                <CommandButton key={name} optional name={name} stage={stage} />
+              ))}
+            </View>
+          </>
+        )}
+      </Menu>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+/** React Native says no more about a pointer than its gesture does. */
+export const onPointerDown = () => () => {};
