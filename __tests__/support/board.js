@@ -11,6 +11,8 @@ export const SIZE = {width: 800, height: 600};
 export const createBoardStore = () =>
   configureStore({
     reducer: {openBoard: openBoardSlice.reducer, pen: penSlice.reducer},
+    middleware: (defaults) =>
+      defaults({serializableCheck: false, immutableCheck: false}),
   });
 
 /** Opens a board as its screen does, on a canvas of SIZE. */

@@ -3,6 +3,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {addReferencesToBoard, getReferences} from '../db';
+import {aspectOf} from '../picture';
 import {claimIncomingFiles} from '../state/incoming-claim';
 import {saving} from '../ui/failures';
 import {showToast} from '../ui/toasts';
@@ -23,7 +24,7 @@ export function useIncomingFiles(stage, place) {
         if (references.length === 0) return;
         // The board may have been closed during a long import.
         if (stage.board().id === boardId) place(references, point);
-        else await addReferencesToBoard(boardId, added);
+        else await addReferencesToBoard(boardId, added, aspectOf);
       }
       return claimIncomingFiles((...args) => saving(receive(...args)));
     }, [stage, place, t]),

@@ -80,12 +80,21 @@ export const deleteBoard = (id) =>
 export const saveViewport = (id, viewport) =>
   transaction([], (tx) => writeViewport(tx, id, viewport));
 
-/** Packs references beside what is there, in view when the board next opens. */
-export async function addReferencesToBoard(boardId, referenceIds) {
+const ownAspect = ({width, height}) => (width && height ? width / height : 1);
+
+/**
+ * Packs references beside what is there, in view when the board next opens.
+ * `aspectOf(reference)` gives the proportions that it is shown in.
+ */
+export async function addReferencesToBoard(
+  boardId,
+  referenceIds,
+  aspectOf = ownAspect,
+) {
   const references = await getReferences(referenceIds);
   if (references.length === 0) return;
-  const sizes = references.map(({width, height}) =>
-    startingSize(width && height ? width / height : 1),
+  const sizes = references.map((reference) =>
+    startingSize(aspectOf(reference)),
   );
   await transaction(['boards'], async (tx) => {
     const {viewport} = await readBoard(tx, boardId);

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
 import {addReferencesToBoard, createBoard, listBoards} from '../db';
+import {aspectOf} from '../picture';
 import {useQuery} from '../state/use-query';
 import {saving} from './failures';
 import PromptDialog from './PromptDialog';
@@ -21,7 +22,7 @@ export default function BoardPicker({ids, onAdded}) {
   const [naming, setNaming] = useState(false);
 
   const addTo = async (id, name) => {
-    if (!(await saving(addReferencesToBoard(id, ids)))) return;
+    if (!(await saving(addReferencesToBoard(id, ids, aspectOf)))) return;
     showToast(t('boards.added', {name}));
     onAdded?.();
   };

@@ -1,9 +1,13 @@
 /* eslint jest/expect-expect: ["error", {"assertFunctionNames": ["expect", "board.shows"]}] */
 const {eventually, launchApp, PHONE, TABLET} = require('../support/app');
-const {boardOf, flatPicture, middle, stripedPicture} = require('./support');
-
-const shifted = (box, dx, dy) => ({...box, x: box.x + dx, y: box.y + dy});
-const around = ({x, y}, w, h) => ({x: x - w / 2, y: y - h / 2, w, h});
+const {
+  around,
+  shifted,
+  boardOf,
+  flatPicture,
+  middle,
+  stripedPicture,
+} = require('./support');
 
 let app;
 let board;

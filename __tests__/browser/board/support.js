@@ -25,6 +25,8 @@ function stripedPicture(width, height) {
   return asFile('stripes', sharp(pixels, {raw: {width, height, channels: 1}}));
 }
 
+const shifted = (box, dx, dy) => ({...box, x: box.x + dx, y: box.y + dy});
+const around = ({x, y}, w, h) => ({x: x - w / 2, y: y - h / 2, w, h});
 const middle = ({x, y, w, h}) => ({x: x + w / 2, y: y + h / 2});
 
 const between = (from, to, share) => ({
@@ -133,4 +135,11 @@ function boardOf(app) {
   };
 }
 
-module.exports = {boardOf, flatPicture, middle, stripedPicture};
+module.exports = {
+  around,
+  shifted,
+  boardOf,
+  flatPicture,
+  middle,
+  stripedPicture,
+};

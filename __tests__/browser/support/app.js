@@ -92,6 +92,20 @@ async function launchApp(options = TABLET) {
       await app.context.close();
       await start();
     },
+    /** Ends the browser with no chance to finish anything, and opens it again. */
+    async kill() {
+      const session = await app.context.browser().newBrowserCDPSession();
+      const {processInfo} = await session.send('SystemInfo.getProcessInfo');
+      const closed = app.context.waitForEvent('close');
+      // The page and its database first, then the browser that would tidy up after them.
+      for (const type of ['renderer', 'browser']) {
+        processInfo
+          .filter((info) => info.type === type)
+          .forEach(({id}) => process.kill(id, 'SIGKILL'));
+      }
+      await closed;
+      await start();
+    },
     async close() {
       await app.context.close();
       server.closeAllConnections();

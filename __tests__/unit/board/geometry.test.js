@@ -5,7 +5,9 @@ import {
   toBoard,
   visibleBox,
 } from '../../../lib/board/camera';
-import {contains, itemAt, resizeItems} from '../../../lib/board/geometry';
+import {contains} from '../../../lib/board/geometry';
+import {itemAt} from '../../../lib/board/hit-test';
+import {resizeItems} from '../../../lib/board/transforms';
 import {planTextures} from '../../../lib/board/render/texture-plan';
 import {TEXTURE_BUDGET, textureBytes} from '../../../lib/picture/texture-sizes';
 import {SIZE} from '../../support/board';
@@ -49,7 +51,10 @@ describe('the camera', () => {
 
 describe('items', () => {
   test('the frontmost is the one hit', () => {
-    const items = [box(0, 0), box(50, 50)];
+    const items = [box(0, 0), box(50, 50)].map((at) => ({
+      ...at,
+      type: 'reference',
+    }));
     expect(itemAt(items, {x: 60, y: 60})).toBe(items[1]);
     expect(itemAt(items, {x: 10, y: 140})).toBeUndefined();
   });

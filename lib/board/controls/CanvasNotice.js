@@ -9,7 +9,8 @@ import Card from './Card';
 
 const styles = StyleSheet.create({
   middle: {flex: 1, justifyContent: 'center', pointerEvents: 'none'},
-  hint: {textAlign: 'center'},
+  // Below the spinner that shows while the canvas loads.
+  hint: {textAlign: 'center', marginTop: 72},
   card: {
     maxWidth: '100%',
     paddingHorizontal: 12,

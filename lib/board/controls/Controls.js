@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import ColourPicker from '../../ui/colour/ColourPicker';
+import {useWide} from '../../ui/use-wide';
 import NoteBar from '../notes/NoteBar';
 import PaletteSheet from '../palettes/PaletteSheet';
 import {useStageValue} from '../use-stage-value';
@@ -25,20 +26,15 @@ function Controls({stage, clearance}) {
   const {t} = useTranslation('board');
   const typing = useStageValue(stage, () => stage.typing);
   const sheet = useStageValue(stage, () => stage.sheet);
+  const wide = useWide();
   const closeSheet = () => stage.update({sheet: null});
   return (
     <View style={[styles.frame, {bottom: clearance}]}>
-      {typing ? (
-        <NoteBar stage={stage} />
-      ) : (
-        <>
-          <View style={styles.top}>
-            <ToolBar stage={stage} />
-            <CanvasNotice stage={stage} />
-          </View>
-          <Cluster stage={stage} />
-        </>
-      )}
+      <View style={styles.top}>
+        {(!typing || wide) && <ToolBar stage={stage} />}
+        {!typing && <CanvasNotice stage={stage} />}
+      </View>
+      {typing ? <NoteBar stage={stage} /> : <Cluster stage={stage} />}
       {sheet?.name === 'palette' && (
         <PaletteSheet stage={stage} item={sheet.item} onClose={closeSheet} />
       )}

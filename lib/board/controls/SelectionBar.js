@@ -21,13 +21,16 @@ const BUTTONS = [
 ];
 const STACKING = ['toFront', 'forward', 'backward', 'toBack'];
 const NUDGES = ['left', 'up', 'down', 'right'];
-const styles = {nudges: {flexDirection: 'row', justifyContent: 'space-around'}};
+const styles = {
+  bar: {maxWidth: '100%', flexWrap: 'wrap'},
+  nudges: {flexDirection: 'row', justifyContent: 'space-around'},
+};
 
-/** What can be done to the selection. At most seven buttons apply at once. */
+/** What can be done to the selection. */
 export default function SelectionBar({stage}) {
   const {t} = useTranslation('board');
   return (
-    <Card>
+    <Card style={styles.bar}>
       {BUTTONS.map((name) => (
         <CommandButton key={name} optional name={name} stage={stage} />
       ))}
