@@ -32,3 +32,13 @@ export async function findUnusedPictureKeys(keys) {
   );
   return rows.map(({value}) => value);
 }
+
+/** The boards, locked ones included, on which none of these references lies. */
+export async function listBoardIdsWithout(referenceIds) {
+  const rows = await query(
+    `SELECT id FROM board
+    EXCEPT SELECT boardId FROM canvas_item WHERE refId ${IN_LIST}`,
+    [JSON.stringify(referenceIds)],
+  );
+  return rows.map(({id}) => id);
+}

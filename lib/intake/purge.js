@@ -1,29 +1,40 @@
 import {
   deleteTrashed,
   expectFiles,
+  listBoardIdsWithout,
   listExpiredTrash,
   storedPathsOf,
 } from '../db';
+import {SHEET_FOLDER} from '../media';
+import {namesIn} from '../platform/files';
 import {
   discardStrayFiles,
   discardUnusedPictures,
   newThumbnailNote,
 } from './stray-files';
 
+/** A board's sheets hold small copies of its pictures, also once it is deleted. */
+async function sheetFoldersWith(ids) {
+  const clear = new Set(await listBoardIdsWithout(ids));
+  return (await namesIn(SHEET_FOLDER))
+    .filter((boardId) => !clear.has(boardId))
+    .map((boardId) => `${SHEET_FOLDER}/${boardId}`);
+}
+
 /**
  * Deletes references from Trash for good, with their copies and cached pictures.
  * The rows go first, so a kill leaves only strays, which the next start removes.
  */
 export async function purgeReferences(ids) {
-  const note = newThumbnailNote();
-  await expectFiles([note]);
+  const leftovers = [newThumbnailNote(), ...(await sheetFoldersWith(ids))];
+  await expectFiles(leftovers);
   const gone = await deleteTrashed(ids);
   await discardStrayFiles(gone.flatMap(storedPathsOf));
   const keys = new Set(
     gone.flatMap(({contentHash, pictureKey}) => [contentHash, pictureKey]),
   );
   await discardUnusedPictures((key) => keys.has(key));
-  await discardStrayFiles([note]);
+  await discardStrayFiles(leftovers);
 }
 
 export async function purgeExpiredTrash() {

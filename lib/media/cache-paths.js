@@ -2,6 +2,8 @@
 // still needs an extension: iOS adds ".png" to a file URL that has none.
 export const THUMBNAIL_FOLDER = 'cache/thumbnails';
 const PREVIEW_FOLDER = 'cache/previews';
+// A folder for each board, with its smallest pictures packed many to a file.
+export const SHEET_FOLDER = 'cache/board-sheets';
 const TILE_FOLDER = 'cache/tiles';
 export const PICTURE_FOLDERS = [THUMBNAIL_FOLDER, PREVIEW_FOLDER, TILE_FOLDER];
 

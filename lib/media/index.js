@@ -1,6 +1,7 @@
 export {
   previewPath,
   PICTURE_FOLDERS,
+  SHEET_FOLDER,
   THUMBNAIL_FOLDER,
   thumbnailPath,
   tilePath,

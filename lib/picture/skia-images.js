@@ -6,7 +6,9 @@
 import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
 
 import {picturePath} from './cache';
-import {decodeUrl} from './skia/decode';
+import {rectOf} from './pieces';
+import {copyPixels, decodeUrl} from './skia/decode';
+import {sizeOfImage} from './skia/surface';
 import {TEXTURE_BUDGET, textureBytes} from './texture-sizes';
 import {acquireUrl} from './urls';
 
@@ -26,6 +28,16 @@ export const imageKey = (reference, size) =>
 async function decode(reference, size) {
   const {loading, release} = acquireUrl(reference, size);
   return loading.then(decodeUrl).finally(release);
+}
+
+// Skia keeps few decoded pictures, and would decode this one again for each part
+// of it that is drawn in main memory.
+function unpack(image) {
+  try {
+    return copyPixels(image, rectOf(sizeOfImage(image)));
+  } finally {
+    image.dispose();
+  }
 }
 
 function shrink(image, side) {
@@ -81,7 +93,7 @@ async function load(key, entry, reference, size) {
     entry.image =
       typeof size === 'number'
         ? shrink(await decode(reference, 'thumbnail'), size)
-        : await decode(reference, size);
+        : unpack(await decode(reference, size));
     heldBytes += entry.bytes;
     trim();
     return entry.image;
@@ -91,6 +103,24 @@ async function load(key, entry, reference, size) {
     loads -= 1;
     startLoads();
   }
+}
+
+/** Hands over an image that was come by in a quicker way. Nobody holds it yet. */
+export function offerImage(reference, size, image) {
+  const key = imageKey(reference, size);
+  if (entries.has(key)) {
+    image.dispose();
+    return;
+  }
+  const bytes = textureBytes(reference, size);
+  entries.set(key, {users: 0, bytes, image, loading: Promise.resolve(image)});
+  heldBytes += bytes;
+  trim();
+}
+
+/** Frees every image that nobody holds. */
+export function forgetIdleImages() {
+  entries.forEach(({users, image}, key) => users === 0 && image && forget(key));
 }
 
 /** The image if it is in memory now. Draw it at once: it is not held. */

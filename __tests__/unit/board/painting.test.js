@@ -1,18 +1,16 @@
-import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
+import {Skia} from '@shopify/react-native-skia';
 import {waitFor} from '@testing-library/react-native';
 
-import {createRenderer} from '../../../lib/board/render/renderer';
 import {
   addReferencesToBoard,
   createBoard,
-  getPlacedReferences,
   restoreReferences,
   trashReferences,
 } from '../../../lib/db';
 import {acquireImage, peekImage} from '../../../lib/picture/skia-images';
 import {TEXTURE_BUDGET, textureBytes} from '../../../lib/picture/texture-sizes';
-import {lightTheme} from '../../../lib/ui/theme';
-import {openStage, SIZE} from '../../support/board';
+import {openStage} from '../../support/board';
+import {colors, showStage} from '../../support/board-screen';
 import {addReference, openEmptyLibrary} from '../../support/library';
 
 jest.mock('../../../lib/picture/urls', () => ({
@@ -41,31 +39,19 @@ test('a deleted reference draws as a placeholder, and as itself once restored', 
   const boardId = await createBoard('Hands');
   const ids = [await addReference('a.jpg')];
   await addReferencesToBoard(boardId, ids);
-  const canvas = Skia.Surface.Make(SIZE.width, SIZE.height).getCanvas();
-  const renderer = createRenderer(
-    await openStage(boardId),
-    lightTheme.colors,
-    (picture) => canvas.drawPicture(picture),
-  );
-  const format = {
-    width: 1,
-    height: 1,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  };
-  const colour = () =>
-    `#${Buffer.from(canvas.readPixels(260, 200, format)).toString('hex', 0, 3)}`;
+  const screen = showStage(await openStage(boardId));
+  const colour = () => screen.colourAt({x: -140, y: -100});
 
   for (const [change, expected] of [
     [restoreReferences, RED],
-    [trashReferences, lightTheme.colors.divider],
+    [trashReferences, colors.divider],
     [restoreReferences, RED],
   ]) {
     await change(ids);
-    renderer.setReferences(await getPlacedReferences(ids));
+    await screen.readReferences();
     await waitFor(() => expect(colour()).toBe(expected), PATIENT);
   }
-  renderer.stop();
+  screen.stop();
 });
 
 test('over the budget, the longest unused images go and a held one stays', async () => {

@@ -1,11 +1,12 @@
 import {mdiAlertCircleOutline, mdiPlus, mdiViewDashboardOutline} from '@mdi/js';
 import {useIsFocused} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {createBoard, listBoards} from '../../db';
+import {loadSkia} from '../../platform/skia';
 import {useQuery} from '../../state/use-query';
 import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
@@ -30,6 +31,10 @@ export default function BoardsScreen({navigation}) {
     topics: ['boards', 'library'],
     paused: !useIsFocused(),
   });
+  useEffect(() => {
+    // A head start for the canvas, which reports a failure itself.
+    loadSkia().catch(() => {});
+  }, []);
   const open = (id) => navigation.navigate('Board', {id});
   // A double tap makes one board.
   const creating = useRef(false);

@@ -2,23 +2,44 @@ import {SkiaPictureView} from '@shopify/react-native-skia';
 import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {showPicture} from '../../platform/skia';
+import {placePicture} from '../../platform/place-picture';
 import {createRenderer} from './renderer';
+import {OVERSCAN} from './screenful';
 
-/** The Skia view of a stage. Give it a new `key` with new `colors`. */
+const styles = {
+  settled: {
+    position: 'absolute',
+    top: -OVERSCAN,
+    right: -OVERSCAN,
+    bottom: -OVERSCAN,
+    left: -OVERSCAN,
+  },
+};
+
+const IN_PLACE = {x: 0, y: 0, scale: 1};
+
+const showingIn =
+  (view) =>
+  (picture, place = IN_PLACE) =>
+    view.current && placePicture(view.current, picture, place);
+
+/** The Skia views of a stage. Give it a new `key` with new `colors`. */
 export default function Painting({stage, references, colors}) {
-  const view = useRef(null);
+  const settled = useRef(null);
+  const live = useRef(null);
   const renderer = useRef(null);
   useEffect(() => {
-    renderer.current = createRenderer(
-      stage,
-      colors,
-      (picture) => view.current && showPicture(view.current, picture),
-    );
+    const show = {settled: showingIn(settled), live: showingIn(live)};
+    renderer.current = createRenderer(stage, colors, show);
     return renderer.current.stop;
   }, [stage, colors]);
   useEffect(() => {
     if (references) renderer.current.setReferences(references);
   }, [stage, colors, references]);
-  return <SkiaPictureView ref={view} style={StyleSheet.absoluteFill} />;
+  return (
+    <>
+      <SkiaPictureView ref={settled} style={styles.settled} />
+      <SkiaPictureView ref={live} style={StyleSheet.absoluteFill} />
+    </>
+  );
 }

@@ -1,74 +1,84 @@
-import {PixelRatio} from 'react-native';
-
-import {visibleBox} from '../camera';
-import {overlayOf} from '../overlay';
-import {record} from './brushes';
+import {imageKey} from '../../picture/skia-images';
+import {createLiveLayer} from './live-layer';
 import {paintItems} from './paint-items';
-import {paintSelection} from './paint-selection';
+import {boxOf, createRestingItems} from './resting-items';
 import {createSettledLayer} from './settled-layer';
 import {createTextures} from './textures';
 
-/** Hands `show` a picture of the stage, at most once a frame and only on change. */
-export function createRenderer(stage, colors, show) {
-  const textures = createTextures();
-  const settled = createSettledLayer(stage, textures);
-  let references = new Map();
-  let shown;
-  let frame = null;
+const pictureOf = (reference) => reference && imageKey(reference, 'thumbnail');
 
-  function paint(canvas) {
-    const {camera, size, lifted} = stage;
-    const density = camera.zoom * PixelRatio.get();
-    const region = visibleBox(camera, size);
-    const scene = {colors, references, textures, density, region};
-    const [behind, inFront] = settled.pictures(scene);
-    canvas.save();
-    canvas.translate(
-      size.width / 2 - camera.x * camera.zoom,
-      size.height / 2 - camera.y * camera.zoom,
-    );
-    canvas.scale(camera.zoom, camera.zoom);
-    canvas.drawPicture(behind);
-    paintItems(canvas, lifted, {...scene, lifted: true});
-    canvas.drawPicture(inFront);
-    if (stage.draft) paintItems(canvas, [stage.draft], scene);
-    canvas.restore();
-    paintSelection(canvas, overlayOf(stage), colors);
-  }
+/**
+ * Draws a stage with `show.settled(picture, place)` and `show.live(picture)`, at
+ * most once a frame and only on change.
+ */
+export function createRenderer(stage, colors, show) {
+  const textures = createTextures(stage);
+  const scene = {colors, textures, references: new Map()};
+  const resting = createRestingItems(stage);
+  const source = {
+    ...resting,
+    ground: colors.ground,
+    isOpening: textures.isOpening,
+    paint: (canvas, item, {density, reach}) =>
+      paintItems(canvas, [item], {...scene, density, region: reach}),
+  };
+  const settled = createSettledLayer(stage, source, show.settled);
+  const live = createLiveLayer(stage, scene, show.live);
+  const damage = (items) =>
+    items.forEach((item) => settled.damage(boxOf(item)));
+  let frame = null;
 
   function draw() {
     frame = null;
     if (!stage.ready()) return;
-    const {width, height} = stage.size;
-    const picture = record({x: 0, y: 0, w: width, h: height}, paint);
-    show(picture);
-    shown?.dispose();
-    shown = picture;
+    const {left, back} = resting.followGesture();
+    damage([...left, ...back]);
+    live.land(back);
+    textures.update().forEach((item) => settled.refresh(boxOf(item)));
+    const {current, busy} = settled.frame();
+    live.frame(current);
+    if (busy) frame = requestAnimationFrame(draw);
   }
 
   function schedule() {
     frame ??= requestAnimationFrame(draw);
   }
 
-  const unsubscribe = stage.subscribe(schedule);
-  textures.onChange = () => {
-    settled.invalidate();
-    schedule();
-  };
+  function follow(step) {
+    const items = stage.items();
+    const {before, after} = step ?? {before: [], after: items};
+    resting.include(after);
+    if (!step || [...before, ...after].some(({refId}) => refId))
+      textures.replan();
+    if (!step) {
+      if (resting.bounds()) settled.damage(resting.bounds());
+      return;
+    }
+    const [first, ...others] = after;
+    if (!before.length && !others.length && first && first === items.at(-1))
+      settled.add(first, boxOf(first));
+    else damage([...before, ...after]);
+    live.land(after);
+  }
+
+  const subscriptions = [stage.onItems(follow), stage.subscribe(schedule)];
+  textures.onChange = schedule;
   schedule();
 
   return {
     /** Maps a reference's id to it, or to null when it is missing. */
     setReferences(next) {
-      references = next;
+      const differs = ({refId}) =>
+        pictureOf(scene.references.get(refId)) !== pictureOf(next.get(refId));
+      damage(stage.items().filter(differs));
+      scene.references = next;
+      textures.setReferences(next);
       schedule();
     },
     stop() {
       cancelAnimationFrame(frame);
-      unsubscribe();
-      textures.release();
-      settled.dispose();
-      shown?.dispose();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      [textures, settled, live].forEach((part) => part.dispose());
     },
   };
 }

@@ -1,74 +1,111 @@
-import {PixelRatio} from 'react-native';
-
-import {overlaps} from '../../db';
 import {visibleBox} from '../camera';
 import {contains, grow} from '../geometry';
-import {record} from './brushes';
-import {paintItems} from './paint-items';
-import {planTextures} from './texture-plan';
+import {createRaster} from './raster';
+import {areaOf, densityOf, placeOf, recordCells} from './screenful';
 
-const MARGIN_SHARE = 0.5;
+const SLICE_MS = {opening: 50, resting: 10, moving: 5};
+const PROGRESS_MS = 250;
+const BACKDROP_SHARE = 1 / 4;
+// Zoomed out further than this, a gesture would need too many sharp cells.
+const SHARP_DOWN_TO = 0.7;
 
 /**
- * The items that are at rest, in and around the view, recorded as two pictures:
- * behind and in front of the lifted ones. A gesture only replays them.
+ * The items at rest, as a sharp raster of the view and a coarse backdrop of its
+ * surroundings. A gesture only moves the picture, until that would bare an edge.
  */
-export function createSettledLayer(stage, textures) {
-  let last = null;
-  let pictures = [];
-  let stale = true;
+export function createSettledLayer(stage, source, show) {
+  const sharp = createRaster(source);
+  const backdrop = createRaster(source);
+  let shown = null;
+  let placedFor = null;
+  let changedAt = null;
+  let opening = true;
 
-  function plan(items, references) {
+  function compose(wanted) {
     const {camera, size} = stage;
-    const view = visibleBox(camera, size);
-    const region = grow(view, MARGIN_SHARE * Math.max(view.w, view.h));
-    const near = items.filter((item) => overlaps(item, region));
-    const density = camera.zoom * PixelRatio.get();
-    textures.follow(planTextures(near, references, view, density));
-    last = {revision: stage.revision(), references, camera, size, region, near};
+    const area = areaOf(stage);
+    const whole = wanted !== undefined && sharp.isPainted(wanted);
+    if (whole) sharp.dropFormer();
+    const cells = [
+      ...(whole ? [] : backdrop.cellsToShow(area)),
+      ...sharp.cellsToShow(area, {evenWrong: true}),
+    ];
+    const picture = recordCells(stage, cells, whole ? null : source.ground);
+    show(picture);
+    shown?.picture.dispose();
+    shown = {camera, size, area, picture};
+    placedFor = camera;
+    changedAt = null;
+    sharp.trim(area);
   }
 
-  function needsPlan(references) {
-    const {camera, size, moving} = stage;
-    if (last?.revision !== stage.revision() || last.references !== references)
-      return true;
-    return moving
-      ? !contains(last.region, visibleBox(camera, size))
-      : last.camera !== camera || last.size !== size;
+  function coversView() {
+    const seen = source.filledPart(visibleBox(stage.camera, stage.size));
+    return shown?.size === stage.size && (!seen || contains(shown.area, seen));
   }
 
-  function dispose() {
-    pictures.forEach((picture) => picture.dispose());
-    pictures = [];
+  /** Returns whether it has more to paint. */
+  function workOnBackdrop(deadline, inView) {
+    const area = areaOf(stage);
+    const around = grow(area, Math.max(area.w, area.h));
+    const wanted = source.filledPart(around);
+    if (!inView && (!wanted || contains(area, wanted))) return false;
+    const density = densityOf(stage.camera) * BACKDROP_SHARE;
+    if (Math.abs(Math.log2(backdrop.density / density)) > 1) {
+      backdrop.setDensity(density);
+    }
+    if (backdrop.work(wanted, deadline) && inView)
+      changedAt ??= performance.now();
+    backdrop.trim(around);
+    if (backdrop.isPending(wanted)) return true;
+    backdrop.dropFormer();
+    return false;
   }
+
+  /** One frame's work. Returns whether the view is `current`, and if it is `busy`. */
+  function frame() {
+    const {camera, moving} = stage;
+    const density = densityOf(camera);
+    if (sharp.density !== density && !(moving && shown))
+      sharp.setDensity(density);
+    const resting = opening ? SLICE_MS.opening : SLICE_MS.resting;
+    const deadline = performance.now() + (moving ? SLICE_MS.moving : resting);
+    const follows = density >= sharp.density * SHARP_DOWN_TO;
+    const wanted = follows ? source.filledPart(areaOf(stage)) : undefined;
+    const covered = coversView();
+
+    if (sharp.work(wanted, deadline) || (!moving && shown?.camera !== camera))
+      changedAt ??= performance.now();
+    const ready = !sharp.isPending(wanted);
+    const needsBackdrop = !follows && !source.fitsIn(shown.area);
+    const more =
+      ready &&
+      (!moving || needsBackdrop) &&
+      workOnBackdrop(deadline, needsBackdrop);
+
+    const overdue = performance.now() - changedAt > PROGRESS_MS;
+    if (!covered || (changedAt !== null && (ready || overdue))) compose(wanted);
+    else if (placedFor !== camera) {
+      show(shown.picture, placeOf(shown, camera));
+      placedFor = camera;
+    }
+    if (ready && !source.isOpening()) opening = false;
+    return {current: ready && follows, busy: !ready || more};
+  }
+
+  const both =
+    (method) =>
+    (...args) =>
+      [sharp, backdrop].forEach((raster) => raster[method](...args));
 
   return {
-    dispose,
-    invalidate() {
-      stale = true;
-    },
-    /** Returns `[behind, inFront]`, recorded again only when they must be. */
-    pictures(scene) {
-      const items = stage.items();
-      if (needsPlan(scene.references)) plan(items, scene.references);
-      const liftedKey = stage.lifted.map(({id}) => id).join();
-      if (!stale && last.liftedKey === liftedKey) return pictures;
-
-      const lifted = new Set(stage.lifted.map(({id}) => id));
-      const split = stage.lifted[0]?.z ?? Infinity;
-      const resting = last.near.filter(({id}) => !lifted.has(id));
-      dispose();
-      pictures = [
-        resting.filter(({z}) => z <= split),
-        resting.filter(({z}) => z > split),
-      ].map((part) =>
-        record(last.region, (canvas) =>
-          paintItems(canvas, part, {...scene, region: last.region}),
-        ),
-      );
-      last.liftedKey = liftedKey;
-      stale = false;
-      return pictures;
+    frame,
+    add: both('add'),
+    damage: both('damage'),
+    refresh: both('refresh'),
+    dispose() {
+      both('dispose')();
+      shown?.picture.dispose();
     },
   };
 }

@@ -1,5 +1,5 @@
 // Which image each reference needs for its size on screen, within the budget.
-import {overlaps} from '../../db';
+import {boundsOf, extentOf, overlaps} from '../../db';
 import {levelSize, PREVIEW_SIDE, TILE_SIDE, tileRect} from '../../media';
 import {displaySize} from '../../picture';
 import {
@@ -7,13 +7,32 @@ import {
   TEXTURE_BUDGET,
   textureBytes,
 } from '../../picture/texture-sizes';
-import {fitInside} from '../geometry';
+import {centreOf, cornersOf, fitInside, grow, turn} from '../geometry';
 
 /** Smallest first. */
-export const SIZES = [64, 128, 256, 'thumbnail', 'preview'];
+export const SIZES = [16, 32, 64, 128, 256, 'thumbnail', 'preview'];
 const THUMBNAIL = SIZES.indexOf('thumbnail');
 // The rest is for the lightbox, which opens over the board.
 const BOARD_BUDGET = 0.75 * TEXTURE_BUDGET;
+
+const MARGIN_SHARE = 0.5;
+
+/** The size in which all of a board's `count` pictures fit a third of its budget. */
+export const smallestSize = (count) =>
+  [64, 32].find((side) => count * textureBytes({}, side) <= BOARD_BUDGET / 3) ??
+  16;
+
+/** Pictures here are kept ready for a pan. */
+export const surroundings = (view) =>
+  grow(view, MARGIN_SHARE * Math.max(view.w, view.h));
+
+/** The view, as an item that is turned sees it. */
+const viewFrom = (item, view) =>
+  boundsOf(
+    cornersOf(view)
+      .map((corner) => turn(corner, centreOf(item), -item.rotation))
+      .map((corner) => ({...corner, w: 0, h: 0})),
+  );
 
 const longSide = ({width, height}) => Math.max(width, height);
 
@@ -27,6 +46,7 @@ function tilesInView(item, reference, view, pixels) {
   const picture = fitInside(item, shown.width / shown.height);
   const across = picture.w / whole.width;
   const down = picture.h / whole.height;
+  const seen = viewFrom(item, view);
   const tiles = [];
   for (let row = 0; row * TILE_SIDE < whole.height; row++) {
     for (let column = 0; column * TILE_SIDE < whole.width; column++) {
@@ -38,19 +58,22 @@ function tilesInView(item, reference, view, pixels) {
         w: width * across,
         h: height * down,
       };
-      if (overlaps(box, view)) tiles.push({size, box});
+      if (overlaps(box, seen)) tiles.push({size, box});
     }
   }
   return tiles;
 }
 
 /**
- * Maps item ids to `{reference, size, tiles}`, the most wanted first: what is in
+ * Maps item ids to `{reference, size, tiles, inView}`, the most wanted first: what is in
  * `view`, from the front. `density` is device pixels per board unit.
  */
 export function planTextures(items, references, view, density) {
   const shown = items.filter(({refId}) => references.get(refId)).reverse();
-  const smallest = ({refId}) => textureBytes(references.get(refId), SIZES[0]);
+  const least = smallestSize(references.size);
+  const lowest = SIZES.indexOf(least);
+  const near = surroundings(view);
+  const smallest = ({refId}) => textureBytes(references.get(refId), least);
   // Every item is promised the smallest size before any gets a larger one.
   let spare = shown.reduce((left, item) => left - smallest(item), BOARD_BUDGET);
   const plan = new Map();
@@ -66,7 +89,8 @@ export function planTextures(items, references, view, density) {
     const extra = (size) => textureBytes(reference, size) - smallest(item);
     let rung = SIZES.findIndex((size) => sideOf(size) >= needed);
     if (!inView) rung = Math.min(rung, THUMBNAIL);
-    while (rung > 0 && extra(SIZES[rung]) > spare) rung -= 1;
+    if (rung < lowest || !overlaps(extentOf(item), near)) rung = lowest;
+    while (rung > lowest && extra(SIZES[rung]) > spare) rung -= 1;
     spare -= extra(SIZES[rung]);
 
     const tiles = tilesInView(item, reference, view, pixels).filter(
@@ -76,10 +100,10 @@ export function planTextures(items, references, view, density) {
         return true;
       },
     );
-    plan.set(item.id, {reference, size: SIZES[rung], tiles});
+    plan.set(item.id, {reference, size: SIZES[rung], tiles, inView});
   }
 
-  shown.forEach((item) => overlaps(item, view) && choose(item, true));
+  shown.forEach((item) => overlaps(extentOf(item), view) && choose(item, true));
   shown.forEach((item) => plan.has(item.id) || choose(item, false));
   return plan;
 }

@@ -1,67 +1,115 @@
-import {acquireImage, imageKey, peekImage} from '../../picture/skia-images';
-import {SIZES} from './texture-plan';
+import {forgetIdleImages} from '../../picture/skia-images';
+import {visibleBox} from '../camera';
+import {contains} from '../geometry';
+import {createHeldImages} from './held-images';
+import {densityOf} from './screenful';
+import {createSheets} from './sheets';
+import {planTextures, smallestSize, surroundings} from './texture-plan';
 
-const LARGEST_FIRST = [...SIZES].reverse();
+// Each announcement repaints cells, so arrivals are told together.
+const announceMs = (itemCount) => 150 + itemCount / 3;
+const SAVE_AFTER_MS = 1000;
 
-/** Holds the images of a plan in memory, and calls its `onChange` as each arrives. */
-export function createTextures() {
+const lookOf = ({image, failed, tiles}) => [
+  image ?? failed,
+  ...tiles.map((tile) => tile.image),
+];
+
+/** The images of a stage's references. Calls its `onChange` when `update` has news. */
+export function createTextures(stage) {
   const textures = {onChange: null};
-  let plan = new Map();
-  let held = new Map();
+  const sheets = createSheets(stage.board().id);
+  const timers = {};
+  let references = new Map();
+  // Thumbnails are not read while sheets, which may spare them, are on their way.
+  let awaited = references;
+  let smallest = smallestSize(0);
+  let planned = null;
+  let items = [];
+  let looks = new Map();
+  let news = false;
+  let opening = true;
+  let stopped = false;
 
-  function acquire(reference, size) {
-    const hold = acquireImage(reference, size);
-    if (peekImage(reference, size)) return hold;
-    hold.loading
-      .catch(() => {
-        hold.failed = true;
-      })
-      .then(() => held.has(imageKey(reference, size)) && textures.onChange());
-    return hold;
+  function announce() {
+    clearTimeout(timers.announce);
+    timers.announce = null;
+    news = true;
+    textures.onChange();
   }
 
-  function follow(next) {
-    const previous = held;
-    plan = next;
-    held = new Map();
-    const keep = (reference, size) => {
-      const key = imageKey(reference, size);
-      if (!held.has(key))
-        held.set(key, previous.get(key) ?? acquire(reference, size));
-    };
-    // A preview may have to be made first, so thumbnails go ahead of them all.
-    plan.forEach(({reference, size}) =>
-      keep(reference, size === 'preview' ? 'thumbnail' : size),
+  function saveLater() {
+    clearTimeout(timers.save);
+    // A sheet that cannot be written costs only time at the next opening.
+    timers.save = setTimeout(
+      () => sheets.save(() => stage.moving).catch(() => {}),
+      SAVE_AFTER_MS,
     );
-    plan.forEach(({reference, size, tiles}) => {
-      keep(reference, size);
-      tiles.forEach((tile) => keep(reference, tile.size));
-    });
-    previous.forEach((hold, key) => held.has(key) || hold.release());
   }
 
-  /** What can be drawn for an item now: its planned image, or the best at hand. */
-  function of(item) {
-    if (!plan.has(item.id)) return {tiles: []};
-    const {reference, size, tiles} = plan.get(item.id);
-    const atHand = [size, ...LARGEST_FIRST].find((other) =>
-      peekImage(reference, other),
+  const held = createHeldImages(() => {
+    if (stopped) return;
+    saveLater();
+    if (held.isLoading())
+      timers.announce ??= setTimeout(announce, announceMs(items.length));
+    else announce();
+  });
+
+  function needsPlan(view) {
+    if (awaited) return false;
+    if (!planned) return true;
+    return stage.moving
+      ? !contains(planned.near, view) &&
+          planned.camera.zoom <= stage.camera.zoom
+      : planned.camera !== stage.camera || planned.size !== stage.size;
+  }
+
+  /** Follows the camera. Returns the items that have another image than before. */
+  function update() {
+    const {camera, size} = stage;
+    const view = visibleBox(camera, size);
+    if (needsPlan(view)) {
+      items = stage.items().filter(({refId}) => refId);
+      const density = densityOf(camera);
+      held.follow(planTextures(items, references, view, density), smallest);
+      planned = {camera, size, near: surroundings(view)};
+      news = true;
+      opening = false;
+      saveLater();
+    }
+    if (!news) return [];
+    news = false;
+    const earlier = looks;
+    looks = new Map(items.map((item) => [item.id, lookOf(held.of(item))]));
+    return items.filter(({id}) =>
+      looks.get(id).some((part, at) => part !== earlier.get(id)?.[at]),
     );
-    return {
-      image: atHand && peekImage(reference, atHand),
-      failed: !atHand && held.get(imageKey(reference, size)).failed,
-      tiles: tiles
-        .map((tile) => ({
-          box: tile.box,
-          image: peekImage(reference, tile.size),
-        }))
-        .filter(({image}) => image),
-    };
   }
 
   return Object.assign(textures, {
-    follow,
-    of,
-    release: () => follow(new Map()),
+    update,
+    of: held.of,
+    isOpening: () => opening,
+    replan() {
+      planned = null;
+    },
+    async setReferences(next) {
+      references = next;
+      awaited = next;
+      const present = [...next.values()].filter(Boolean);
+      smallest = smallestSize(next.size);
+      await sheets.load(present, smallest).catch(() => {});
+      if (stopped || awaited !== next) return;
+      awaited = null;
+      planned = null;
+      announce();
+    },
+    dispose() {
+      stopped = true;
+      Object.values(timers).forEach(clearTimeout);
+      sheets.stop();
+      held.follow(new Map());
+      forgetIdleImages();
+    },
   });
 }

@@ -1,4 +1,4 @@
-import {Skia} from '@shopify/react-native-skia';
+import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 
 import {releaseUrl, urlOf} from '../../platform/files';
 
@@ -26,6 +26,22 @@ export async function decodeUrl(url, decode = asStill) {
   data.dispose();
   if (!image) throw new Error('Skia could not decode a picture');
   return image;
+}
+
+/** A part of an image, as an image of plain pixels that needs no further decoding. */
+export function copyPixels(image, {x, y, width, height}) {
+  const format = {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Premul,
+  };
+  const pixels = image.readPixels(x, y, format);
+  if (!pixels) throw new Error('Skia could not decode a picture');
+  const data = Skia.Data.fromBytes(pixels);
+  const copy = Skia.Image.MakeImage(format, data, 4 * width);
+  data.dispose();
+  return copy;
 }
 
 export async function decodeFile(path, decode) {
