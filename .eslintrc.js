@@ -5,6 +5,7 @@ const FEATURES = [
   'lightbox',
   'editor',
   'board',
+  'capture',
   'practice',
   'settings',
   'indexing',

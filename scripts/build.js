@@ -16,6 +16,7 @@ function build() {
   runNode('node_modules/next/dist/bin/next', ['build', '--webpack'], {
     env: {NEXT_TELEMETRY_DISABLED: '1', NODE_ENV: 'production'},
   });
+  runNode('scripts/build-offline.js', [OUT, hash]);
   fs.writeFileSync(STAMP, hash);
 }
 

@@ -44,6 +44,7 @@ async function drawIcons() {
   const rounded = drawing({side: 92, corner: 18});
   fs.mkdirSync(path.join(ROOT, 'public'), {recursive: true});
   fs.writeFileSync(path.join(ROOT, 'public/icon.svg'), rounded);
+  await render(drawing({}), 512).toFile(path.join(ROOT, 'public/icon-512.png'));
 
   // The App Store refuses an icon that has an alpha channel.
   await render(drawing({}), 1024)

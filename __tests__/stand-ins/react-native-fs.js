@@ -16,6 +16,8 @@ const CachesDirectoryPath = `${root}/Caches`;
 const TemporaryDirectoryPath = isIos() ? `${root}/tmp/` : CachesDirectoryPath;
 
 const provided = new Map();
+const served = new Map();
+const requested = [];
 const excludedFromBackup = new Set();
 let freeSpace = Infinity;
 
@@ -25,6 +27,8 @@ function reset() {
     (folder) => disk.mkdirSync(folder, {recursive: true}),
   );
   provided.clear();
+  served.clear();
+  requested.length = 0;
   excludedFromBackup.clear();
   freeSpace = Infinity;
 }
@@ -125,11 +129,22 @@ module.exports = {
     existing(nodePath.dirname(plain(to)));
     disk.renameSync(existing(from), plain(to));
   },
+  // An error status resolves too, and writes no file.
+  downloadFile({fromUrl, toFile}) {
+    requested.push(fromUrl);
+    if (served.has(fromUrl)) store(toFile, Buffer.from(served.get(fromUrl)));
+    return {
+      jobId: 1,
+      promise: Promise.resolve({statusCode: served.has(fromUrl) ? 200 : 404}),
+    };
+  },
 
   // Not part of the library: what a test sets and looks at.
   device: {
     reset,
     excludedFromBackup,
+    requested,
+    serve: (url, body) => served.set(url, body),
     /** Serves bytes at an Android content:// URI. */
     provide: (uri, bytes) => provided.set(uri, bytes),
     /** Any one write of more bytes than this fails as on a full disk. */

@@ -6,6 +6,8 @@ const mounted = [];
 class WebView extends Component {
   posted = [];
 
+  injected = [];
+
   componentDidMount() {
     mounted.push(this);
   }
@@ -20,6 +22,11 @@ class WebView extends Component {
       throw new TypeError('A WebView takes only strings');
     }
     this.posted.push(text);
+  }
+
+  // eslint-disable-next-line react/no-unused-class-component-methods -- called through a ref
+  injectJavaScript(script) {
+    this.injected.push(script);
   }
 
   render() {

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 
 import {BoardScreen} from '../board';
+import {CaptureScreen} from '../capture';
 import {DuplicatesScreen} from '../duplicates';
 import {EditorScreen} from '../editor';
 import {ImportMenu} from '../import';
@@ -23,6 +24,7 @@ const OVER = {
 const ROUTES = [
   {name: 'Tabs', component: Tabs},
   {name: 'Board', component: BoardScreen},
+  {name: 'Capture', component: CaptureScreen},
   {name: 'Duplicates', component: DuplicatesScreen},
   {name: 'Lightbox', component: LightboxScreen, over: true},
   {name: 'Editor', component: EditorScreen, over: true},

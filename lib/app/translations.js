@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
 import board from '../board/strings.json';
+import capture from '../capture/strings.json';
 import duplicates from '../duplicates/strings.json';
 import editor from '../editor/strings.json';
 import importing from '../import/strings.json';
@@ -17,6 +18,7 @@ import app from './strings.json';
 const en = {
   app,
   board,
+  capture,
   duplicates,
   editor,
   import: importing,

@@ -2,6 +2,7 @@ import {
   mdiFileMultipleOutline,
   mdiFolderOutline,
   mdiImageMultipleOutline,
+  mdiWeb,
 } from '@mdi/js';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -88,6 +89,12 @@ export default function ImportMenu({navigation, route}) {
           />
         ))}
         <ShareRow />
+        <Row
+          icon={mdiWeb}
+          label={t('capture')}
+          detail={t('copies')}
+          onPress={() => navigation.replace('Capture', route.params)}
+        />
       </View>
       {status === 'failed' && (
         <Text role="alert" variant="bodyMedium" style={{color: colors.danger}}>

@@ -145,11 +145,11 @@ export const importFiles = (sources, options) =>
  */
 export async function importBytes(
   {name, bytes},
-  {folderId, parentId, sourceFrame, sourceUrl} = {},
+  {folderId, parentId, sourceFrame} = {},
 ) {
   const {added, skipped} = await importFiles(
     [{name, size: bytes.length, bytes}],
-    {folderId, fields: {parentId, sourceFrame, sourceUrl}},
+    {folderId, fields: {parentId, sourceFrame}},
   );
   if (added.length > 0) return added[0];
   throw new MediaError(skipped[0]?.code ?? 'unsupported', skipped[0]?.details);

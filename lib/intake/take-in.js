@@ -60,6 +60,8 @@ export async function takeIn(item, {find, claimed, signal}) {
     {name: source.name, sideFiles, content},
     {signal},
   );
+  if (source.onlyKind && facts.kind !== source.onlyKind)
+    throw new MediaError('unsupported');
 
   // iOS plays a video only under the right extension.
   const uri = `${stem}.${facts.format}`;
@@ -75,6 +77,7 @@ export async function takeIn(item, {find, claimed, signal}) {
     id,
     uri,
     storage: 'copied',
+    sourceUrl: source.sourceUrl,
     fileName: source.unnamed ? `${source.name}.${facts.format}` : source.name,
   };
 }

@@ -38,6 +38,17 @@ async function sourcesIn(entry, folders) {
   }
 }
 
+// A picture from another tab comes with its markup. A parsed document loads nothing.
+function addressIn(transfer) {
+  const markup = new DOMParser().parseFromString(
+    transfer.getData('text/html'),
+    'text/html',
+  );
+  const address =
+    markup.querySelector('img')?.getAttribute('src') ?? transfer.getData('URL');
+  return /^https?:/i.test(address) ? address : undefined;
+}
+
 // The items are only readable during the event, so nothing is awaited first.
 async function sourcesOf(transfer) {
   const found = [...transfer.items]
@@ -46,7 +57,7 @@ async function sourcesOf(transfer) {
       const entry = item.webkitGetAsEntry();
       return entry?.isDirectory
         ? sourcesIn(entry, [])
-        : [sourceOf(item.getAsFile(), [])];
+        : [{...sourceOf(item.getAsFile(), []), sourceUrl: addressIn(transfer)}];
     });
   return (await Promise.all(found)).flat();
 }

@@ -66,6 +66,8 @@ async function launchApp(options = TABLET) {
     app.context = await chromium.launchPersistentContext(profile, {
       ...chromiumOptions(),
       colorScheme: 'light',
+      // Or each test would copy the whole app into its cache.
+      serviceWorkers: 'block',
       ...options,
     });
     app.context.setDefaultTimeout(TIMEOUT_MS);
@@ -106,10 +108,13 @@ async function launchApp(options = TABLET) {
       await closed;
       await start();
     },
-    async close() {
-      await app.context.close();
+    stopServer() {
       server.closeAllConnections();
       server.close();
+    },
+    async close() {
+      await app.context.close();
+      app.stopServer();
       fs.rmSync(profile, {recursive: true, force: true, maxRetries: 5});
     },
   });

@@ -1,0 +1,49 @@
+const {card} = require('./media/support/pictures');
+const {boardOf, flatPicture} = require('./board/support');
+const {file} = require('./import/support/imports');
+const {eventually, launchApp, TABLET} = require('./support/app');
+const {modelShown, tinyModel} = require('./support/models');
+const {makePdf} = require('./support/pdfs');
+
+test('it can be installed, and with the server off it starts, imports, finds and places', async () => {
+  const app = await launchApp({...TABLET, serviceWorkers: 'allow'});
+  try {
+    await app.page.waitForFunction(
+      () => navigator.serviceWorker.controller,
+      null,
+      {timeout: 100_000},
+    );
+    const session = await app.context.newCDPSession(app.page);
+    expect(await session.send('Page.getInstallabilityErrors')).toEqual({
+      installabilityErrors: [],
+    });
+    app.stopServer();
+    await app.restart();
+
+    // Each of these needs a decoder that has not been loaded before.
+    await app.importFiles([
+      await flatPicture('red', 400, 400),
+      file('scan.tif', await card(64, 48).tiff().toBuffer()),
+      await makePdf('book.pdf', {pages: 1}),
+      tinyModel('pyramid.glb'),
+    ]);
+    await app.page.getByText('4 references').waitFor();
+    await app.search('pyra');
+    await eventually(async () =>
+      expect(await app.tileNames()).toEqual(['pyramid.glb']),
+    );
+    await app.tiles().click();
+    await modelShown(app);
+    await app.button('Close').click();
+
+    const board = boardOf(app);
+    await board.create();
+    await board.tile('red').click();
+    await eventually(async () =>
+      expect(await board.find('red')).not.toBeNull(),
+    );
+    expect(app.problems).toEqual([]);
+  } finally {
+    await app.close();
+  }
+}, 240_000);
