@@ -1,10 +1,17 @@
 import {disk} from 'react-native-quick-sqlite';
 
-import {addReferences, listReferences, newId, openLibrary} from '../../lib/db';
+import {
+  addReferences,
+  listReferences,
+  newId,
+  openLibrary,
+  setLockState,
+} from '../../lib/db';
 
 export async function openEmptyLibrary() {
   disk.wipe();
   await openLibrary();
+  await setLockState('off');
 }
 
 export function referenceFacts(fileName, facts = {}) {

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {Component} from 'react';
 
+import {reportError} from '../state/reporting';
 import Problem from './Problem';
 
 /** A class, because React has no hook for catching a screen's error. */
@@ -12,6 +13,10 @@ export default class CrashBoundary extends Component {
 
   static getDerivedStateFromError(error) {
     return {error};
+  }
+
+  componentDidCatch(error) {
+    reportError(error);
   }
 
   render() {

@@ -37,9 +37,11 @@ const withIndexing = ({state, children}) => (
   <IndexHost paused={state.routes.length > 1}>{children}</IndexHost>
 );
 
-export default function Routes() {
+export default function Routes({initialState, onStateChange}) {
   return (
     <NavigationContainer
+      initialState={initialState}
+      onStateChange={onStateChange}
       theme={useTheme().navigation}
       documentTitle={{enabled: false}}>
       <Stack.Navigator

@@ -6,10 +6,11 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
 import {MediaHost} from '../media';
+import {onUncaughtError} from '../platform/uncaught';
+import {reportError} from '../state/reporting';
 import AppTheme from './AppTheme';
-import CrashBoundary from './CrashBoundary';
 import LibraryGate from './LibraryGate';
-import Routes from './Routes';
+import LockGate from './LockGate';
 import {createStore} from './store';
 
 const styles = {root: {flex: 1}};
@@ -19,6 +20,8 @@ export default function App() {
   useEffect(() => {
     createStore().then(setStore);
   }, []);
+  // Only once the saved switch is known.
+  useEffect(() => (store ? onUncaughtError(reportError) : undefined), [store]);
   if (!store) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -27,9 +30,7 @@ export default function App() {
           <AppTheme>
             <LibraryGate>
               <MediaHost />
-              <CrashBoundary>
-                <Routes />
-              </CrashBoundary>
+              <LockGate />
             </LibraryGate>
           </AppTheme>
         </Provider>

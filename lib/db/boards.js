@@ -30,7 +30,7 @@ export const getBoard = (id) => readBoard({query}, id);
 /** Last changed first, each with its `itemCount` and its `cover` references. */
 export async function listBoards() {
   const rows = await query(
-    `SELECT id, name, updatedAt,
+    `SELECT id, name, locked, updatedAt,
       (SELECT count(*) FROM canvas_item WHERE boardId = board.id) AS itemCount,
       (SELECT json_group_array(refId) FROM (
         SELECT refId FROM canvas_item

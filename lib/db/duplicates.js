@@ -31,7 +31,7 @@ export async function readDuplicateFacts() {
     `SELECT json_group_array(seq) AS seqs,
       json_group_array(hashHigh) AS highs, json_group_array(hashLow) AS lows,
       ${listOfLists(IDENTICAL)} AS identical,
-      ${listOfLists('FROM kept_duplicate GROUP BY setId')} AS kept
+      ${listOfLists('FROM kept_duplicate WHERE seq NOT IN concealed_reference GROUP BY setId')} AS kept
     FROM visible_reference
     WHERE hashHigh >= 0 AND kind = 'image' AND shelf = 'library'`,
   );

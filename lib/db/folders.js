@@ -23,8 +23,10 @@ export const listFolders = () =>
   );
 
 async function findSibling(tx, parentId, name) {
+  // An import into a locked folder carries on after the app has locked.
   const siblings = await tx.query(
-    'SELECT id, name FROM visible_folder WHERE parentId IS ?',
+    `SELECT id, name FROM folder WHERE parentId IS ?
+    AND (id NOT IN concealed_folder OR parentId IN concealed_folder)`,
     [parentId],
   );
   return siblings.find((other) => foldName(other.name) === foldName(name))?.id;

@@ -21,6 +21,7 @@ export {
 export {newId} from './ids';
 export {LibraryError} from './library-error';
 export * from './links';
+export * from './locks';
 export {foldName, MAX_NAME_LENGTH, stripAccents} from './names';
 export {openLibrary} from './open-library';
 export * from './practice';
@@ -44,4 +45,4 @@ export {
   SORT_NAMES,
 } from './views';
 export * from './unread-files';
-export {setLockState} from './visibility';
+export {CONCEALMENT, setLockState} from './visibility';

@@ -14,6 +14,7 @@ export async function listAllLinksForRelinking() {
   for (let full = true; full;) {
     const rows = await query(
       `SELECT seq, id, uri, fileName, bytes, contentHash, missing,
+        seq IN concealed_reference AS concealed,
         details ->> 'modified' AS modified, details ->> 'sideFiles' AS sideFiles
       FROM reference WHERE storage = 'linked' AND seq > ? ORDER BY seq LIMIT ?`,
       [links.at(-1)?.seq ?? 0, PAGE],

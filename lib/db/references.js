@@ -9,6 +9,7 @@ import {
   toReference,
 } from './reference-rows';
 import {reindex} from './search-index';
+import {CONCEALMENT} from './visibility';
 
 const keep = (value) => value;
 const EDITABLE = {
@@ -82,13 +83,16 @@ export async function listSavedFrom(parentId) {
 
 /** Sets any of note, folderId, favourite, hidden and editRecipe. */
 export const updateReferences = (ids, changes) =>
-  transaction(['library'], async (tx) => {
-    const columns = Object.keys(changes);
-    const values = columns.map((column) => EDITABLE[column](changes[column]));
-    await tx.exec(
-      `UPDATE reference SET ${columns.map((column) => `${column} = ?`)}
+  transaction(
+    'hidden' in changes ? ['library', CONCEALMENT] : ['library'],
+    async (tx) => {
+      const columns = Object.keys(changes);
+      const values = columns.map((column) => EDITABLE[column](changes[column]));
+      await tx.exec(
+        `UPDATE reference SET ${columns.map((column) => `${column} = ?`)}
       WHERE id ${IN_LIST}`,
-      [...values, JSON.stringify(ids)],
-    );
-    if ('note' in changes) await reindex(tx, ids);
-  });
+        [...values, JSON.stringify(ids)],
+      );
+      if ('note' in changes) await reindex(tx, ids);
+    },
+  );

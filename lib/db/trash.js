@@ -29,6 +29,14 @@ export async function listExpiredTrash(now = Date.now()) {
  */
 export const deleteTrashed = (ids) =>
   transaction(['library'], async (tx) => {
+    // Frames that were behind the lock through their source stay behind it.
+    await tx.exec(
+      `UPDATE reference SET hidden = 1 WHERE parentId IN (
+        SELECT id FROM reference
+        WHERE trashedAt IS NOT NULL AND id ${IN_LIST} AND +seq IN guarded_reference
+      )`,
+      [JSON.stringify(ids)],
+    );
     const rows = await tx.query(
       `DELETE FROM reference WHERE trashedAt IS NOT NULL AND id ${IN_LIST} RETURNING *`,
       [JSON.stringify(ids)],

@@ -74,7 +74,7 @@ export async function countReferences(view) {
 
 const NAMED_SCOPES = {
   folder: 'visible_folder',
-  tag: 'tag',
+  tag: 'visible_tag',
   smart: 'smart_folder',
   board: 'visible_board',
 };

@@ -17,6 +17,9 @@ import {
 } from './import-session';
 import ImportSheet from './ImportSheet';
 
+// An import outlasts this host, which is mounted anew when the app locks.
+const sharesInWork = new Set();
+
 /**
  * Takes dropped and pasted files, watches linked ones, and shows the progress of
  * any import. Mount it once, beside the tabs: the sheet steps aside while a route covers them.
@@ -51,7 +54,12 @@ export default function ImportHost() {
     return listenForFiles({onFiles, onHover: setHovering});
   }, []);
   useEffect(
-    () => watchInbox((sources) => latest.current(sources), t('share.unnamed')),
+    () =>
+      watchInbox(
+        (sources) => latest.current(sources),
+        t('share.unnamed'),
+        sharesInWork,
+      ),
     [t],
   );
 

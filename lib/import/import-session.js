@@ -1,6 +1,10 @@
 // What the progress sheet shows. It lives outside React, since an import
 // outlasts the menu that starts it.
+import i18next from 'i18next';
+
 import {importFiles, withoutSystemFiles} from '../intake';
+import {forgetOnLock} from '../state/lock';
+import {recordImport} from '../state/reporting';
 
 // The sheet shares its thread with the grid, so it is not drawn for each file.
 const REDRAW_MS = 200;
@@ -27,7 +31,12 @@ function publish() {
     cancelled: session.controller.signal.aborted,
     ...counts,
     added: session.added,
-    skipped: session.skipped,
+    skipped: session.namesConcealed
+      ? session.skipped.map((file) => ({
+          ...file,
+          name: i18next.t('import:concealedName'),
+        }))
+      : session.skipped,
     skippedCount: session.skipped.length,
   };
   listeners.forEach((listener) => listener());
@@ -58,6 +67,7 @@ async function runBatches() {
     session.added = [...session.added, ...result.added];
     session.skipped = [...skippedBefore, ...result.skipped];
     session.batches.shift();
+    recordImport(result);
     resolve(result);
     publish();
   }
@@ -102,6 +112,12 @@ export function dismissImport() {
   if (session?.batches.length === 0) session = null;
   publish();
 }
+
+// Its files may be going into a locked folder.
+forgetOnLock(() => {
+  if (session) session.namesConcealed = true;
+  dismissImport();
+});
 
 export const getImport = () => snapshot;
 

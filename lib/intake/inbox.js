@@ -51,9 +51,9 @@ async function describe(entry, unnamedAs) {
 /**
  * Hands what other apps have shared to `take(sources)`, now and at each return
  * to the app. `take` resolves as `importFiles` does. Returns a function that stops.
+ * Watchers that follow each other share `inWork`, the paths being imported.
  */
-export function watchInbox(take, unnamedAs) {
-  const inWork = new Set();
+export function watchInbox(take, unnamedAs, inWork = new Set()) {
   const postponed = new Set();
   let turn = Promise.resolve();
   let timer;

@@ -5,6 +5,7 @@
 // the thumbnail scaled down to that long side, for drawing many at once.
 import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
 
+import {forgetOnLock} from '../state/lock';
 import {picturePath} from './cache';
 import {rectOf} from './pieces';
 import {copyPixels, decodeUrl} from './skia/decode';
@@ -122,6 +123,8 @@ export function offerImage(reference, size, image) {
 export function forgetIdleImages() {
   entries.forEach(({users, image}, key) => users === 0 && image && forget(key));
 }
+
+forgetOnLock(forgetIdleImages);
 
 /** The image if it is in memory now. Draw it at once: it is not held. */
 export const peekImage = (reference, size) =>

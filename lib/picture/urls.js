@@ -1,6 +1,7 @@
 // URLs of cached pictures, shared by their users. Recent ones are kept, so that
 // a tile that comes back has its picture in its first frame.
 import {releaseUrl, urlOf} from '../platform/files';
+import {forgetOnLock} from '../state/lock';
 import {ensurePicture, picturePath} from './cache';
 
 const MAX_IDLE = 400;
@@ -13,6 +14,8 @@ function forget(path) {
   entries.delete(path);
   idle.delete(path);
 }
+
+forgetOnLock(() => idle.forEach(forget));
 
 // A frame or a page has no file, and brings its own pictures (see stills.js).
 const loadUrl = (reference, size, path, signal) =>

@@ -8,6 +8,7 @@ import {
 } from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 
+import {duringSystemUi} from './away';
 import {listAddress} from './linked-files';
 import {readTree} from './read-tree';
 
@@ -34,11 +35,13 @@ function grantOf({uri, name, bookmark, bookmarkStatus}) {
 
 /** Resolves to grants for `savePlace`, none when cancelled. */
 export async function grantFiles() {
-  const files = await pick({
-    mode: 'open',
-    requestLongTermAccess: true,
-    allowMultiSelection: true,
-  }).catch(whenCancelled([]));
+  const files = await duringSystemUi(
+    pick({
+      mode: 'open',
+      requestLongTermAccess: true,
+      allowMultiSelection: true,
+    }),
+  ).catch(whenCancelled([]));
   // From here on they are opened through their bookmarks.
   if (isIos) await releaseSecureAccess(files.map(({uri}) => uri));
   return files.map(grantOf);
@@ -46,16 +49,16 @@ export async function grantFiles() {
 
 /** Resolves to a grant, or null when cancelled. */
 export const grantFolder = () =>
-  pickDirectory({requestLongTermAccess: true}).then(
+  duringSystemUi(pickDirectory({requestLongTermAccess: true})).then(
     grantOf,
     whenCancelled(null),
   );
 
 /** Resolves to the sources in a folder to be copied, or null when cancelled. */
 export async function pickFolder() {
-  const folder = await pickDirectory({requestLongTermAccess: false}).catch(
-    whenCancelled(null),
-  );
+  const folder = await duringSystemUi(
+    pickDirectory({requestLongTermAccess: false}),
+  ).catch(whenCancelled(null));
   if (!folder) return null;
   const uri = isIos
     ? decodeURIComponent(folder.uri.slice('file://'.length))

@@ -1,3 +1,4 @@
+import {duringSystemUi} from './away';
 import {handleOfLink} from './linked-files.web';
 import {chooseFiles} from './pickers.web';
 import {isSystemFolder} from './read-tree';
@@ -15,16 +16,17 @@ const grantOf = (handle) => ({name: handle.name, handle});
 
 /** Resolves to grants for `savePlace`, none when cancelled. */
 export const grantFiles = () =>
-  window
-    .showOpenFilePicker({multiple: true})
-    .then((handles) => handles.map(grantOf), whenCancelled([]));
+  duringSystemUi(window.showOpenFilePicker({multiple: true})).then(
+    (handles) => handles.map(grantOf),
+    whenCancelled([]),
+  );
 
 /** Resolves to a grant, or null when cancelled. It opens `near` a linked file. */
 export async function grantFolder(near) {
   const startIn = near && (await handleOfLink(near).catch(() => undefined));
-  return window
-    .showDirectoryPicker({mode: 'read', startIn})
-    .then(grantOf, whenCancelled(null));
+  return duringSystemUi(
+    window.showDirectoryPicker({mode: 'read', startIn}),
+  ).then(grantOf, whenCancelled(null));
 }
 
 /** Resolves to the sources in a folder to be copied, or null when cancelled. */

@@ -2,6 +2,8 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {errorCodes, pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 
+import {duringSystemUi} from './away';
+
 // Any other choice makes one of the phones re-encode the picture.
 const UNCONVERTED = {
   mediaType: 'mixed',
@@ -30,7 +32,7 @@ const discard = (entries) =>
 /** Resolves to sources, none when cancelled. `unnamed` marks a made-up name. */
 export async function pickFromGallery() {
   const before = await listTemporary();
-  const response = await launchImageLibrary(UNCONVERTED);
+  const response = await duringSystemUi(launchImageLibrary(UNCONVERTED));
   const sources = (response.assets ?? []).map((asset) => ({
     name: asset.fileName,
     size: asset.fileSize,
@@ -58,7 +60,9 @@ export async function pickFromGallery() {
 /** Resolves to sources, none when cancelled. */
 export async function pickFiles() {
   try {
-    const files = await pick({mode: 'import', allowMultiSelection: true});
+    const files = await duringSystemUi(
+      pick({mode: 'import', allowMultiSelection: true}),
+    );
     // Name and size are null when the file's provider gives no details.
     return files.map(({uri, name, size}) => ({
       name: name ?? decodeURIComponent(uri).split('/').pop(),

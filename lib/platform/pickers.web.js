@@ -1,10 +1,12 @@
+import {duringSystemUi} from './away';
+
 // Systems that have no media type for these would grey them out.
 const GALLERY_TYPES =
   'image/*,video/*,.heic,.heif,.avif,.jxl,.jp2,.dng,.cr2,.cr3,.crw,.nef,.nrw,.arw,.raf,.orf,.rw2,.pef,.srw,.kdc';
 
 /** Browser only: the plain file chooser. `options` are properties of its input. */
 export function chooseFiles(options) {
-  return new Promise((resolve) => {
+  const chosen = new Promise((resolve) => {
     const input = document.createElement('input');
     const finish = () => {
       input.remove();
@@ -23,6 +25,7 @@ export function chooseFiles(options) {
     document.body.append(input);
     input.click();
   });
+  return duringSystemUi(chosen);
 }
 
 /** Resolves to sources, none when cancelled. */

@@ -1,3 +1,7 @@
+const emptiers = [];
+
+export const emptyRecentCaches = () => emptiers.forEach((empty) => empty());
+
 /**
  * Returns `recall(key, make)`, which keeps the most recently used values while
  * their `weigh(value)` adds up to `limit` at most, and `drop`s the others.
@@ -5,6 +9,11 @@
 export function createRecentCache(limit, {weigh = () => 1, drop} = {}) {
   const values = new Map();
   let weight = 0;
+  emptiers.push(() => {
+    values.forEach((value) => drop?.(value));
+    values.clear();
+    weight = 0;
+  });
   return function recall(key, make) {
     const known = values.has(key);
     const value = known ? values.get(key) : make();

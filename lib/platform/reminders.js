@@ -5,6 +5,8 @@ import notifee, {
 } from '@notifee/react-native';
 import {Linking} from 'react-native';
 
+import {duringSystemUi} from './away';
+
 export const REMINDS_ONLY_WHILE_OPEN = false;
 
 // A tap opens the app, which is all that is wanted. Android warns without a handler.
@@ -18,7 +20,7 @@ export const remindersAllowed = async () =>
 
 /** Shows the system's prompt, if it still will. Resolves to whether they are allowed. */
 export const askForReminders = async () =>
-  allows(await notifee.requestPermission());
+  allows(await duringSystemUi(notifee.requestPermission()));
 
 export const openReminderSettings = () => Linking.openSettings();
 

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
+import {duringSystemUi} from './away';
 import {readablePath} from './files';
 import {safeFileName} from './safe-file-name';
 
@@ -14,9 +15,11 @@ export async function shareFile({path, name, mimeType}) {
   await fs.mkdir(OUTBOX);
   const copy = `${OUTBOX}/${safeFileName(name)}`;
   await fs.copyFile(await readablePath(path), copy);
-  await Share.open({
-    url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
-    type: mimeType,
-    failOnCancel: false,
-  });
+  await duringSystemUi(
+    Share.open({
+      url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
+      type: mimeType,
+      failOnCancel: false,
+    }),
+  );
 }

@@ -1,5 +1,5 @@
 export {default as ProgressScreen} from './progress/ProgressScreen';
 export {default as ReminderHost} from './progress/ReminderHost';
 export {default as SessionScreen} from './session/SessionScreen';
-export {practiceSlice} from './setup/last-setup';
+export {changeSetup, practiceSlice} from './setup/last-setup';
 export {default as PracticeScreen} from './setup/PracticeScreen';

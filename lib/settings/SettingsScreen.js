@@ -9,6 +9,8 @@ import {PAGE} from '../ui/page-style';
 import Screen from '../ui/Screen';
 import Section from '../ui/Section';
 import IndexingSection from './IndexingSection';
+import LockSection from './LockSection';
+import PrivacySection from './PrivacySection';
 import RemindersSection from './RemindersSection';
 
 const THEMES = ['system', 'light', 'dark'];
@@ -35,7 +37,9 @@ export default function SettingsScreen() {
           />
           <Text variant="bodyMedium">{t('theme.hint')}</Text>
         </Section>
+        <LockSection />
         <IndexingSection />
+        <PrivacySection />
         <RemindersSection />
         <Section title={t('data.title')}>
           <Text variant="bodyMedium">{t('data.hint')}</Text>

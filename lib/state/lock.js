@@ -3,10 +3,12 @@
 import {useSyncExternalStore} from 'react';
 
 import {setLockState} from '../db';
+import {emptyRecentCaches} from '../platform/recent-cache';
 
 let state = 'off';
 const listeners = new Set();
-const forgetters = new Set();
+// The recent caches hold the words of boards' notes.
+const forgetters = new Set([emptyRecentCaches]);
 
 function enter(next) {
   state = next;

@@ -1,6 +1,6 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 
-import {onChange} from '../db';
+import {CONCEALMENT, onChange} from '../db';
 import {createLatestRunner} from './latest-runner';
 
 const SLOW_MS = 250;
@@ -9,6 +9,8 @@ const SLOW_MS = 250;
  * The result of `read(...args)`, read again whenever the database changes.
  * `args` are compared by value. While a read is under way the last `data` stays:
  * `fresh` is false when it is for other `args`, and `slow` asks for a spinner.
+ * A `paused` query still drops what gets hidden, so that its screen never comes
+ * back with it.
  */
 export function useQuery(
   read,
@@ -18,11 +20,11 @@ export function useQuery(
   const key = JSON.stringify(args);
   const topicKey = topics.join();
   const run = useMemo(createLatestRunner, []);
+  const hasRead = useRef(false);
   const [result, setResult] = useState({});
   const [slow, setSlow] = useState(false);
 
   useEffect(() => {
-    if (paused) return undefined;
     let wanted = true;
     let timer;
     const job = async () => {
@@ -36,8 +38,10 @@ export function useQuery(
       setSlow(false);
       if (wanted) setResult((last) => ({...last, ...outcome}));
     };
-    run(job);
-    const stop = onChange(topicKey.split(','), () => run(job));
+    hasRead.current ||= !paused;
+    if (!paused) run(job);
+    const followed = paused ? [CONCEALMENT] : topicKey.split(',');
+    const stop = onChange(followed, () => hasRead.current && run(job));
     return () => {
       wanted = false;
       stop();

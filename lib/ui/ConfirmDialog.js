@@ -4,11 +4,12 @@ import {Text} from 'react-native-paper';
 import Button from './Button';
 import Sheet from './Sheet';
 
-/** Asks before something that cannot be undone. `action` names the button. */
+/** Asks first, as a `danger` unless told otherwise. `action` names the button. */
 export default function ConfirmDialog({
   title,
   message,
   action,
+  danger = true,
   onConfirm,
   onClose,
 }) {
@@ -20,7 +21,7 @@ export default function ConfirmDialog({
   const actions = (
     <>
       <Button onPress={onClose}>{t('cancel')}</Button>
-      <Button danger onPress={confirm}>
+      <Button danger={danger} primary={!danger} onPress={confirm}>
         {action}
       </Button>
     </>

@@ -19,27 +19,31 @@ const styles = {
 };
 
 /** The whole row is the switch: the system's own is too small a target in a browser. */
-export default function SwitchRow({label, value, onChange}) {
+export default function SwitchRow({label, value, disabled, onChange}) {
   const {colors} = useTheme();
+  const offColor = disabled ? colors.divider : colors.outline;
   const track = {
-    backgroundColor: value ? colors.accent : colors.outline,
+    backgroundColor: value ? colors.accent : offColor,
     alignItems: value ? 'flex-end' : 'flex-start',
   };
   // In a browser, only Enter presses what is not a button.
   const toggleOnSpace = (event) => {
     if (event.key !== ' ') return;
     event.preventDefault();
-    if (!event.repeat) onChange(!value);
+    if (!event.repeat && !disabled) onChange(!value);
   };
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
+      disabled={disabled}
       style={styles.row}
       onKeyDown={toggleOnSpace}
       onPress={() => onChange(!value)}>
-      <Text variant="bodyMedium" style={styles.label}>
+      <Text
+        variant="bodyMedium"
+        style={[styles.label, disabled && {color: colors.disabledText}]}>
         {label}
       </Text>
       <View style={[styles.track, track]}>

@@ -70,3 +70,16 @@ test('the Xcode project defines every object that it refers to', () => {
   const defined = project.match(/(?<=^\t\t)[0-9A-F]{24}\b/gm);
   expect(defined.sort()).toEqual([...used].sort());
 });
+
+test('both projects cover the app switcher under the names that the app calls', () => {
+  const kotlin = (name) =>
+    read(`${ANDROID}/java/app/referencemoodboard/${name}.kt`);
+  expect(kotlin('MainApplication')).toContain('add(SwitcherCoverPackage())');
+  expect(kotlin('SwitcherCover')).toMatch(
+    /fun setCovered[^]*NAME = "SwitcherCover"/,
+  );
+  expect(read(`${IOS}/AppDelegate.swift`)).toContain(
+    'forKey: "coverInSwitcher"',
+  );
+  expect(read(`${IOS}/Info.plist`)).toContain('NSFaceIDUsageDescription');
+});

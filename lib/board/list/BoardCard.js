@@ -1,5 +1,7 @@
 import {
   mdiDotsVertical,
+  mdiLockOpenVariantOutline,
+  mdiLockOutline,
   mdiPencilOutline,
   mdiTrashCanOutline,
   mdiViewDashboardOutline,
@@ -52,11 +54,19 @@ function Cover({references, width}) {
   );
 }
 
-export default function BoardCard({board, width, onOpen, onRename, onDelete}) {
+export default function BoardCard({
+  board,
+  width,
+  onOpen,
+  onRename,
+  onLock,
+  onDelete,
+}) {
   const {t} = useTranslation('board');
   const {colors} = useTheme();
   const {name} = board;
-  const items = t('items', {count: board.itemCount});
+  const counted = t('items', {count: board.itemCount});
+  const items = board.locked ? t('lockedItems', {items: counted}) : counted;
   const choosing = (close, action) => () => {
     close();
     action(board);
@@ -84,6 +94,11 @@ export default function BoardCard({board, width, onOpen, onRename, onDelete}) {
                 icon={mdiPencilOutline}
                 label={t('rename.action')}
                 onPress={choosing(close, onRename)}
+              />
+              <Row
+                icon={board.locked ? mdiLockOpenVariantOutline : mdiLockOutline}
+                label={t(board.locked ? 'ui:lock.remove' : 'ui:lock.add')}
+                onPress={choosing(close, onLock)}
               />
               <Row
                 danger

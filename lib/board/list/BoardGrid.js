@@ -6,6 +6,7 @@ import {deleteBoard} from '../../db';
 import ConfirmDialog from '../../ui/ConfirmDialog';
 import {FAB_CLEARANCE} from '../../ui/Fab';
 import {saving} from '../../ui/failures';
+import LockDialog from '../../ui/lock/LockDialog';
 import RenameDialog from '../RenameDialog';
 import BoardCard from './BoardCard';
 
@@ -20,6 +21,7 @@ export default function BoardGrid({boards, onOpen}) {
   const {t} = useTranslation('board');
   const [width, setWidth] = useState(0);
   const [renaming, setRenaming] = useState(null);
+  const [locking, setLocking] = useState(null);
   const [deleting, setDeleting] = useState(null);
   const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
   return (
@@ -38,6 +40,7 @@ export default function BoardGrid({boards, onOpen}) {
             width={Math.floor((width - GAP) / columns) - GAP}
             onOpen={onOpen}
             onRename={setRenaming}
+            onLock={setLocking}
             onDelete={setDeleting}
           />
         )}
@@ -45,10 +48,17 @@ export default function BoardGrid({boards, onOpen}) {
       {renaming && (
         <RenameDialog board={renaming} onClose={() => setRenaming(null)} />
       )}
+      {locking && (
+        <LockDialog
+          kind="board"
+          item={locking}
+          onClose={() => setLocking(null)}
+        />
+      )}
       {deleting && (
         <ConfirmDialog
           title={t('delete.title', {name: deleting.name})}
-          message={t('delete.message')}
+          message={t(deleting.locked ? 'delete.unlocks' : 'delete.message')}
           action={t('delete.action')}
           onConfirm={() => saving(deleteBoard(deleting.id))}
           onClose={() => setDeleting(null)}

@@ -12,12 +12,14 @@ import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
 import Fab from '../../ui/Fab';
 import {saving} from '../../ui/failures';
+import LockRow from '../../ui/lock/LockRow';
 import Screen from '../../ui/Screen';
 import Spinner from '../../ui/Spinner';
 import BoardGrid from './BoardGrid';
 
 const styles = {
   main: {flex: 1},
+  lock: {marginHorizontal: 4, marginBottom: 8},
   header: {flexDirection: 'row', gap: 12, padding: 16, paddingBottom: 12},
 };
 
@@ -54,6 +56,7 @@ export default function BoardsScreen({navigation}) {
           </Text>
           {slow && <Spinner />}
         </View>
+        <LockRow kind="board" style={styles.lock} />
         {error && (
           <EmptyState
             icon={mdiAlertCircleOutline}

@@ -74,6 +74,14 @@ async function mark(links, missing) {
     );
 }
 
+/** The browser's prompt names the place, so one with only concealed links waits. */
+function toAskAbout(awaiting, links, used) {
+  const visible = placesOf(links.filter(({concealed}) => !concealed));
+  const mayName = (id) =>
+    visible.has(id) || (visible.size > 0 && !used.has(id));
+  return new Set([...awaiting].filter(mayName));
+}
+
 async function check({gather, shown}) {
   const links = await listAllLinksForRelinking();
   const used = placesOf(links);
@@ -83,7 +91,7 @@ async function check({gather, shown}) {
   for (const placeId of links.length > 0 ? [...granted, ...used] : []) {
     if (await awaitsAccess(placeId)) awaiting.add(placeId);
   }
-  setLinkStatus({awaiting});
+  setLinkStatus({awaiting: toAskAbout(awaiting, links, used)});
 
   const survey = createSurvey();
   const {intact, touched, repainted, lost} = await sortLinks(

@@ -1,3 +1,5 @@
+import {forgetOnLock} from '../../state/lock';
+
 // What the last check found that is true only of this run: the places that
 // wait for access, and the `matches` of each link that has to be asked about.
 let status = {awaiting: new Set(), matches: new Map()};
@@ -14,3 +16,5 @@ export function subscribeToLinkStatus(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
+
+forgetOnLock(() => setLinkStatus({awaiting: new Set(), matches: new Map()}));

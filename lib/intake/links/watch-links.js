@@ -1,11 +1,16 @@
+import {CONCEALMENT, onChange} from '../../db';
 import {onResume} from '../../platform/resume';
+import {getLockState} from '../../state/lock';
 import {checkLinks} from './check-links';
 
 // However often the user switches windows, checks take a third of the time at most.
 const REST_FACTOR = 2;
 const MAX_REST_MS = 10_000;
 
-/** Checks the links now and on each resume. Returns a function that stops it. */
+/**
+ * Checks the links now, on each resume and when the lock shows others.
+ * Returns a function that stops it.
+ */
 export function watchLinks() {
   let wanted = false;
   let busy = false;
@@ -28,10 +33,13 @@ export function watchLinks() {
   }
 
   check();
-  const stop = onResume(check);
+  const stops = [
+    onResume(check),
+    onChange([CONCEALMENT], () => getLockState() !== 'off' && check()),
+  ];
   return () => {
     wanted = false;
     clearTimeout(rest);
-    stop();
+    stops.forEach((stop) => stop());
   };
 }

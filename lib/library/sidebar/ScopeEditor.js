@@ -4,6 +4,7 @@ import * as db from '../../db';
 import ConfirmDialog from '../../ui/ConfirmDialog';
 import {saving} from '../../ui/failures';
 import FolderPicker from '../../ui/FolderPicker';
+import LockDialog from '../../ui/lock/LockDialog';
 import PromptDialog from '../../ui/PromptDialog';
 import SmartFolderEditor from '../smart/SmartFolderEditor';
 
@@ -18,7 +19,14 @@ const WRITES = {
 };
 
 /** The dialog for one `edit` of a folder, smart folder or tag. */
-export default function ScopeEditor({edit, item, onMade, onDeleted, onClose}) {
+export default function ScopeEditor({
+  edit,
+  item,
+  onMade,
+  onDeleted,
+  onLeave,
+  onClose,
+}) {
   const {t} = useTranslation('library');
   const {kind, id, name} = item;
   const {create, rename, remove} = WRITES[kind];
@@ -37,6 +45,16 @@ export default function ScopeEditor({edit, item, onMade, onDeleted, onClose}) {
           folderId={item.parentId}
           onPick={(parentId) => saving(db.moveFolder(id, parentId))}
           onClose={onClose}
+        />
+      );
+    case 'lock':
+    case 'removeLock':
+      return (
+        <LockDialog
+          kind={kind}
+          item={item}
+          onClose={onClose}
+          onLeave={onLeave}
         />
       );
     case 'rename':

@@ -8,6 +8,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {ALL} from '../../db';
 import {changeLibraryView} from '../../state/library-view';
+import {unlock} from '../../ui/lock/authenticate';
 import Overlay from '../../ui/Overlay';
 import ScopeEditor from './ScopeEditor';
 import Sidebar from './Sidebar';
@@ -28,7 +29,8 @@ function ScopePicker({docked, open, paused, onClose}) {
   const [editing, setEditing] = useState(null);
 
   const show = (chosen) => dispatch(changeLibraryView({scope: chosen}));
-  const choose = (chosen) => {
+  const choose = async (chosen) => {
+    if (chosen.kind === 'hidden' && !(await unlock())) return;
     if (chosen.kind === 'duplicates') navigation.navigate('Duplicates');
     else show(chosen);
     onClose();
@@ -67,6 +69,7 @@ function ScopePicker({docked, open, paused, onClose}) {
         <ScopeEditor
           {...editing}
           onMade={choose}
+          onLeave={onClose}
           onDeleted={(id) => id === scope.id && show(ALL)}
           onClose={() => setEditing(null)}
         />

@@ -3,11 +3,14 @@ import {
   mdiDotsVertical,
   mdiEyeOffOutline,
   mdiFolderCogOutline,
+  mdiFolderLockOutline,
   mdiFolderMoveOutline,
   mdiFolderOutline,
   mdiFolderPlusOutline,
   mdiHeartOutline,
   mdiImageMultipleOutline,
+  mdiLockOpenVariantOutline,
+  mdiLockOutline,
   mdiPencilOutline,
   mdiTagOutline,
   mdiTrashCanOutline,
@@ -27,7 +30,11 @@ const KINDS = {
   trash: {icon: mdiTrashCanOutline},
   folder: {
     icon: mdiFolderOutline,
-    edits: ['subfolder', 'rename', 'move', 'delete'],
+    edits: ['subfolder', 'rename', 'move', 'lock', 'delete'],
+  },
+  lockedFolder: {
+    icon: mdiFolderLockOutline,
+    edits: ['subfolder', 'rename', 'move', 'removeLock', 'delete'],
   },
   smart: {icon: mdiFolderCogOutline, edits: ['rules', 'delete']},
   tag: {icon: mdiTagOutline, edits: ['rename', 'delete']},
@@ -37,6 +44,8 @@ const EDIT_ICONS = {
   rename: mdiPencilOutline,
   rules: mdiPencilOutline,
   move: mdiFolderMoveOutline,
+  lock: mdiLockOutline,
+  removeLock: mdiLockOpenVariantOutline,
   delete: mdiTrashCanOutline,
 };
 
@@ -46,7 +55,7 @@ export default function ScopeRow({item, selected, onChoose, onEdit}) {
   const {t} = useTranslation('library');
   const {colors} = useTheme();
   const {kind, id, name, depth, count} = item;
-  const {icon, edits} = KINDS[kind];
+  const {icon, edits} = KINDS[item.locked ? 'lockedFolder' : kind];
   return (
     <View style={styles.line}>
       <Row

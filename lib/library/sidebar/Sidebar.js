@@ -7,6 +7,7 @@ import {listFolders, listSmartFolders, listTags} from '../../db';
 import {useQuery} from '../../state/use-query';
 import Heading from '../../ui/Heading';
 import IconButton from '../../ui/IconButton';
+import LockRow from '../../ui/lock/LockRow';
 import ScopeRow from './ScopeRow';
 
 const FIXED = ['all', 'favourites', 'hidden', 'duplicates', 'trash'];
@@ -74,15 +75,18 @@ export default function Sidebar({scope, paused, onChoose, onEdit}) {
           </View>
         )
       }
-      renderSectionFooter={({section: {kind, data}}) =>
-        data.length === 0 && (
-          <Text
-            variant="bodySmall"
-            style={[styles.hint, {color: colors.secondaryText}]}>
-            {t(`${kind}.none`)}
-          </Text>
-        )
-      }
+      renderSectionFooter={({section: {kind, data}}) => (
+        <>
+          {data.length === 0 && (
+            <Text
+              variant="bodySmall"
+              style={[styles.hint, {color: colors.secondaryText}]}>
+              {t(`${kind}.none`)}
+            </Text>
+          )}
+          {kind === 'folder' && <LockRow kind={kind} />}
+        </>
+      )}
     />
   );
 }
