@@ -10,9 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {countReferences} from '../db';
 import {selectOpenFolderId} from '../state/library-view';
-import {useQuery} from '../state/use-query';
 import {useReferenceList} from '../state/use-reference-list';
 import EmptyState from '../ui/EmptyState';
 import Fab, {FAB_CLEARANCE} from '../ui/Fab';
@@ -66,11 +64,6 @@ export default function LibraryScreen({navigation}) {
     [scope, text, colour, sort],
   );
   const list = useReferenceList(view, {paused: !focused});
-  // Asked after the list, so that tiles never wait for a count.
-  const {data: count} = useQuery(countReferences, [{scope, text, colour}], {
-    topics: text ? ['library', 'text'] : ['library'],
-    paused: !focused,
-  });
   const reveal = useReveal(list, focused);
 
   const selection = useSelection(view, list.references, focused);
@@ -85,7 +78,8 @@ export default function LibraryScreen({navigation}) {
       <ScopePicker
         docked={docked}
         open={drawerOpen}
-        paused={!focused}
+        // Its reads wait for the first page of tiles.
+        paused={!focused || !(list.loaded || list.error)}
         onClose={closeDrawer}
       />
       <View role="main" style={styles.main}>
@@ -105,7 +99,10 @@ export default function LibraryScreen({navigation}) {
           <ArrangeMenu />
         </View>
         <AccessNotice />
-        <ViewTitle scope={scope} count={count} slow={list.slow}>
+        <ViewTitle
+          view={view}
+          counting={focused && list.current}
+          slow={list.slow}>
           {(hasTiles || colour) && <ColourChip view={view} />}
           {hasTiles && (
             <IconButton

@@ -2,6 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import {countReferences} from '../db';
+import {useQuery} from '../state/use-query';
 import Spinner from '../ui/Spinner';
 import {useScopeName} from '../ui/use-scope-name';
 
@@ -17,11 +19,19 @@ const styles = {
   title: {flex: 1},
 };
 
-/** The scope's name and count, then `children`. */
-export default function ViewTitle({scope, count, slow, children}) {
+/**
+ * The scope's name and the view's count, then `children`. `counting` waits for
+ * the view's tiles, so that they never queue behind a count.
+ */
+export default function ViewTitle({view, counting, slow, children}) {
+  const {scope, text, colour} = view;
   const {t} = useTranslation('library');
   const {colors} = useTheme();
   const name = useScopeName(scope);
+  const {data: count} = useQuery(countReferences, [{scope, text, colour}], {
+    topics: text ? ['library', 'text'] : ['library'],
+    paused: !counting,
+  });
   return (
     <View style={styles.bar}>
       <View style={styles.title}>

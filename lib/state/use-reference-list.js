@@ -64,21 +64,25 @@ export function useReferenceList(view, {paused} = {}) {
     paused,
     topics: view.text ? SEARCH_TOPICS : undefined,
   });
-  const more = data?.viewKey === viewKey && data.more;
+  const {viewKey: shownKey, more} = data ?? {};
+  const current = shownKey === viewKey;
   const count = data?.references.length;
 
-  // Pages grow with the list, so that going far takes few steps.
+  // Pages grow with the list, so that going far takes few steps. It asks for
+  // more of the view on show, and so stays the same while another is being read.
   const loadMore = useCallback(() => {
-    if (more) setWanted({viewKey, limit: count + Math.max(PAGE, count >> 2)});
-  }, [more, viewKey, count]);
+    if (more)
+      setWanted({viewKey: shownKey, limit: count + Math.max(PAGE, count >> 2)});
+  }, [more, shownKey, count]);
 
   return {
     references: data?.references ?? NONE,
     // The view that `references` belong to, which can lag the one asked for.
     shownView: data?.view,
-    shownKey: data?.viewKey,
+    shownKey,
     loaded: Boolean(data),
-    complete: data?.viewKey === viewKey && !data.more,
+    current,
+    complete: current && !more,
     error,
     slow,
     loadMore,

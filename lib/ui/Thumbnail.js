@@ -34,6 +34,8 @@ export default function Thumbnail({reference, width, height}) {
       )}
       {url && (
         <Image
+          // A phone would stretch the last picture over the box while this loads.
+          key={url}
           source={{uri: url}}
           resizeMode="stretch"
           fadeDuration={0}

@@ -1,10 +1,11 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 
 import {aspectOf} from '../picture';
 import {moveFocusTo} from '../platform/focus';
 import {justifiedRows} from './justified-rows';
 import Tile, {captionHeight} from './Tile';
+import {useSettled} from './use-settled';
 
 const GAP = 8;
 const MARGIN = 12;
@@ -33,7 +34,7 @@ function layOut(references, width, rowHeight, fontScale) {
  * changes. The tile of `revealId` is brought into view and focused, and then
  * `onRevealed` is called. `TileComponent` can wrap the tile, to drag it.
  */
-export default function TileGrid({
+function TileGrid({
   references,
   rowHeight = 120,
   clearance = 0,
@@ -56,6 +57,11 @@ export default function TileGrid({
     [references, box.width, rowHeight, fontScale],
   );
 
+  // Another view is one screenful until typing rests or a scroll begins, so
+  // that rows which nobody sees never hold up the next key.
+  const {settled, settle} = useSettled(resetKey);
+  const drawn = settled ? rows : rows.filter(({offset}) => offset < box.height);
+
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [resetKey]);
@@ -63,7 +69,7 @@ export default function TileGrid({
   useEffect(() => {
     const row =
       revealId && rows.find(({items}) => items.some(({id}) => id === revealId));
-    if (!row) return;
+    if (!row || !settled) return;
     const top = row.offset - scrolled.current;
     if (top < 0 || top + row.length > box.height) {
       list.current.scrollToIndex({
@@ -72,7 +78,7 @@ export default function TileGrid({
         animated: false,
       });
     }
-  }, [revealId, rows, box.height]);
+  }, [revealId, rows, settled, box.height]);
 
   const focusRevealed = (view) => {
     if (!view) return undefined;
@@ -88,7 +94,8 @@ export default function TileGrid({
     <View style={[styles.row, {height: length}]}>
       {items.map((reference, column) => (
         <TileComponent
-          key={reference.id}
+          // eslint-disable-next-line react/no-array-index-key -- a place keeps its views when the references shift
+          key={column}
           ref={reference.id === revealId ? focusRevealed : undefined}
           reference={reference}
           width={widths[column]}
@@ -106,18 +113,21 @@ export default function TileGrid({
       ref={list}
       style={styles.grid}
       contentContainerStyle={{paddingBottom: clearance}}
-      data={rows}
+      data={drawn}
       renderItem={renderRow}
       keyExtractor={({index}) => String(index)}
       getItemLayout={(data, index) => data[index]}
-      initialNumToRender={Math.ceil(box.height / rowHeight) || 1}
+      initialNumToRender={
+        Math.ceil(box.height / (rowHeight + captionHeight(fontScale))) || 1
+      }
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onEndReached={onEndReached}
+      onEndReached={settled ? onEndReached : undefined}
       onEndReachedThreshold={3}
       onScroll={({nativeEvent}) => {
+        if (nativeEvent.contentOffset.y > scrolled.current) settle();
         scrolled.current = nativeEvent.contentOffset.y;
       }}
       onContentSizeChange={(width) =>
@@ -130,3 +140,5 @@ export default function TileGrid({
     />
   );
 }
+
+export default memo(TileGrid);

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
@@ -28,13 +28,15 @@ function ScopePicker({docked, open, paused, onClose}) {
   const scope = useSelector(({libraryView}) => libraryView.scope);
   const [editing, setEditing] = useState(null);
 
-  const show = (chosen) => dispatch(changeLibraryView({scope: chosen}));
-  const choose = async (chosen) => {
-    if (chosen.kind === 'hidden' && !(await unlock())) return;
-    if (chosen.kind === 'duplicates') navigation.navigate('Duplicates');
-    else show(chosen);
-    onClose();
-  };
+  const choose = useCallback(
+    async (chosen) => {
+      if (chosen.kind === 'hidden' && !(await unlock())) return;
+      if (chosen.kind === 'duplicates') navigation.navigate('Duplicates');
+      else dispatch(changeLibraryView({scope: chosen}));
+      onClose();
+    },
+    [navigation, dispatch, onClose],
+  );
   const sidebar = (
     <Sidebar
       scope={scope}
@@ -70,7 +72,9 @@ function ScopePicker({docked, open, paused, onClose}) {
           {...editing}
           onMade={choose}
           onLeave={onClose}
-          onDeleted={(id) => id === scope.id && show(ALL)}
+          onDeleted={(id) =>
+            id === scope.id && dispatch(changeLibraryView({scope: ALL}))
+          }
           onClose={() => setEditing(null)}
         />
       )}

@@ -15,6 +15,7 @@ import {
   mdiTagOutline,
   mdiTrashCanOutline,
 } from '@mdi/js';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
@@ -51,7 +52,7 @@ const EDIT_ICONS = {
 
 const styles = {line: {flexDirection: 'row'}, row: {flex: 1}};
 
-export default function ScopeRow({item, selected, onChoose, onEdit}) {
+function ScopeRow({selected, onChoose, onEdit, ...item}) {
   const {t} = useTranslation('library');
   const {colors} = useTheme();
   const {kind, id, name, depth, count} = item;
@@ -91,3 +92,6 @@ export default function ScopeRow({item, selected, onChoose, onEdit}) {
     </View>
   );
 }
+
+// Its props are plain values, so that a fresh read redraws only what changed.
+export default memo(ScopeRow);

@@ -1,4 +1,5 @@
 import {mdiPlus} from '@mdi/js';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
@@ -24,19 +25,23 @@ const styles = {
   hint: {paddingHorizontal: 12},
 };
 
+// Deferred, so that drawing these rows gives way to the tiles.
+const useList = (read, paused) =>
+  useDeferredValue(useQuery(read, [], {paused}).data);
+
 export default function Sidebar({scope, paused, onChoose, onEdit}) {
   const {t} = useTranslation('library');
   const {colors} = useTheme();
   const lists = {
-    folder: useQuery(listFolders, [], {paused}),
-    smart: useQuery(listSmartFolders, [], {paused}),
-    tag: useQuery(listTags, [], {paused}),
+    folder: useList(listFolders, paused),
+    smart: useList(listSmartFolders, paused),
+    tag: useList(listTags, paused),
   };
   const sections = [
     {data: FIXED.map((kind) => ({kind, name: t(`ui:scope.${kind}`)}))},
-    ...Object.entries(lists).map(([kind, {data = []}]) => ({
+    ...Object.entries(lists).map(([kind, rows]) => ({
       kind,
-      data: data.map((row) => ({...row, kind})),
+      data: (rows ?? []).map((row) => ({...row, kind})),
     })),
   ];
   return (
@@ -51,7 +56,7 @@ export default function Sidebar({scope, paused, onChoose, onEdit}) {
       keyExtractor={({kind, id}) => id ?? kind}
       renderItem={({item}) => (
         <ScopeRow
-          item={item}
+          {...item}
           selected={scope.kind === item.kind && scope.id === item.id}
           onChoose={onChoose}
           onEdit={onEdit}
@@ -75,9 +80,9 @@ export default function Sidebar({scope, paused, onChoose, onEdit}) {
           </View>
         )
       }
-      renderSectionFooter={({section: {kind, data}}) => (
+      renderSectionFooter={({section: {kind}}) => (
         <>
-          {data.length === 0 && (
+          {lists[kind]?.length === 0 && (
             <Text
               variant="bodySmall"
               style={[styles.hint, {color: colors.secondaryText}]}>
