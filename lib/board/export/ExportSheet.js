@@ -88,6 +88,7 @@ export default function ExportSheet({title, stage, onClose}) {
           <View style={styles.track}>
             <ProgressBar
               aria-label={t('running')}
+              style={{backgroundColor: colors.divider}}
               progress={state.progress * DRAWING_SHARE}
             />
           </View>

@@ -1,0 +1,110 @@
+const {execFileSync, spawnSync} = require('node:child_process');
+const fs = require('node:fs');
+
+const sharp = require('sharp');
+
+const present = spawnSync('pdftoppm', ['-v']).status === 0;
+if (!present && process.env.CI) throw new Error('poppler is missing');
+if (!present) console.warn('Skipping the tests that need poppler: not found');
+
+const describeWithPoppler = present ? describe : describe.skip;
+
+/** Runs a poppler tool on a PDF's bytes. Its arguments name them as `-`. */
+const poppler = (pdf, tool, ...args) =>
+  execFileSync(tool, args, {input: pdf, maxBuffer: 2 ** 28});
+
+// Runs in a page of the app's origin, while the app is closed.
+async function insertBoards(boards) {
+  const worker = new Worker('/vendor/sqlite.worker.js', {type: 'module'});
+  const call = (method, ...args) =>
+    new Promise((resolve, reject) => {
+      worker.onmessage = ({data: {result, error}}) =>
+        error ? reject(new Error(error.message)) : resolve(result);
+      worker.postMessage({method, args});
+    });
+  const insert = (table, row) =>
+    call(
+      'run',
+      `INSERT INTO ${table} (${Object.keys(row)})
+      VALUES (${Object.keys(row).map(() => '?')})`,
+      Object.values(row).map((v) =>
+        v instanceof Object ? JSON.stringify(v) : v,
+      ),
+    );
+  await call('open');
+  await call('run', 'PRAGMA locking_mode = EXCLUSIVE', []);
+  const references = await call(
+    'run',
+    'SELECT id, fileName FROM reference',
+    [],
+  );
+  for (const {name, viewport, items} of boards) {
+    await insert('board', {
+      id: name,
+      name,
+      viewport,
+      createdAt: 1,
+      updatedAt: 1,
+    });
+    for (const [z, {file, ...item}] of items.entries()) {
+      const refId = references.find(({fileName}) => fileName === file)?.id;
+      const row = {id: `${name}-${z}`, boardId: name, z, rotation: 0};
+      await insert('canvas_item', {...row, refId: refId ?? null, ...item});
+    }
+  }
+  worker.terminate();
+}
+
+/** Stores boards with exact geometry. An item names its reference by `file`. */
+async function storeBoards(app, boards) {
+  const blank = `${app.origin}/blank`;
+  const body = '<link rel="icon" href="/icon.svg">';
+  await app.page.route(blank, (route) =>
+    route.fulfill({contentType: 'text/html', body}),
+  );
+  await app.page.goto(blank);
+  await app.page.evaluate(insertBoards, boards);
+}
+
+async function openBoard(app, name) {
+  await app.page.goto(app.origin);
+  await app.openTab('Boards');
+  await app.page.getByRole('button', {name: new RegExp(`^${name},`)}).click();
+  await app.page.getByTestId('board-canvas').waitFor();
+}
+
+async function exportAs(app, format) {
+  await app.button('Export').click();
+  const started = app.page.waitForEvent('download', {timeout: 100_000});
+  await app.button(format).click();
+  const download = await started;
+  const bytes = fs.readFileSync(await download.path());
+  return {name: download.suggestedFilename(), bytes};
+}
+
+/** RGB bytes of a box of an encoded picture, softened to forgive antialiasing. */
+const patchOf = (bytes, {x, y, w, h}, scale = 1) =>
+  sharp(bytes)
+    .extract({
+      left: x * scale,
+      top: y * scale,
+      width: w * scale,
+      height: h * scale,
+    })
+    .resize(Math.ceil(w / 5), Math.ceil(h / 5), {fit: 'fill'})
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+
+const worstDifference = (a, b) =>
+  a.reduce((worst, value, at) => Math.max(worst, Math.abs(value - b[at])), 0);
+
+module.exports = {
+  describeWithPoppler,
+  exportAs,
+  openBoard,
+  patchOf,
+  poppler,
+  storeBoards,
+  worstDifference,
+};
