@@ -19,6 +19,12 @@ const holds = (items) =>
     ),
   );
 
+/** Puts the tool down first, since its controls have the pen's colour too. */
+async function showsInk(box) {
+  await app.page.keyboard.press('Escape');
+  await board.shows('green', box);
+}
+
 async function pickGreen() {
   await app.page.getByRole('dialog').getByRole('textbox').fill(GREEN);
   await press('Done');
@@ -69,10 +75,11 @@ async function drawsAndErases(device) {
   await press('Pen');
   await board.drag(device, [at(-100, -50), at(100, -50)]);
   await board.drag(device, [at(-100, 50), at(100, 50)]);
-  await board.shows('green', around(centre, 204, 104));
+  await showsInk(around(centre, 204, 104));
+  await press('Pen');
   await press('Eraser');
   await board.drag(device, [at(0, 20), at(0, 80)]);
-  await board.shows('green', around(at(0, -50), 204, 4));
+  await showsInk(around(at(0, -50), 204, 4));
   await press('Undo');
   await press('Undo');
   await holds('1 item');
@@ -191,7 +198,7 @@ describe('on a tablet', () => {
       await stylus('mouseMoved', at(100, 0));
       await stylus('mouseReleased', at(100, 0));
       await palm('touchEnd');
-      await board.shows('green', around(centre, 204, 4));
+      await showsInk(around(centre, 204, 4));
       await holds('1 item');
     },
   );
