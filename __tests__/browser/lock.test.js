@@ -1,6 +1,10 @@
+const sharp = require('sharp');
+
+const {picture} = require('./import/support/imports');
 const {plainPicture} = require('./lightbox/support/stage');
 const {eventually, launchApp, PHONE, TABLET} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {createDesk, link} = require('./support/links');
 const {
   addDeviceLock,
   lockSwitch,
@@ -216,6 +220,66 @@ test('folders and boards lock from their menus, and come back on request', async
   await see('secret board');
   await app.openTab('Library');
   await expectTiles('open.png');
+});
+
+test("a board's export and its undo history keep nothing that is locked away", async () => {
+  await start(TABLET);
+  await app.importFiles([await plainPicture('blue.png', '#1030d0', 90, 60)]);
+  await select('blue.png');
+  await click('Hide');
+  await turnLockOn(app);
+  await app.openTab('Boards');
+  await click('Show locked boards');
+  await app.button('Lock now').waitFor();
+  await click('New board');
+  await app.tile('open.png').click();
+  await app.tile('blue.png').click();
+
+  async function exportHasBlue() {
+    const download = app.page.waitForEvent('download');
+    await click('Export');
+    await app.page.getByRole('button', {name: /^PNG 1×/}).click();
+    const pixels = await sharp(await (await download).path())
+      .removeAlpha()
+      .raw()
+      .toBuffer();
+    return pixels.includes(Buffer.from('1030d01030d0', 'hex'));
+  }
+  expect(await exportHasBlue()).toBe(true);
+  await visitAnotherTab(app);
+  await expectTiles('open.png', 'secret.png');
+  await see('1 reference is missing');
+  expect(await app.button('Undo').isDisabled()).toBe(true);
+  expect(await exportHasBlue()).toBe(false);
+});
+
+test('access to a hidden linked file is asked for only once it is unlocked', async () => {
+  const desk = createDesk();
+  try {
+    desk.put(await picture('secret.jpg'));
+    app = await launchApp(TABLET);
+    await addDeviceLock(app);
+    await link(app, 'Files', [desk.at('secret.jpg')]);
+    await click('Done');
+    await select('secret.jpg');
+    await click('Hide');
+    await turnLockOn(app);
+    await app.restart();
+    await addDeviceLock(app);
+    const notice = app.page.getByText('needs permission to read');
+    await app.openTab('Settings');
+    await app.button('Replace a lost passkey').waitFor();
+    expect(await notice.count()).toBe(0);
+
+    await click('Replace a lost passkey');
+    await app.openTab('Library');
+    await notice.waitFor();
+    await click('Lock now');
+    await app.button('Show locked folders').waitFor();
+    expect(await notice.count()).toBe(0);
+  } finally {
+    desk.remove();
+  }
 });
 
 test('with no device lock the switch is disabled, and says why', async () => {
