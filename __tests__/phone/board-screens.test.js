@@ -18,6 +18,7 @@ import {lightTheme} from '../../lib/ui/theme';
 import ThemeScope from '../../lib/ui/ThemeScope';
 import {createBoardStore} from '../support/board';
 import {addReference, openEmptyLibrary} from '../support/library';
+import {mountRealSkiaView} from '../support/skia-view';
 
 jest.mock('../../lib/ui/use-wide', () => ({useWide: () => false}));
 // These references have no files. The painting has its own tests.
@@ -60,14 +61,7 @@ async function press(name) {
   await act(async () => fireEvent.press(button));
 }
 
-// Skia's own mock has a plain View here. The real one talks to SkiaViewApi.
-beforeAll(() => {
-  global.SkiaViewApi = {setJsiProperty: jest.fn(), requestRedraw: jest.fn()};
-  jest.requireMock('@shopify/react-native-skia').SkiaPictureView =
-    jest.requireActual(
-      '@shopify/react-native-skia/src/views/SkiaPictureView',
-    ).SkiaPictureView;
-});
+beforeAll(mountRealSkiaView);
 beforeEach(openEmptyLibrary);
 
 test('a new board opens at once, takes a tapped reference, and says when it is missing', async () => {

@@ -110,6 +110,7 @@ function TileGrid({
 
   return (
     <FlatList
+      testID="tile-grid"
       ref={list}
       style={styles.grid}
       contentContainerStyle={{paddingBottom: clearance}}
