@@ -42,6 +42,9 @@ const phone = (platform, folders) => ({
   ],
   moduleNameMapper: {
     ...standIns,
+    // Its other builds are ES modules only.
+    '^@zip.js/zip.js/.*':
+      '<rootDir>/node_modules/@zip.js/zip.js/index-native.cjs',
     '^@notifee/react-native$': '<rootDir>/__tests__/support/notifee.js',
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest',

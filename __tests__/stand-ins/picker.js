@@ -2,7 +2,7 @@
 // It has no keepLocalCopy, which would move a user's file on iOS.
 const disk = require('node:fs');
 const nodePath = require('node:path');
-const {pathToFileURL} = require('node:url');
+const {fileURLToPath, pathToFileURL} = require('node:url');
 const {Platform} = require('react-native');
 const {TemporaryDirectoryPath, device} = require('@dr.pogodin/react-native-fs');
 
@@ -62,9 +62,18 @@ async function pick({mode, allowMultiSelection, requestLongTermAccess} = {}) {
   }));
 }
 
+// iOS moves the file unless it is told to copy. Android copies.
+async function saveDocuments({sourceUris: [uri], copy}) {
+  const [{path}] = takeAnswer();
+  disk.copyFileSync(fileURLToPath(uri), path);
+  if (Platform.OS === 'ios' && !copy) disk.rmSync(fileURLToPath(uri));
+  return [{uri: pathToFileURL(path).href, error: null}];
+}
+
 module.exports = {
   errorCodes,
   pick,
+  saveDocuments,
   pickDirectory: async ({requestLongTermAccess}) =>
     open(takeAnswer()[0], requestLongTermAccess),
   releaseSecureAccess: async () => null,

@@ -52,8 +52,11 @@ const contentOf = (path) =>
   (!isIos() && provided.get(path)) ||
   disk.readFileSync(existing(userStorage.pathOf(path)));
 
+const announceChange = () => module.exports.device.beforeChange?.();
+
 // A full disk leaves the part that fitted.
 function store(path, bytes, flag = 'w') {
+  announceChange();
   existing(nodePath.dirname(plain(path)));
   const fits = Math.min(bytes.length, freeSpace);
   disk.writeFileSync(plain(path), bytes.subarray(0, fits), {flag});
@@ -106,7 +109,10 @@ module.exports = {
     store(path, Buffer.from(text, encoding)),
   appendFile: async (path, text, encoding) =>
     store(path, Buffer.from(text, encoding), 'a'),
-  unlink: async (path) => disk.rmSync(existing(path), {recursive: true}),
+  async unlink(path) {
+    announceChange();
+    disk.rmSync(existing(path), {recursive: true});
+  },
 
   async read(path, length, position, encoding) {
     const bytes = contentOf(path);
@@ -125,6 +131,7 @@ module.exports = {
     store(to, contentOf(from));
   },
   async moveFile(from, to) {
+    announceChange();
     refuseToReplace(to);
     existing(nodePath.dirname(plain(to)));
     disk.renameSync(existing(from), plain(to));
@@ -143,6 +150,8 @@ module.exports = {
   device: {
     reset,
     excludedFromBackup,
+    /** Called before each write, move and removal. */
+    beforeChange: null,
     requested,
     serve: (url, body) => served.set(url, body),
     /** Serves bytes at an Android content:// URI. */

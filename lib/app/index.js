@@ -28,8 +28,8 @@ export default function App() {
       <SafeAreaProvider>
         <Provider store={store}>
           <AppTheme>
+            <MediaHost />
             <LibraryGate>
-              <MediaHost />
               <LockGate />
             </LibraryGate>
           </AppTheme>

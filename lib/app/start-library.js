@@ -1,12 +1,19 @@
 import {openLibrary, setLockState} from '../db';
-import {purgeExpiredTrash, sweepStrayFiles} from '../intake';
+import {purgeExpiredTrash, settleRestore, sweepStrayFiles} from '../intake';
 import {prepareStorage} from '../platform/files';
-import {currentSettings} from '../state/current-settings';
+import {currentSettings, saveSettings} from '../state/current-settings';
 import {lockNow} from '../state/lock';
+
+// Asked at every start, since a kill may have lost the saved setting.
+function lockIfRestoredLocked({number, locked}) {
+  if (locked && currentSettings().lockedGeneration !== number)
+    saveSettings({lockEnabled: true, lockedGeneration: number});
+}
 
 export async function startLibrary() {
   await prepareStorage();
   await openLibrary();
+  lockIfRestoredLocked(await settleRestore());
   if (currentSettings().lockEnabled) {
     lockNow();
     // Already, since the purge below must know what is behind the lock.

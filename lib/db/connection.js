@@ -11,11 +11,19 @@ function enqueue(job) {
   return result;
 }
 
-export async function connect() {
-  database = await openDatabase();
-}
+export const connect = () =>
+  enqueue(async () => {
+    const previous = database;
+    database = null;
+    await previous?.close();
+    database = await openDatabase();
+  });
 
-export const backUp = () => enqueue(() => database.backUp());
+/** Lends `job` the platform's database, for work on whole files. */
+export const withDatabase = (job) => enqueue(() => job(database));
+
+export const backUp = () =>
+  withDatabase(({copyTo}) => copyTo('before-migration.db'));
 
 /** Resolves to the statement's rows. */
 export const query = (sql, params) => enqueue(() => database.run(sql, params));

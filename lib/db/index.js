@@ -32,6 +32,7 @@ export {
   listSmartFolders,
   saveSmartFolder,
 } from './smart-folders';
+export * from './snapshots';
 export * from './stray-files';
 export * from './tags';
 export * from './trash';

@@ -6,3 +6,7 @@ export class LibraryError extends Error {
     this.code = code;
   }
 }
+
+/** Whether SQLite's error says that the file is not a sound database. */
+export const isDamage = (error) =>
+  /not a database|malformed|SQLite3? (database|db)\b/.test(error.message);

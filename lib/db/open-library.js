@@ -1,5 +1,5 @@
 import {connect, exec} from './connection';
-import {LibraryError} from './library-error';
+import {isDamage, LibraryError} from './library-error';
 import {migrate} from './migrate';
 import {MIGRATIONS} from './migrations';
 import {installVisibilityRule} from './visibility';
@@ -17,7 +17,7 @@ const PRAGMAS = [
 
 function explain(error) {
   if (error.name === 'LibraryInUse') return new LibraryError('library-in-use');
-  if (/not a database|malformed/.test(error.message)) {
+  if (isDamage(error)) {
     return new LibraryError('damaged-library');
   }
   return error;

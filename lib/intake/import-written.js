@@ -1,6 +1,5 @@
-import {newId} from '../db';
 import {MediaError} from '../media';
-import {remove, sourceAt} from '../platform/files';
+import {newStagingPath, remove, sourceAt} from '../platform/files';
 import {importFiles} from './import-files';
 
 /**
@@ -9,8 +8,7 @@ import {importFiles} from './import-files';
  * Resolves to its id, or rejects with a MediaError.
  */
 export async function importWritten({name, write}, {folderId, ...fields}) {
-  // Whatever a crash leaves in staging is cleared at the next start.
-  const path = `staging/${Date.now()}-${newId()}`;
+  const path = newStagingPath();
   try {
     await write(path);
     const source = {...(await sourceAt(path)), name, unnamed: true};

@@ -1,3 +1,4 @@
+export * from './backup';
 export {importBytes, importFiles} from './import-files';
 export {importWritten} from './import-written';
 export {watchInbox} from './inbox';

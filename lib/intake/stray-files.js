@@ -2,6 +2,7 @@
 // it in the transaction that adds its row. So whatever the journal holds at
 // the next start belongs to no reference.
 import {
+  eraseScratchDatabase,
   findUnusedPictureKeys,
   forgetStrayFiles,
   listStrayFiles,
@@ -70,6 +71,7 @@ export async function sweepStrayFiles() {
   sweeping = Promise.allSettled([
     sweepJournal(),
     clearStaging(),
+    eraseScratchDatabase(),
     clearPickerCopies(),
   ]);
   await sweeping;

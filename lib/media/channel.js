@@ -17,7 +17,7 @@ export function createChannel(send, handlers = {}) {
     try {
       const value = await handlers[method](args, {
         signal: controller.signal,
-        stillWorking: () => reply({type: 'working'}),
+        stillWorking: (progress) => reply({type: 'working', progress}),
       });
       reply({type: 'result', value});
     } catch (error) {
@@ -31,7 +31,7 @@ export function createChannel(send, handlers = {}) {
   const receivers = {
     call: serve,
     cancel: ({id}) => served.get(id)?.abort(),
-    working: ({id}) => calls.get(id)?.onWorking?.(),
+    working: ({id, progress}) => calls.get(id)?.onWorking?.(progress),
     result: ({id, value}) => calls.get(id)?.resolve(value),
     failure: ({id, code, details}) =>
       calls.get(id)?.reject(new MediaError(code, details)),

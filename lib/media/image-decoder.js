@@ -7,6 +7,9 @@ const schedule = createScheduler(lanes);
 const run = (job, args, {signal, urgent, pinned, ...options} = {}) =>
   schedule(job, {...options, ...args}, {signal, urgent, pinned});
 
+const runOnArchive = (job, args, {signal, onProgress} = {}) =>
+  schedule(job, args, {signal, onProgress, urgent: true, awaitStop: true});
+
 /** Paths are relative to the library folder. See docs/media-engine.md. */
 export const ImageDecoder = {
   /** How many background jobs run at once. */
@@ -47,6 +50,16 @@ export const ImageDecoder = {
   // See docs/board-export.md.
   writePdf: (drawing, outPath, options) =>
     run('writePdf', {...drawing, outPath}, options),
+
+  // See docs/backups.md. A `zip` is `{path}`, or in the browser `{blob}`.
+  writeArchive: (contents, outPath, options) =>
+    runOnArchive('writeArchive', {...contents, outPath}, options),
+
+  readManifest: (zip, options) => runOnArchive('readManifest', {zip}, options),
+
+  /** Without a `folder`, it only checks. */
+  unpackArchive: (zip, folder, options) =>
+    runOnArchive('unpackArchive', {zip, folder}, options),
 
   // A video or a PDF. See docs/video-and-pdf.md.
   openSequence: (path, options) =>

@@ -1,3 +1,4 @@
+export {ARCHIVED_DATABASE, isOriginalPath} from './archive-layout';
 export {
   previewPath,
   PICTURE_FOLDERS,

@@ -45,16 +45,18 @@ export function createScheduler(lanes, timeoutSeconds = TIMEOUT_SECONDS) {
     return null;
   }
 
-  function attempt(lane, {method, args, signal}) {
+  function attempt(lane, {method, args, signal, onProgress}) {
     let watchdog;
     return new Promise((resolve, reject) => {
       watchdog = startWatchdog(timeoutSeconds, () => {
         reject(new MediaError('timeout', {seconds: timeoutSeconds}));
         lane.restart();
       });
-      lane
-        .call(method, args, {signal, onWorking: watchdog.feed})
-        .then(resolve, reject);
+      const onWorking = (progress) => {
+        watchdog.feed();
+        if (progress !== undefined) onProgress?.(progress);
+      };
+      lane.call(method, args, {signal, onWorking}).then(resolve, reject);
     }).finally(() => watchdog.stop());
   }
 
@@ -80,17 +82,19 @@ export function createScheduler(lanes, timeoutSeconds = TIMEOUT_SECONDS) {
     });
   }
 
-  return function schedule(method, args, {signal, urgent, pinned} = {}) {
+  return function schedule(method, args, options = {}) {
+    const {signal, awaitStop} = options;
     let cancel;
     return new Promise((resolve, reject) => {
-      const job = {method, args, signal, urgent, pinned, resolve, reject};
-      // The caller hears at once. A lane stays busy until its engine stops.
+      const job = {...options, method, args, resolve, reject};
+      // A lane stays busy until its engine stops. The caller hears at once,
+      // unless it has to `awaitStop` to clean up after the job.
       cancel = () => {
-        queueOf(job).delete(job);
-        reject(new MediaError('cancelled'));
+        const waiting = queueOf(job).delete(job);
+        if (waiting || !awaitStop) reject(new MediaError('cancelled'));
       };
       if (signal?.aborted) {
-        cancel();
+        reject(new MediaError('cancelled'));
         return;
       }
       signal?.addEventListener('abort', cancel);

@@ -1,5 +1,6 @@
 export {hasAids, NO_AIDS} from './aids';
 export {ensurePicture} from './cache';
+export {clearPictureCache, pictureCacheSize} from './clear-cache';
 export {default as CameraView} from './CameraView';
 export {aspectOf, displaySize} from './display-size';
 export {exportPicture} from './export-picture';
@@ -17,6 +18,7 @@ export {
   unorient,
 } from './recipe';
 export {useOriginalUrl} from './use-original-url';
+export {dropUrls} from './urls';
 export {usePicture} from './use-picture';
 export {useStill, useStills} from './use-stills';
 export {writeInParts} from './write-in-parts';

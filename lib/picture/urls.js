@@ -7,6 +7,9 @@ import {ensurePicture, picturePath} from './cache';
 const MAX_IDLE = 400;
 const entries = new Map();
 const idle = new Set();
+const listeners = new Set();
+let round = 0;
+let held = null;
 
 function forget(path) {
   entries.get(path).wanted.abort();
@@ -22,6 +25,25 @@ const loadUrl = (reference, size, path, signal) =>
   reference.loadUrl?.(size) ??
   urlOf(path).catch(() => ensurePicture(reference, size, signal).then(urlOf));
 
+/** Counts the times that every URL was dropped. Their users then ask again. */
+export const getUrlRound = () => round;
+
+export function subscribeToUrlRound(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** For when cached files go. No picture is loaded or made before `until` settles. */
+export function dropUrls(until) {
+  const hold = Promise.allSettled([held, until]).then(() => {
+    if (held === hold) held = null;
+  });
+  held = hold;
+  [...entries.keys()].forEach(forget);
+  round += 1;
+  listeners.forEach((listener) => listener());
+}
+
 export const knownUrl = (path) => entries.get(path)?.url;
 
 /** Returns `{loading, release}`: a promise of the URL, and the call that frees it. */
@@ -30,7 +52,8 @@ export function acquireUrl(reference, size) {
   if (!entries.has(path)) {
     const created = {users: 0, wanted: new AbortController()};
     const {signal} = created.wanted;
-    created.loading = loadUrl(reference, size, path, signal).then((url) => {
+    const load = () => loadUrl(reference, size, path, signal);
+    created.loading = (held?.then(load) ?? load()).then((url) => {
       created.url = url;
       return url;
     });
@@ -42,7 +65,7 @@ export function acquireUrl(reference, size) {
 
   const release = () => {
     entry.users -= 1;
-    if (entry.users > 0) return;
+    if (entry.users > 0 || entries.get(path) !== entry) return;
     // One that failed is tried again by its next user.
     if (!entry.url || reference.loadUrl) forget(path);
     else idle.add(path);

@@ -1,12 +1,13 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useState, useSyncExternalStore} from 'react';
 
 import {picturePath} from './cache';
-import {acquireUrl, knownUrl} from './urls';
+import {acquireUrl, getUrlRound, knownUrl, subscribeToUrlRound} from './urls';
 
 /** `{url, error}` for a reference's 'thumbnail' or 'preview'. */
 export function usePicture(reference, size) {
   const path = picturePath(reference, size);
   const [outcome, setOutcome] = useState({});
+  const round = useSyncExternalStore(subscribeToUrlRound, getUrlRound);
   const url = knownUrl(path);
   const acquire = useEffectEvent(() => ({
     ...acquireUrl(reference, size),
@@ -25,7 +26,7 @@ export function usePicture(reference, size) {
       release();
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is not a dependency
-  }, [path]);
+  }, [path, round]);
 
   return {url, error: outcome.path === path ? outcome.error : undefined};
 }

@@ -45,8 +45,11 @@ export function move(from, to) {
   return renamed;
 }
 
+/** A path for a passing file or folder. What is left there goes at the next start. */
+export const newStagingPath = () => `${STAGING}/${thisRun}${stagedCount++}`;
+
 async function writeWhole(path, write) {
-  const staged = `${STAGING}/${thisRun}${stagedCount++}`;
+  const staged = newStagingPath();
   try {
     await fs.mkdir(absolute(STAGING));
     await write(absolute(staged));
@@ -72,6 +75,10 @@ export async function clearStaging() {
 /** Phone only: base64 is what crosses both the WebView and the native bridge. */
 export const writeBase64 = (path, text) =>
   writeWhole(path, (staged) => fs.writeFile(staged, text, 'base64'));
+
+/** Phone only: adds to a file that is too long to be written in one go. */
+export const appendBase64 = (path, text) =>
+  fs.appendFile(absolute(path), text, 'base64');
 
 const loans = createLoans({
   prefix: `${STAGING}/${thisRun}lent-`,

@@ -57,14 +57,30 @@ const moveHandle = (handle, to) =>
 
 export const move = async (from, to) => moveHandle(await fileAt(from), to);
 
+/** A path for a passing file or folder. What is left there goes at the next start. */
+export const newStagingPath = () =>
+  `${STAGING}/${startedAt}-${crypto.randomUUID()}`;
+
+function writeAll(access, bytes) {
+  if (access.write(bytes) < bytes.byteLength) {
+    throw new DOMException('The disk is full', 'QuotaExceededError');
+  }
+}
+
+/** Workers only: lends `use` a call that adds bytes to a new file. A kill leaves half. */
+export const writeInPieces = async (path, use) =>
+  withAccess(await fileAt(path, {create: true}), async (access) => {
+    access.truncate(0);
+    await use(async (bytes) => writeAll(access, bytes));
+    access.flush();
+  });
+
 /** Resolves to the bytes, if they were few enough to be read in one go. */
 async function fill(access, blob, flush) {
   let slice;
   for (let at = 0; at < blob.size; at += SLICE_BYTES) {
     slice = await blob.slice(at, at + SLICE_BYTES).arrayBuffer();
-    if (access.write(slice) < slice.byteLength) {
-      throw new DOMException('The disk is full', 'QuotaExceededError');
-    }
+    writeAll(access, slice);
   }
   if (flush) access.flush();
   return blob.size <= SLICE_BYTES ? slice : undefined;
@@ -92,7 +108,7 @@ export async function writeBytes(path, bytes, {flush} = {}) {
     await writeInWorker({path, blob});
     return;
   }
-  const staged = `${STAGING}/${startedAt}-${crypto.randomUUID()}`;
+  const staged = newStagingPath();
   const {handle} = await writeInPlace(staged, blob, {flush});
   try {
     await moveHandle(handle, path);

@@ -58,10 +58,10 @@ export async function pickFromGallery() {
 }
 
 /** Resolves to sources, none when cancelled. */
-export async function pickFiles() {
+export async function pickFiles({multiple = true} = {}) {
   try {
     const files = await duringSystemUi(
-      pick({mode: 'import', allowMultiSelection: true}),
+      pick({mode: 'import', allowMultiSelection: multiple}),
     );
     // Name and size are null when the file's provider gives no details.
     return files.map(({uri, name, size}) => ({

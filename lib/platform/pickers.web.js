@@ -32,7 +32,7 @@ export function chooseFiles(options) {
 export const pickFromGallery = () => chooseFiles({accept: GALLERY_TYPES});
 
 /** Resolves to sources, none when cancelled. */
-export const pickFiles = () => chooseFiles();
+export const pickFiles = ({multiple = true} = {}) => chooseFiles({multiple});
 
 // The browser's pickers make no copies.
 export const clearPickerCopies = () => Promise.resolve();

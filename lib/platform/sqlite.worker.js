@@ -1,11 +1,12 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 
-const BACKUP = '/before-migration.db';
+import {readBytes, remove, writeBytes} from './files.web';
+
 // Long enough for the page before a reload to let go.
 const LOCK_WAIT_MS = 3000;
 
+const databases = new Map();
 let pool;
-let database;
 let storageError;
 
 // SQLite calls a full quota an "I/O error". The true cause only reaches its log.
@@ -31,8 +32,11 @@ function claimLibrary() {
   });
 }
 
+// The pool has a fixed number of files, and a database may need its journal too.
+const makeRoom = () => pool.reserveMinimumCapacity(pool.getFileCount() + 2);
+
 const methods = {
-  async open() {
+  async claim() {
     const [sqlite] = await Promise.all([
       loadSqlite({locateFile: (file) => `/vendor/${file}`}),
       claimLibrary(),
@@ -42,13 +46,39 @@ const methods = {
       // Without this, a failed start deletes the database.
       preserveOnInitFailure: true,
     });
-    database = new pool.OpfsSAHPoolDb('/library.db');
   },
-  run: (sql, params) =>
-    database.selectObjects(sql, params.length ? params : undefined),
-  backUp() {
-    pool.unlink(BACKUP);
-    methods.run('VACUUM INTO ?', [BACKUP]);
+  release() {
+    [...databases.keys()].forEach(methods.close);
+    pool.pauseVfs();
+  },
+  async open(name) {
+    await makeRoom();
+    databases.set(name, new pool.OpfsSAHPoolDb(`/${name}`));
+  },
+  close(name) {
+    databases.get(name).close();
+    databases.delete(name);
+  },
+  run: (name, sql, params) =>
+    databases.get(name).selectObjects(sql, params.length ? params : undefined),
+  erase(name) {
+    for (const suffix of ['-wal', '-journal', ''])
+      pool.unlink(`/${name}${suffix}`);
+  },
+  async copy(from, to) {
+    methods.erase(to);
+    await makeRoom();
+    methods.run(from, 'VACUUM INTO ?', [`/${to}`]);
+  },
+  async moveIn(path, name) {
+    methods.erase(name);
+    await makeRoom();
+    await pool.importDb(`/${name}`, await readBytes(path));
+    await remove(path);
+  },
+  async moveOut(name, path) {
+    await writeBytes(path, pool.exportFile(`/${name}`));
+    methods.erase(name);
   },
 };
 

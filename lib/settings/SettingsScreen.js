@@ -12,6 +12,7 @@ import IndexingSection from './IndexingSection';
 import LockSection from './LockSection';
 import PrivacySection from './PrivacySection';
 import RemindersSection from './RemindersSection';
+import StorageSection from './StorageSection';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -38,12 +39,10 @@ export default function SettingsScreen() {
           <Text variant="bodyMedium">{t('theme.hint')}</Text>
         </Section>
         <LockSection />
+        <StorageSection />
         <IndexingSection />
         <PrivacySection />
         <RemindersSection />
-        <Section title={t('data.title')}>
-          <Text variant="bodyMedium">{t('data.hint')}</Text>
-        </Section>
       </ScrollView>
     </Screen>
   );

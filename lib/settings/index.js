@@ -1,1 +1,2 @@
 export {default as SettingsScreen} from './SettingsScreen';
+export {default as RestoreButton} from './backup/RestoreButton';

@@ -7,6 +7,8 @@ export const settingsSlice = createSlice({
     crashReports: true,
     indexOnlyCharging: true,
     lockEnabled: false,
+    // The last restored library that turned the lock on.
+    lockedGeneration: 0,
     lockPasskey: null,
     theme: 'system',
   },

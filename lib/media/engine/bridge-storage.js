@@ -51,5 +51,15 @@ export function createBridgeStorage(ask) {
         await ask('write', {ticket, path, base64, last: end >= blob.size});
       } while (end < blob.size);
     },
+
+    async writeInPieces(path, use) {
+      await ask('write', {ticket: ++lastTicket, path, base64: '', last: true});
+      await use(async (bytes) => {
+        for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+          const chunk = new Blob([bytes.subarray(at, at + CHUNK_BYTES)]);
+          await ask('append', {path, base64: await toBase64(chunk)});
+        }
+      });
+    },
   };
 }

@@ -20,6 +20,7 @@ export function createEngine({storage, maxMegapixels}) {
       stillWorking,
       stopIfCancelled,
       exists: storage.exists,
+      writeInPieces: storage.writeInPieces,
       openFile: async (path) =>
         args.content && path === args.path
           ? openFile(inMemory(args.content))

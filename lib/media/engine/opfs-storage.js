@@ -1,6 +1,12 @@
 import {createSHA256} from 'hash-wasm';
 
-import {blobOf, exists, readBytes, writeBytes} from '../../platform/files.web';
+import {
+  blobOf,
+  exists,
+  readBytes,
+  writeBytes,
+  writeInPieces,
+} from '../../platform/files.web';
 import {reportFullDisk} from '../full-disk';
 
 const HASH_SLICE = 8 * 2 ** 20;
@@ -29,4 +35,5 @@ export const opfsStorage = {
   open,
   exists,
   write: (path, blob) => writeBytes(path, blob).catch(reportFullDisk),
+  writeInPieces: (path, use) => writeInPieces(path, use).catch(reportFullDisk),
 };

@@ -1,7 +1,12 @@
 import {hash, stat} from '@dr.pogodin/react-native-fs';
 import {FileSystem} from 'react-native-file-access';
 
-import {exists, readablePath, writeBase64} from '../../platform/files';
+import {
+  appendBase64,
+  exists,
+  readablePath,
+  writeBase64,
+} from '../../platform/files';
 import {reportFullDisk} from '../full-disk';
 import {unreadable} from '../media-error';
 import {fileUrl} from './page-url';
@@ -43,6 +48,9 @@ export function createPageFiles() {
       ),
 
     hash: async ({path}) => hash(await absolute(path), 'sha256'),
+
+    append: ({path, base64}) =>
+      appendBase64(checked(path), base64).catch(reportFullDisk),
 
     /** Nothing reaches the disk before the last chunk has arrived. */
     async write({ticket, path, base64, last}) {

@@ -59,9 +59,11 @@ export async function unlockWithNewPasskey() {
   if (await ask(null)) await saving(liftLock('unlocked'));
 }
 
-/** Turning it on asks too, to prove that the user will get back in. */
+/** Asked before the lock is turned on, to prove that the user will get back in. */
+export const authenticateForLock = () => ask(null);
+
 export async function setLockEnabled(lockEnabled) {
-  if (!(await (lockEnabled ? ask(null) : authenticate()))) return;
+  if (!(await (lockEnabled ? authenticateForLock() : authenticate()))) return;
   saveSettings({lockEnabled});
   if (lockEnabled) lockNow();
   else await saving(liftLock('off'));

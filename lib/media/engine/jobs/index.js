@@ -1,3 +1,4 @@
+import {readManifest, unpackArchive, writeArchive} from './archive';
 import {fullSize, join} from './full-size';
 import {groupDuplicates} from './group-duplicates';
 import {hash, inspect} from './inspect';
@@ -22,6 +23,9 @@ export const JOBS = {
   fullSize,
   join,
   writePdf,
+  writeArchive,
+  readManifest,
+  unpackArchive,
   openSequence,
   still,
   saveStill,

@@ -1,0 +1,3 @@
+export {exportLibrary} from './export-library';
+export {openBackup} from './open-backup';
+export {settleRestore} from './swap';

@@ -1,0 +1,2 @@
+export {readManifest, unpackArchive} from '../archive/read';
+export {writeArchive} from '../archive/write';

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import Section from '../ui/Section';
+import ExportButton from './backup/ExportButton';
+import RestoreButton from './backup/RestoreButton';
+import CacheRow from './CacheRow';
+
+const styles = {
+  // The buttons' own padding then lines their words up with the text.
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -16},
+};
+
+export default function StorageSection() {
+  const {t} = useTranslation('settings');
+  return (
+    <>
+      <Section title={t('cache.title')}>
+        <CacheRow />
+      </Section>
+      <Section title={t('data.title')}>
+        <Text variant="bodyMedium">{t('data.hint')}</Text>
+        <View style={styles.buttons}>
+          <ExportButton />
+          <RestoreButton />
+        </View>
+      </Section>
+    </>
+  );
+}
