@@ -32,7 +32,13 @@ export {
   listSmartFolders,
   saveSmartFolder,
 } from './smart-folders';
-export * from './snapshots';
+export {
+  adoptSnapshot,
+  eraseDatabase,
+  eraseScratchDatabase,
+  FORMAT_VERSION,
+  snapshotForExport,
+} from './snapshots';
 export * from './stray-files';
 export * from './tags';
 export * from './trash';

@@ -8,6 +8,7 @@ const {
 const {picture} = require('../import/support/imports');
 const {eventually, launchApp, PHONE} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
+const {addDeviceLock} = require('../support/lock');
 const {
   chooseZip,
   exportLibrary,
@@ -132,19 +133,7 @@ test('each bad zip is refused by its cause, and the library stays', async () => 
 });
 
 test('a library that was locked comes back locked, and then both calls authenticate', async () => {
-  const session = await app.context.newCDPSession(app.page);
-  await session.send('WebAuthn.enable');
-  const {authenticatorId} = await session.send(
-    'WebAuthn.addVirtualAuthenticator',
-    {
-      options: {
-        protocol: 'ctap2',
-        transport: 'internal',
-        hasUserVerification: true,
-        isUserVerified: true,
-      },
-    },
-  );
+  const deviceLock = await addDeviceLock(app);
   await restoreInSettings(lockedFixture());
   await expectTiles(FIXTURE_TILES);
   const zip = await exportLibrary(app);
@@ -153,10 +142,7 @@ test('a library that was locked comes back locked, and then both calls authentic
     'secret.png',
   );
 
-  await session.send('WebAuthn.setUserVerified', {
-    authenticatorId,
-    isUserVerified: false,
-  });
+  await deviceLock.recognises(false);
   const refused = app.page.getByText('Not confirmed, so nothing has changed.');
   await app.button('Export library').click();
   await refused.waitFor();

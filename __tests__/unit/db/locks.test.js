@@ -15,6 +15,7 @@ const NOT_A_READ =
 const OTHERS =
   `boundsOf extentOf foldName newId onChange openLibrary overlaps packBoxes
   referenceItems startingSize storedPathsOf stripAccents
+  adoptSnapshot eraseDatabase eraseScratchDatabase snapshotForExport
   findUnusedPictureKeys listBoardIdsWithout strayFilesAmong
   listAllLinksForRelinking listAllUnreadForIndexing listExpiredTrash listStrayFiles`.split(
     /\s+/,
