@@ -51,5 +51,6 @@ export const loadBoard = (id) => async (dispatch) => {
     await seen;
     items = await listBoardItems(id);
   }
-  dispatch(loaded({id, items}));
+  // Frozen, so that Immer does not walk the points of every stroke.
+  dispatch(loaded({id, items: items.map(Object.freeze)}));
 };

@@ -74,6 +74,9 @@ test.each([
   const far = {x: 3000, y: 0};
   await open([line(ORIGIN, RED, 1), {...line(far, BLUE, 2), strokeWidth: 400}]);
   await expectColour(ORIGIN, RED);
+  // A slow device, which paints only a few cells a frame.
+  let now = performance.now();
+  jest.spyOn(performance, 'now').mockImplementation(() => ++now);
   stage.update({camera, moving: true});
   await expectColour(far, BLUE);
 });

@@ -33,7 +33,7 @@ export function createSettledLayer(stage, source, show) {
     const picture = recordCells(stage, cells, whole ? null : source.ground);
     show(picture);
     shown?.picture.dispose();
-    shown = {camera, size, area, picture};
+    shown = {camera, size, area, picture, whole};
     placedFor = camera;
     changedAt = null;
     sharp.trim(area);
@@ -77,7 +77,8 @@ export function createSettledLayer(stage, source, show) {
     if (sharp.work(wanted, deadline) || (!moving && shown?.camera !== camera))
       changedAt ??= performance.now();
     const ready = !sharp.isPending(wanted);
-    const needsBackdrop = !follows && !source.fitsIn(shown.area);
+    const needsBackdrop =
+      !follows && !(shown.whole && source.fitsIn(shown.area));
     const more =
       ready &&
       (!moving || needsBackdrop) &&
