@@ -3,7 +3,7 @@ import {Portal, useTheme} from 'react-native-paper';
 
 import Fade from './Fade';
 import {useLayer} from './layers';
-import {SHADOW} from './theme';
+import {SHADOW, STOPS_GESTURES} from './theme';
 import {useFocusTrap} from './use-focus-trap';
 
 // Compiled, because the browser honours 'box-none' in no other style.
@@ -40,7 +40,7 @@ export default function Overlay({
             onPress={onClose}
             style={[
               StyleSheet.absoluteFill,
-              dim && {backgroundColor: colors.backdrop},
+              dim ? {backgroundColor: colors.backdrop} : STOPS_GESTURES,
             ]}
           />
         )}

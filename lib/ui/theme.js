@@ -10,6 +10,9 @@ export const FADE_MS = 300;
 export const WIDE = 700;
 export const MONOSPACE = Platform.select({ios: 'Menlo', default: 'monospace'});
 export const SHADOW = {boxShadow: '0 2px 4px rgba(0, 0, 0, 0.25)'};
+// On Android, gestures pass through a view that draws nothing, to the canvas or
+// the picture under it. A radius counts as drawing, and a clear colour does not.
+export const STOPS_GESTURES = {borderRadius: 1};
 
 // What is made on a board keeps its colours in both themes.
 export const NOTE_PAPERS = [

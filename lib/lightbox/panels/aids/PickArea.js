@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {lazySkia, PictureView} from '../../../picture';
+import {STOPS_GESTURES} from '../../../ui/theme';
 import {ARROWS, useDrag} from '../../../ui/use-drag';
 import {clamp, toPicture} from '../../stage/geometry';
 
@@ -10,7 +11,12 @@ const Loupe = lazySkia(() => import('./Loupe'));
 
 const KEY_STEP = 4;
 const styles = StyleSheet.create({
-  area: {...StyleSheet.absoluteFill, touchAction: 'none', userSelect: 'none'},
+  area: {
+    ...StyleSheet.absoluteFill,
+    ...STOPS_GESTURES,
+    touchAction: 'none',
+    userSelect: 'none',
+  },
   passive: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
 });
 
