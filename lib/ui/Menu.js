@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -17,6 +18,7 @@ const styles = {
 export default function Menu({label, children, ...button}) {
   const {colors} = useTheme();
   const screen = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const anchorRef = useRef(null);
   const [anchor, setAnchor] = useState(null);
   const open = () =>
@@ -26,9 +28,10 @@ export default function Menu({label, children, ...button}) {
   const close = () => setAnchor(null);
   const placement = () => [
     {
-      paddingVertical: MARGIN,
+      paddingTop: insets.top + MARGIN,
+      paddingBottom: insets.bottom + MARGIN,
       paddingLeft: Math.max(
-        MARGIN,
+        insets.left + MARGIN,
         Math.min(anchor.right, screen.width - MARGIN) - WIDTH,
       ),
     },

@@ -14,7 +14,6 @@ const styles = {
     justifyContent: 'flex-end',
     alignItems: 'flex-end',
     padding: 12,
-    paddingBottom: TAB_BAR_HEIGHT + 12,
   },
   sheet: {borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS},
   card: {width: '100%', maxWidth: 420, borderRadius: RADIUS},
@@ -46,7 +45,11 @@ export default function Sheet({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const floating = useWide() || dialog;
-  const place = modal ? styles.centre : styles.corner;
+  const aboveTabs = {
+    marginBottom: TAB_BAR_HEIGHT + insets.bottom,
+    marginRight: insets.right,
+  };
+  const place = modal ? styles.centre : [styles.corner, aboveTabs];
   return (
     <Overlay
       label={title}
