@@ -75,6 +75,13 @@ test('the page lies where the WebView may read it, and goes nowhere', async () =
   expect(mayLoad('https://example.invalid/engine.html')).toBe(false);
 });
 
+test('the page may play a clip unseen, to take a frame from it', async () => {
+  expect((await nextPage()).view.props).toMatchObject({
+    mediaPlaybackRequiresUserAction: false,
+    allowsInlineMediaPlayback: true,
+  });
+});
+
 test('a job waits for the page, and its name stays text', async () => {
   const name = `"'); </script> 手.png`;
   const job = ImageDecoder.inspect('originals/a', {name});

@@ -42,6 +42,9 @@ export default function PageView({name, link, title, ground, onFailure}) {
         scrollEnabled={false}
         overScrollMode="never"
         setBuiltInZoomControls={false}
+        // Or a video element waits for a tap, and an iPhone plays it full screen.
+        mediaPlaybackRequiresUserAction={false}
+        allowsInlineMediaPlayback
         originWhitelist={ANY_ORIGIN}
         onShouldStartLoadWithRequest={({url}) =>
           url.startsWith('file://') && url.endsWith(`/${name}`)
