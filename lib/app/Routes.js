@@ -21,15 +21,18 @@ const OVER = {
   contentStyle: {backgroundColor: 'transparent'},
 };
 
+// From iOS 26, a drag to the right anywhere would swipe the screen away.
+const OWNS_DRAGS = {gestureEnabled: false};
+
 const ROUTES = [
   {name: 'Tabs', component: Tabs},
-  {name: 'Board', component: BoardScreen},
-  {name: 'Capture', component: CaptureScreen},
+  {name: 'Board', component: BoardScreen, options: OWNS_DRAGS},
+  {name: 'Capture', component: CaptureScreen, options: OWNS_DRAGS},
   {name: 'Duplicates', component: DuplicatesScreen},
-  {name: 'Lightbox', component: LightboxScreen, over: true},
-  {name: 'Editor', component: EditorScreen, over: true},
-  {name: 'Session', component: SessionScreen, over: true},
-  {name: 'Import', component: ImportMenu, over: true},
+  {name: 'Lightbox', component: LightboxScreen, options: OVER},
+  {name: 'Editor', component: EditorScreen, options: OVER},
+  {name: 'Session', component: SessionScreen, options: OVER},
+  {name: 'Import', component: ImportMenu, options: OVER},
 ];
 
 // Any screen over the tabs has the processor to itself.
@@ -47,12 +50,12 @@ export default function Routes({initialState, onStateChange}) {
       <Stack.Navigator
         layout={withIndexing}
         screenOptions={{headerShown: false}}>
-        {ROUTES.map(({name, component, over}) => (
+        {ROUTES.map(({name, component, options}) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
-            options={over && OVER}
+            options={options}
           />
         ))}
       </Stack.Navigator>

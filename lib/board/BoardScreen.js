@@ -25,8 +25,6 @@ export default function BoardScreen({navigation, route}) {
   const {stage, loaded, error} = useStage(id);
   const goBack = () => navigation.goBack();
   useLayer(goBack, {modal: false, escape: false, keys: shortcutsOf(stage)});
-  // On an iPhone, a pan to the right would otherwise swipe the screen away.
-  useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation]);
 
   useEffect(() => {
     const view = {scope: {kind: 'board', id}};

@@ -53,6 +53,7 @@ export default function WebPage({
       originWhitelist={EVERY_ORIGIN}
       setSupportMultipleWindows={false}
       allowsBackForwardNavigationGestures
+      allowsInlineMediaPlayback
       onShouldStartLoadWithRequest={({url}) =>
         isWebAddress(url) || url === 'about:blank'
       }
