@@ -7,7 +7,7 @@ export const startBackgroundWork = ({title, description}) =>
     taskName: 'BackgroundWork',
     taskTitle: title,
     taskDesc: description,
-    taskIcon: {name: 'ic_launcher', type: 'mipmap'},
+    taskIcon: {name: 'ic_notification', type: 'drawable'},
     foregroundServiceType: ['dataSync'],
   });
 

@@ -32,9 +32,14 @@ export async function scheduleReminders(reminders, channelName) {
     id: 'routines',
     name: channelName,
   });
+  const android = {
+    channelId,
+    smallIcon: 'ic_notification',
+    pressAction: {id: 'default'},
+  };
   for (const {at, ...notification} of reminders) {
     await notifee.createTriggerNotification(
-      {...notification, android: {channelId, pressAction: {id: 'default'}}},
+      {...notification, android},
       {
         type: TriggerType.TIMESTAMP,
         timestamp: at,
