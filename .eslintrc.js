@@ -45,7 +45,10 @@ const colourLiterals = [
 }));
 
 const missingInHermes = [
-  'MemberExpression[property.name=/^(toSorted|groupBy)$/]',
+  'MemberExpression[property.name=/^(toSorted|groupBy|throwIfAborted)$/]',
+  "MemberExpression[object.name='AbortSignal']",
+  "MemberExpression[object.name='signal'][property.name='reason']",
+  "MemberExpression[object.name='Intl']:not([property.name=/^(Collator|DateTimeFormat|NumberFormat)$/])",
   'Identifier[name=/^(WebAssembly|TextDecoder|structuredClone|crypto)$/]',
 ].map((selector) => ({
   selector,
