@@ -1,6 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 
-/** On a phone, `aria-modal` on the view already keeps a screen reader inside. */
+/** A phone has no Tab key to hold. `aria-modal` holds VoiceOver, but not TalkBack. */
 export const holdFocus = () => () => {};
 
 export const moveFocusTo = (view) =>
