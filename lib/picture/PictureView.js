@@ -2,6 +2,7 @@ import {memo, useEffect, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
+import {defaultSourceOf} from '../platform/default-source';
 import {hasAids} from './aids';
 import {backingColors} from './backings';
 import CameraView from './CameraView';
@@ -18,8 +19,7 @@ const Layer = memo(({url, testID, onLoaded}) => {
     <Image
       testID={testID}
       source={source}
-      // Without it the browser draws nothing in the first frame.
-      defaultSource={source}
+      defaultSource={defaultSourceOf(source)}
       onLoad={onLoaded && (() => onLoaded(url))}
       resizeMode="stretch"
       fadeDuration={0}
