@@ -1,12 +1,16 @@
+import {CachesDirectoryPath, device} from '@dr.pogodin/react-native-fs';
+
 import * as db from '../../lib/db';
 import {exec} from '../../lib/db/connection';
 import {
   importFiles,
   purgeExpiredTrash,
   purgeReferences,
+  sweepStrayFiles,
 } from '../../lib/intake';
-import {thumbnailPath, tilePath} from '../../lib/media';
+import {EXPORT_FOLDER, thumbnailPath, tilePath} from '../../lib/media';
 import {writeBytes} from '../../lib/platform/files';
+import {shareFile} from '../../lib/platform/share';
 import {fileOf, resetPhone, storedFiles, textAt} from '../support/intake';
 import {namesIn} from '../support/library';
 
@@ -44,6 +48,26 @@ test('purging one of two identical imports leaves the other its bytes and pictur
     [],
     [],
   ]);
+});
+
+test('a purge leaves no exported or shared copy', async () => {
+  const [{id}] = await trashed(fileOf('a.jpg'));
+  const path = `${EXPORT_FOLDER}/${id}.jpg`;
+  await writeBytes(path, Buffer.from('copy'));
+  await shareFile({path, name: 'a-copy.jpg', mimeType: 'image/jpeg'});
+  expect(device.filesIn(CachesDirectoryPath)).toHaveLength(1);
+
+  await purgeReferences([id]);
+  expect([storedFiles(), device.filesIn(CachesDirectoryPath)]).toEqual([
+    [],
+    [],
+  ]);
+});
+
+test('exports do not pile up from one start to the next', async () => {
+  await writeBytes(`${EXPORT_FOLDER}/board.png`, Buffer.from('copy'));
+  await sweepStrayFiles();
+  expect(storedFiles()).toEqual([]);
 });
 
 test('what was restored meanwhile is not purged', async () => {

@@ -29,3 +29,23 @@ test('a namesake in an unrelated folder is not taken, nor the model itself', () 
   ).toBeUndefined();
   expect(found('a.obj', [])).toBeUndefined();
 });
+
+test('models that use the same names look only at their own files', () => {
+  let looks = 0;
+  const fileIn = (folder, name) => ({
+    name,
+    get folders() {
+      looks += 1;
+      return ['models', folder];
+    },
+  });
+  const pairs = Array.from({length: 500}, (_, number) =>
+    ['scene.gltf', 'scene.bin'].map((name) => fileIn(String(number), name)),
+  );
+  const find = createSideFileFinder(pairs.flat());
+
+  expect(pairs.every(([model, bin]) => find('scene.bin', model) === bin)).toBe(
+    true,
+  );
+  expect(looks).toBeLessThan(10 * pairs.length);
+});

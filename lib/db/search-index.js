@@ -1,7 +1,22 @@
+import {createRecentCache} from '../platform/recent-cache';
 import {IN_LIST} from './ids';
 import {indexColumns} from './search-words';
 
 const BATCH = 500;
+
+// A note is saved at each key, and the text of its file can be a whole book.
+const recall = createRecentCache(1);
+
+function entryOf({seq, fileName, tags, note, extractedText}) {
+  const own = indexColumns([fileName, tags, note].join(' '));
+  if (!extractedText) return {seq, ...own};
+  const read = recall(extractedText, () => indexColumns(extractedText));
+  return {
+    seq,
+    words: `${own.words} ${read.words}`,
+    variants: `${own.variants} ${read.variants}`,
+  };
+}
 
 /** Rebuilds what these references are found by, in the change that altered it. */
 export async function reindex(tx, ids) {
@@ -15,15 +30,11 @@ export async function reindex(tx, ids) {
       WHERE r.id ${IN_LIST} ORDER BY r.seq`,
       [JSON.stringify(ids.slice(start, start + BATCH))],
     );
-    const entries = rows.map(({seq, fileName, tags, note, extractedText}) => ({
-      seq,
-      ...indexColumns([fileName, tags, note, extractedText].join(' ')),
-    }));
     await tx.exec(
       `INSERT OR REPLACE INTO search_index (rowid, words, variants)
       SELECT value ->> 'seq', value ->> 'words', value ->> 'variants'
       FROM json_each(?)`,
-      [JSON.stringify(entries)],
+      [JSON.stringify(rows.map(entryOf))],
     );
   }
 }

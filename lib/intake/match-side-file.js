@@ -1,6 +1,8 @@
 // Finds the picked file that a model means. Models name their side files as
 // they lay on the author's computer, and a picker gives no folders at all.
 
+import {groupBy, once} from './collections';
+
 const TEXTURE_FOLDER = /^(tex|textures?|maps|images|materials|sourceimages)$/;
 
 const fold = (text) => text.normalize().toLowerCase();
@@ -50,23 +52,52 @@ function closeness(folders, home, steps) {
   return 1000 * (namedFolders + 1) + 20 * shared - folders.length;
 }
 
+const spot = (relation, folders) => `${relation}:${folders.join('/')}`;
+
+/** Files by the spots that they can be found from, each as its place in `sources`. */
+function bySpot(sources) {
+  const entries = sources.flatMap((source, index) => {
+    const folders = foldersOf(source);
+    const above = folders.flatMap((folder, depth) =>
+      ['under', ...(TEXTURE_FOLDER.test(folder) ? ['textures'] : [])].map(
+        (relation) => spot(relation, folders.slice(0, depth)),
+      ),
+    );
+    return [spot('in', folders), ...above].map((key) => ({key, index}));
+  });
+  return groupBy(entries, ({key}) => key);
+}
+
 /** Gives `find(path, model)`: the source that `path` in that source means. */
 export function createSideFileFinder(sources) {
-  const byName = new Map();
-  sources.forEach((source) => {
-    const key = fold(source.name);
-    if (!byName.has(key)) byName.set(key, []);
-    byName.get(key).push(source);
-  });
+  const byName = groupBy(sources, ({name}) => fold(name));
+  const spotsOf = once((name) => bySpot(byName.get(name) ?? []));
+
+  // Thousands of models can each have a scene.bin, so only those near are scored.
+  function namesakesNear(name, home, steps) {
+    const parent = home.slice(0, -1);
+    const near = [
+      spot('in', resolve(home, steps)),
+      spot('in', home),
+      spot('under', home),
+      spot('in', parent),
+      spot('textures', parent),
+    ].flatMap((key) => spotsOf(name).get(key) ?? []);
+    return near
+      .sort((a, b) => a.index - b.index)
+      .map(({index}) => byName.get(name)[index]);
+  }
 
   function findSpelled(path, model) {
     const parts = partsOf(path);
     const name = parts.pop();
-    const scored = (byName.get(fold(name)) ?? [])
+    const home = foldersOf(model);
+    const steps = parts.map(fold);
+    const scored = namesakesNear(fold(name), home, steps)
       .filter((source) => source !== model && !source.unreadable)
       .map((source) => ({
         source,
-        score: closeness(foldersOf(source), foldersOf(model), parts.map(fold)),
+        score: closeness(foldersOf(source), home, steps),
         sameCase: Number(source.name === name),
       }))
       .filter(({score}) => score > 0);

@@ -5,8 +5,9 @@ import {
   listExpiredTrash,
   storedPathsOf,
 } from '../db';
-import {SHEET_FOLDER} from '../media';
+import {EXPORT_FOLDER, SHEET_FOLDER} from '../media';
 import {namesIn} from '../platform/files';
+import {clearOutbox} from '../platform/share';
 import {
   discardStrayFiles,
   discardUnusedPictures,
@@ -22,11 +23,15 @@ async function sheetFoldersWith(ids) {
 }
 
 /**
- * Deletes references from Trash for good, with their copies and cached pictures.
+ * Deletes references from Trash for good, with their copies, pictures and exports.
  * The rows go first, so a kill leaves only strays, which the next start removes.
  */
 export async function purgeReferences(ids) {
-  const leftovers = [newThumbnailNote(), ...(await sheetFoldersWith(ids))];
+  const leftovers = [
+    newThumbnailNote(),
+    EXPORT_FOLDER,
+    ...(await sheetFoldersWith(ids)),
+  ];
   await expectFiles(leftovers);
   const gone = await deleteTrashed(ids);
   await discardStrayFiles(gone.flatMap(storedPathsOf));
@@ -35,6 +40,8 @@ export async function purgeReferences(ids) {
   );
   await discardUnusedPictures((key) => keys.has(key));
   await discardStrayFiles(leftovers);
+  // The references are gone either way, and the next share clears it too.
+  await clearOutbox().catch(() => {});
 }
 
 export async function purgeExpiredTrash() {

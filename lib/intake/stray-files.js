@@ -9,7 +9,7 @@ import {
   newId,
   strayFilesAmong,
 } from '../db';
-import {PICTURE_FOLDERS, THUMBNAIL_FOLDER} from '../media';
+import {EXPORT_FOLDER, PICTURE_FOLDERS, THUMBNAIL_FOLDER} from '../media';
 import {clearStaging, namesIn, remove} from '../platform/files';
 import {clearPickerCopies} from '../platform/pickers';
 
@@ -66,12 +66,13 @@ async function sweepJournal() {
   await discard(paths);
 }
 
-/** Removes what a killed import left behind. Call once, at start. */
+/** Removes what exports and a killed import left behind. Call once, at start. */
 export async function sweepStrayFiles() {
   sweeping = Promise.allSettled([
     sweepJournal(),
     clearStaging(),
     eraseScratchDatabase(),
+    remove(EXPORT_FOLDER),
     clearPickerCopies(),
   ]);
   await sweeping;

@@ -5,6 +5,8 @@ const PREVIEW_FOLDER = 'cache/previews';
 // A folder for each board, with its smallest pictures packed many to a file.
 export const SHEET_FOLDER = 'cache/board-sheets';
 const TILE_FOLDER = 'cache/tiles';
+// Copies made to be shared, which nothing reads again.
+export const EXPORT_FOLDER = 'cache/exports';
 export const PICTURE_FOLDERS = [THUMBNAIL_FOLDER, PREVIEW_FOLDER, TILE_FOLDER];
 
 export const thumbnailPath = (hash, folder = THUMBNAIL_FOLDER) =>

@@ -1,5 +1,6 @@
 export {ARCHIVED_DATABASE, isOriginalPath} from './archive-layout';
 export {
+  EXPORT_FOLDER,
   previewPath,
   PICTURE_FOLDERS,
   SHEET_FOLDER,

@@ -1,4 +1,4 @@
-import {ImageDecoder} from '../media';
+import {EXPORT_FOLDER, ImageDecoder} from '../media';
 import {remove} from '../platform/files';
 import {loadBaker} from './baker';
 import {displaySize} from './display-size';
@@ -45,7 +45,7 @@ export async function exportPicture(reference) {
   const [extension, mimeType] = isLossless(reference)
     ? ['png', 'image/png']
     : ['jpg', 'image/jpeg'];
-  const path = `cache/exports/${reference.id}.${extension}`;
+  const path = `${EXPORT_FOLDER}/${reference.id}.${extension}`;
   // Exports take turns, since each holds a whole picture in the engine.
   const done = last.then(() => write(reference, path));
   last = done.catch(() => {});

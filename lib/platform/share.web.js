@@ -4,6 +4,9 @@ import {safeFileName} from './safe-file-name';
 // The download has long since started by then.
 const URL_LIFE_MS = 60_000;
 
+/** A download needs no copy. */
+export const clearOutbox = async () => {};
+
 /** Downloads a stored file under `name`. */
 export async function shareFile({path, name, mimeType}) {
   const href = URL.createObjectURL(

@@ -22,13 +22,18 @@ export default function PromptDialog({
   const {t} = useTranslation('ui');
   const text = useRef(initial);
   const [error, setError] = useState(null);
+  // A second press would make a second board.
+  const submitting = useRef(false);
   const submit = async () => {
+    if (submitting.current) return;
+    submitting.current = true;
     try {
       await onSubmit(text.current);
       onClose();
     } catch (failure) {
       setError(explain(failure));
     }
+    submitting.current = false;
   };
   const actions = (
     <>

@@ -1,5 +1,5 @@
 import {mdiClose, mdiPlus, mdiTagOutline} from '@mdi/js';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -25,8 +25,9 @@ const styles = {
 const loose = (name) => foldName(stripAccents(name));
 
 /**
- * Shows and edits the tags that the references in `ids` share. `onDraft` hears
- * the name that is typed but not added yet.
+ * Shows and edits the tags that the references in `ids` share. A name that is
+ * typed but not added yet is added when the field goes, unless `onDraft` takes
+ * charge of it. Give the field a new `key` with other `ids`.
  */
 export default function TagField({ids, onDraft}) {
   const {t} = useTranslation('ui');
@@ -39,6 +40,11 @@ export default function TagField({ids, onDraft}) {
   useEffect(() => {
     onDraft?.(name);
   }, [name, onDraft]);
+  const addDraft = useRef(null);
+  useEffect(() => {
+    addDraft.current = () => name && !onDraft && saving(addTag(ids, name));
+  });
+  useEffect(() => () => addDraft.current(), []);
   const suggestions = known
     .filter(
       (tag) =>

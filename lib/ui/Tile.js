@@ -94,7 +94,8 @@ function Tile({reference, width, height, selected, onPress, onLongPress, ref}) {
   return (
     <View>
       {tile}
-      <MissingBadge reference={reference} />
+      {/* Tiles are reused, and an open Relink must not pass to the next file. */}
+      <MissingBadge key={reference.id} reference={reference} />
     </View>
   );
 }

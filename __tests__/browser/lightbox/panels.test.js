@@ -85,6 +85,20 @@ test('tags are created on the spot, suggested, and removed', async () => {
   await expectTiles(['b.jpg']);
 });
 
+test('a tag that is typed but not entered stays with its own reference', async () => {
+  await open('a.jpg', 'Info');
+  await field('Add tag').fill('paged');
+  await app.button('Next').click();
+  await expectShown('b.jpg');
+  await field('Add tag').fill('closed');
+  await close();
+
+  await app.search('paged');
+  await expectTiles(['a.jpg']);
+  await app.search('closed');
+  await expectTiles(['b.jpg']);
+});
+
 test('Info files a reference in a new folder and in Favourites', async () => {
   await open('b.jpg', 'Info');
   await app.button('Folder: No folder').click();

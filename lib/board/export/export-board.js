@@ -1,4 +1,5 @@
 import {getPlacedReferences} from '../../db';
+import {EXPORT_FOLDER} from '../../media';
 import {loadSkia} from '../../platform/skia';
 
 const PNG = {
@@ -21,7 +22,7 @@ let last = Promise.resolve();
 
 async function write(format, job) {
   const {extension, mimeType, scale, load} = FORMATS[format];
-  const path = `cache/exports/board.${extension}`;
+  const path = `${EXPORT_FOLDER}/board.${extension}`;
   const ids = [...new Set(job.items.flatMap(({refId}) => refId ?? []))];
   const references = await getPlacedReferences(ids);
   const incomplete = new Set();

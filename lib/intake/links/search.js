@@ -1,5 +1,6 @@
 import {isSameFile} from '../../platform/linked-files';
-import {groupBy, hashOf, once} from './survey';
+import {groupBy, once} from '../collections';
+import {hashOf} from './survey';
 
 const bySize = (files) => groupBy(files, ({size}) => size);
 

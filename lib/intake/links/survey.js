@@ -7,6 +7,7 @@ import {
 } from '../../platform/link-uri';
 import {listLinkedFolder, nameOfPlace} from '../../platform/linked-files';
 import {readTree} from '../../platform/read-tree';
+import {once} from '../collections';
 
 // So that a file of the same size as a missing one is not hashed at each check.
 const hashes = new Map();
@@ -20,24 +21,6 @@ export async function hashOf({link, size, modified}) {
     hashes.set(key, hash);
   }
   return hashes.get(key);
-}
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  items.forEach((item) => {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  });
-  return groups;
-}
-
-export function once(make) {
-  const made = new Map();
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key);
-  };
 }
 
 /** One look at the granted places, in which no folder is listed twice. */

@@ -53,14 +53,18 @@ export default function SelectionBar({
 
   const run = async ({name, change, undo}) => {
     const ids = [...selected];
-    if (!change) setDialog({name, ids});
-    else if (await saving(change(ids))) {
-      stop();
-      showToast(
-        t(`done.${name}`, {count: ids.length}),
-        undo && {label: shared('undo'), onPress: () => saving(undo(ids))},
-      );
+    if (!change) {
+      setDialog({name, ids});
+      return;
     }
+    const write = change(ids);
+    if (!(await saving(write))) return;
+    const changed = await write;
+    stop();
+    showToast(
+      t(`done.${name}`, {count: ids.length}),
+      undo && {label: shared('undo'), onPress: () => saving(undo(changed))},
+    );
   };
   return (
     <View

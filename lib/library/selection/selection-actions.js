@@ -11,11 +11,25 @@ import {
   mdiViewGridPlusOutline,
 } from '@mdi/js';
 
-import {restoreReferences, trashReferences, updateReferences} from '../../db';
+import {
+  listReferenceIds,
+  restoreReferences,
+  trashReferences,
+  updateReferences,
+} from '../../db';
 
-const set = (changes) => (ids) => updateReferences(ids, changes);
+const onAll = (write) => (ids) => write(ids).then(() => ids);
+const set = (changes) => onAll((ids) => updateReferences(ids, changes));
 
-// An action with no `change` opens the dialog of its name.
+// In an unlocked library a selection can hold what is hidden already.
+async function hide(ids) {
+  const before = new Set(await listReferenceIds({scope: {kind: 'hidden'}}));
+  await updateReferences(ids, {hidden: true});
+  return ids.filter((id) => !before.has(id));
+}
+
+// An action with no `change` opens the dialog of its name. `change` resolves to
+// the ids that `undo` is given.
 const ACTIONS = {
   tag: {icon: mdiTagOutline},
   move: {icon: mdiFolderMoveOutline},
@@ -28,7 +42,7 @@ const ACTIONS = {
   },
   hide: {
     icon: mdiEyeOffOutline,
-    change: set({hidden: true}),
+    change: hide,
     undo: set({hidden: false}),
   },
   unhide: {
@@ -38,10 +52,14 @@ const ACTIONS = {
   },
   delete: {
     icon: mdiTrashCanOutline,
-    change: trashReferences,
+    change: onAll(trashReferences),
     undo: restoreReferences,
   },
-  restore: {icon: mdiRestore, change: restoreReferences, undo: trashReferences},
+  restore: {
+    icon: mdiRestore,
+    change: onAll(restoreReferences),
+    undo: trashReferences,
+  },
   purge: {icon: mdiDeleteForeverOutline},
 };
 

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {updateReferences} from '../../../db';
+import {createLatestRunner} from '../../../state/latest-runner';
 import {saving} from '../../../ui/failures';
 import TextField from '../../../ui/TextField';
 
@@ -10,6 +11,12 @@ export default function NoteField({reference: {id, note}}) {
   const {t} = useTranslation('lightbox', {keyPrefix: 'info'});
   // By reference, because the stored note lags behind the typing.
   const [typed, setTyped] = useState({});
+  const [writers] = useState(() => new Map());
+  // Keys pressed during a write share the next one.
+  const save = (text) => {
+    if (!writers.has(id)) writers.set(id, createLatestRunner());
+    writers.get(id)(() => saving(updateReferences([id], {note: text})));
+  };
   return (
     <TextField
       // A field of its own, so that the system's Undo brings back no other note.
@@ -20,7 +27,7 @@ export default function NoteField({reference: {id, note}}) {
       value={typed[id] ?? note}
       onChangeText={(text) => {
         setTyped((others) => ({...others, [id]: text}));
-        saving(updateReferences([id], {note: text}));
+        save(text);
       }}
     />
   );
