@@ -22,6 +22,7 @@ const LAYERS = [
   ['db'],
   ['media'],
   ['platform'],
+  ['basics'],
 ];
 
 const zones = LAYERS.flatMap((row, depth) =>

@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {disk} from 'react-native-quick-sqlite';
 
 import * as db from '../../lib/db';
-import {importBytes, importFiles, sweepStrayFiles} from '../../lib/intake';
+import {importFiles, importWritten, sweepStrayFiles} from '../../lib/intake';
 import {ImageDecoder, thumbnailPath} from '../../lib/media';
 import {libraryFolder, writeBytes} from '../../lib/platform/files';
 import {
@@ -221,16 +221,24 @@ test('an import that ends well leaves the next start nothing to check', async ()
   expect(await db.listStrayFiles()).toEqual([]);
 });
 
-test('bytes that the app made become a reference with a parent', async () => {
-  const parentId = await importBytes(fileOf('walk.mov', 'mov a'));
+test('a picture that the app wrote becomes a reference with a parent', async () => {
+  const {
+    added: [parentId],
+  } = await importFiles([fileOf('walk.mov', 'mov a')]);
+  const written = (text) => ({
+    name: 'walk 10',
+    write: (path) => writeBytes(path, Buffer.from(text)),
+  });
 
-  const id = await importBytes(fileOf('walk 10.png', 'png b'), {
+  const id = await importWritten(written('png b'), {parentId, sourceFrame: 10});
+
+  expect(await db.getReference(id)).toMatchObject({
+    fileName: 'walk 10.png',
     parentId,
     sourceFrame: 10,
   });
-
-  expect(await db.getReference(id)).toMatchObject({parentId, sourceFrame: 10});
-  await expect(importBytes(fileOf('x', 'unreadable'))).rejects.toMatchObject({
+  await expect(importWritten(written('unreadable'), {})).rejects.toMatchObject({
     code: 'unreadable',
   });
+  expect(storedFiles()).toHaveLength(2);
 });

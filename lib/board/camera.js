@@ -3,8 +3,8 @@
 import {boundsOf} from '../db';
 import {centreOf, contains, grow} from './geometry';
 
-export const MIN_ZOOM = 0.05;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.05;
+const MAX_ZOOM = 8;
 const MARGIN = 24;
 
 export const clampZoom = (zoom) => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));

@@ -1,7 +1,7 @@
 // A step is {before, after}: the items that one action touched, as they were
 // and as they became. An item on one side only was removed or added.
 
-export const MAX_STEPS = 50;
+const MAX_STEPS = 50;
 
 export function remember(past, step) {
   const last = past.at(-1);

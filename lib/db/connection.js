@@ -1,15 +1,11 @@
+import {createTurns} from '../basics/turns';
 import {openDatabase} from '../platform/sqlite';
 
 let database;
-let queue = Promise.resolve();
 const listeners = new Set();
 
 // Neither driver orders its calls, so everything waits its turn here.
-function enqueue(job) {
-  const result = queue.then(job);
-  queue = result.catch(() => {});
-  return result;
-}
+const enqueue = createTurns();
 
 export const connect = () =>
   enqueue(async () => {

@@ -1,4 +1,4 @@
-import {createRecentCache} from '../platform/recent-cache';
+import {createRecentCache} from '../basics/recent-cache';
 import {IN_LIST} from './ids';
 import {indexColumns} from './search-words';
 

@@ -2,6 +2,7 @@
 // outlasts the menu that starts it.
 import i18next from 'i18next';
 
+import {createObservable} from '../basics/observable';
 import {importFiles, withoutSystemFiles} from '../intake';
 import {forgetOnLock} from '../state/lock';
 import {recordImport} from '../state/reporting';
@@ -9,11 +10,9 @@ import {recordImport} from '../state/reporting';
 // The sheet shares its thread with the grid, so it is not drawn for each file.
 const REDRAW_MS = 200;
 
-const listeners = new Set();
-const startListeners = new Set();
+const shown = createObservable({snapshot: null, counts: null});
+const starts = createObservable(0);
 let session = null;
-let snapshot = null;
-let counts = null;
 let redraw = null;
 
 const countsOf = ({done, total, startedAt}) => ({
@@ -25,8 +24,8 @@ const countsOf = ({done, total, startedAt}) => ({
 function publish() {
   clearTimeout(redraw);
   redraw = null;
-  counts = session ? countsOf(session) : counts;
-  snapshot = session && {
+  const counts = session ? countsOf(session) : shown.get().counts;
+  const snapshot = session && {
     running: session.batches.length > 0,
     cancelled: session.controller.signal.aborted,
     ...counts,
@@ -39,18 +38,18 @@ function publish() {
       : session.skipped,
     skippedCount: session.skipped.length,
   };
-  listeners.forEach((listener) => listener());
+  shown.set({snapshot, counts});
 }
 
 // Mostly only the counts have changed, and then only the bar is drawn again.
 function tick() {
+  const {snapshot} = shown.get();
   if (session.skipped.length !== snapshot.skippedCount) {
     publish();
     return;
   }
   redraw = null;
-  counts = countsOf(session);
-  listeners.forEach((listener) => listener());
+  shown.set({snapshot, counts: countsOf(session)});
 }
 
 function onProgress({skipped}) {
@@ -97,7 +96,7 @@ export function startImport(sources, folderId) {
     session.batches.push({sources, folderId, signal, resolve});
   });
   publish();
-  startListeners.forEach((listener) => listener());
+  starts.set(starts.get() + 1);
   if (!joining) runBatches();
   return finished;
 }
@@ -119,16 +118,10 @@ forgetOnLock(() => {
   dismissImport();
 });
 
-export const getImport = () => snapshot;
+export const getImport = () => shown.get().snapshot;
 
-export const getImportCounts = () => counts;
+export const getImportCounts = () => shown.get().counts;
 
-export function subscribeToImport(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const subscribeToImport = shown.subscribe;
 
-export function onImportStart(listener) {
-  startListeners.add(listener);
-  return () => startListeners.delete(listener);
-}
+export const onImportStart = starts.subscribe;

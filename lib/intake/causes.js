@@ -1,14 +1,16 @@
 import {isStorageFull} from '../platform/files';
 
+/** Of a file's write or of the database's, whose text for SQLITE_FULL this is. */
+export const isDiskFull = (error) =>
+  isStorageFull(error) || /disk is full/.test(error.message);
+
 /** Why a file is skipped: `{code, details}`. */
 export function causeOf(error, otherwise) {
   if (error.name === 'MediaError') {
     return {code: error.code, details: error.details};
   }
-  // The second is SQLite's text for SQLITE_FULL.
-  const full = isStorageFull(error) || /disk is full/.test(error.message);
   return {
-    code: full ? 'storage-full' : otherwise,
+    code: isDiskFull(error) ? 'storage-full' : otherwise,
     details: {reason: error.message},
   };
 }

@@ -5,7 +5,7 @@ import {
   forgetStrayFiles,
   storedPathsOf,
 } from '../db';
-import {ImageDecoder, MediaError} from '../media';
+import {ImageDecoder} from '../media';
 import {releaseSource} from '../platform/files';
 import {causeOf, mayPass} from './causes';
 import {createSideFileFinder} from './match-side-file';
@@ -138,19 +138,3 @@ async function runImport(sources, {folderId, fields, signal, onProgress} = {}) {
  */
 export const importFiles = (sources, options) =>
   whileImporting(() => runImport(sources, options));
-
-/**
- * Adds one file that the app made or fetched, such as a saved frame. Resolves
- * to its id, or rejects with a MediaError.
- */
-export async function importBytes(
-  {name, bytes},
-  {folderId, parentId, sourceFrame} = {},
-) {
-  const {added, skipped} = await importFiles(
-    [{name, size: bytes.length, bytes}],
-    {folderId, fields: {parentId, sourceFrame}},
-  );
-  if (added.length > 0) return added[0];
-  throw new MediaError(skipped[0]?.code ?? 'unsupported', skipped[0]?.details);
-}

@@ -1,6 +1,7 @@
 // Native code leaves each shared file as a folder `<time>-<index>` that holds
 // `name` and `data`, and ends in `.part` until it is whole. "Open in" on iOS
 // leaves plain files. Neither goes before its row is saved.
+import {createTurns} from '../basics/turns';
 import {
   entriesIn,
   inboxFolders,
@@ -55,13 +56,13 @@ async function describe(entry, unnamedAs) {
  */
 export function watchInbox(take, unnamedAs, inWork = new Set()) {
   const postponed = new Set();
-  let turn = Promise.resolve();
+  const takeTurn = createTurns();
   let timer;
   let stopped = false;
 
   // In turn, so that a listing never holds an entry that has left since.
   function inTurn(job) {
-    turn = turn.then(job).catch(() => {});
+    takeTurn(job).catch(() => {});
   }
 
   async function hand(entries, sources) {

@@ -1,5 +1,5 @@
 export * from './backup';
-export {importBytes, importFiles} from './import-files';
+export {importFiles} from './import-files';
 export {importWritten} from './import-written';
 export {watchInbox} from './inbox';
 export * from './links';

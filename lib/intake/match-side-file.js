@@ -1,7 +1,7 @@
 // Finds the picked file that a model means. Models name their side files as
 // they lay on the author's computer, and a picker gives no folders at all.
 
-import {groupBy, once} from './collections';
+import {groupBy, once} from '../basics/collections';
 
 const TEXTURE_FOLDER = /^(tex|textures?|maps|images|materials|sourceimages)$/;
 

@@ -1,17 +1,12 @@
-const listeners = new Set();
-let running = 0;
+import {createObservable} from '../basics/observable';
 
-function count(change) {
-  running += change;
-  listeners.forEach((listener) => listener());
-}
+const running = createObservable(0);
 
-export const isImporting = () => running > 0;
+const count = (change) => running.set(running.get() + change);
 
-export function subscribeToImporting(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const isImporting = () => running.get() > 0;
+
+export const subscribeToImporting = running.subscribe;
 
 /** Runs an import, so that background work knows to keep out of its way. */
 export function whileImporting(work) {

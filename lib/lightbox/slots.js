@@ -3,34 +3,21 @@
 import {useLayoutEffect, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 
+import {createObservable} from '../basics/observable';
 import {useLightbox} from './context';
 
-export function createSlot() {
-  let content = null;
-  const listeners = new Set();
-  return {
-    read: () => content,
-    fill(next) {
-      content = next;
-      listeners.forEach((listener) => listener());
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
+export const createSlot = () => createObservable(null);
 
 export function useSlot(name) {
   const slot = useLightbox().slots[name];
-  return useSyncExternalStore(slot.subscribe, slot.read);
+  return useSyncExternalStore(slot.subscribe, slot.get);
 }
 
 function useFill(name, content) {
   const slot = useLightbox().slots[name];
   useLayoutEffect(() => {
-    slot.fill(content);
-    return () => slot.fill(null);
+    slot.set(content);
+    return () => slot.set(null);
   }, [slot, content]);
 }
 

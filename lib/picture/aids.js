@@ -6,4 +6,10 @@ export const NO_AIDS = {
   mirror: false,
 };
 
+/** The range of the aids that are numbers, and where each starts. */
+export const AID_AMOUNTS = {
+  posterize: {min: 2, max: 8, first: 4},
+  grid: {min: 2, max: 12, first: 3},
+};
+
 export const hasAids = (aids) => Object.values(aids ?? NO_AIDS).some(Boolean);

@@ -1,12 +1,9 @@
+import {createTurns} from '../basics/turns';
 import {loadSkia} from '../platform/skia';
 
-let last = Promise.resolve();
+const inTurn = createTurns();
 
 export const loadBaker = () => loadSkia().then(() => import('./skia/bake'));
 
 /** Runs `job` with skia/bake.js. Jobs take turns, which keeps memory low. */
-export function withBaker(job) {
-  const done = last.then(loadBaker).then(job);
-  last = done.catch(() => {});
-  return done;
-}
+export const withBaker = (job) => inTurn(() => loadBaker().then(job));

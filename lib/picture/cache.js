@@ -29,7 +29,7 @@ async function ensure(path, make, signal) {
 }
 
 /** As `ensurePicture`, but without the reference's edits. */
-export const ensureOriginal = (reference, size, signal) =>
+const ensureOriginal = (reference, size, signal) =>
   ensure(
     originalPath(reference, size),
     (path, stop) => decode(reference, size, path, stop),

@@ -1,3 +1,4 @@
+import {createTurns} from '../basics/turns';
 import {EXPORT_FOLDER, ImageDecoder} from '../media';
 import {remove} from '../platform/files';
 import {loadBaker} from './baker';
@@ -6,7 +7,7 @@ import {isLossless} from './encoding';
 import {isEdited} from './recipe';
 import {writeInParts} from './write-in-parts';
 
-let last = Promise.resolve();
+const inTurn = createTurns();
 
 function nameOf(reference, extension) {
   const stem = reference.fileName.replace(/\.[a-z0-9]{2,5}$/i, '');
@@ -47,8 +48,6 @@ export async function exportPicture(reference) {
     : ['jpg', 'image/jpeg'];
   const path = `${EXPORT_FOLDER}/${reference.id}.${extension}`;
   // Exports take turns, since each holds a whole picture in the engine.
-  const done = last.then(() => write(reference, path));
-  last = done.catch(() => {});
-  await done.catch(explain);
+  await inTurn(() => write(reference, path)).catch(explain);
   return {path, name: nameOf(reference, extension), mimeType};
 }

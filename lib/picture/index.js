@@ -1,9 +1,10 @@
-export {hasAids, NO_AIDS} from './aids';
+export {AID_AMOUNTS, hasAids, NO_AIDS} from './aids';
 export {ensurePicture} from './cache';
 export {clearPictureCache, pictureCacheSize} from './clear-cache';
 export {default as CameraView} from './CameraView';
 export {aspectOf, displaySize} from './display-size';
 export {exportPicture} from './export-picture';
+export {fitInside, FITTED} from './fit';
 export {lazySkia} from './lazy-skia';
 export {hasTiles} from './pieces';
 export {default as PictureView} from './PictureView';

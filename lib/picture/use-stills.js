@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 
-import {createLatestRunner} from '../state/latest-runner';
+import {createLatestRunner} from '../basics/latest-runner';
 import {openStills} from './stills';
 
 /**

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {strFromU8, strToU8} from 'fflate';
 
+import {createTurns} from '../basics/turns';
 import {isLink} from './link-uri';
 import {createLoans} from './loans';
 
@@ -11,7 +12,7 @@ export const libraryFolder = `${fs.DocumentDirectoryPath}/library`;
 const STAGING = 'staging';
 const thisRun = `${Date.now()}-`;
 let stagedCount = 0;
-let lastRename = Promise.resolve();
+const inTurn = createTurns();
 
 const absolute = (path) => `${libraryFolder}/${path}`;
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/') + 1);
@@ -36,13 +37,11 @@ export async function remove(path) {
 
 // iOS won't rename over a file, so renames take turns to clear the way.
 export function move(from, to) {
-  const renamed = lastRename.then(async () => {
+  return inTurn(async () => {
     await fs.mkdir(absolute(parentOf(to)));
     if (await exists(to)) await remove(to);
     await fs.moveFile(absolute(from), absolute(to));
   });
-  lastRename = renamed.catch(() => {});
-  return renamed;
 }
 
 /** A path for a passing file or folder. What is left there goes at the next start. */
@@ -97,7 +96,7 @@ export const readablePath = async (path) =>
 export const endLoan = loans.end;
 
 /** Phone only. Android throws when asked to read from the end of a file. */
-export async function readBase64(path, start = 0, end = Infinity) {
+async function readBase64(path, start = 0, end = Infinity) {
   const file = await readablePath(path);
   const {size} = await fs.stat(file);
   const length = Math.min(end, size) - start;

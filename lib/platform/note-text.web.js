@@ -8,7 +8,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import {lineFont, linePatches} from './line-patches';
-import {createRecentCache} from './recent-cache';
+import {createRecentCache} from '../basics/recent-cache';
 
 // A recorded picture keeps its own hold on an image that is disposed here.
 const recall = createRecentCache(24 * 2 ** 20, {

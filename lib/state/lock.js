@@ -2,28 +2,18 @@
 // app shows no screen, and forgets what it has read.
 import {useSyncExternalStore} from 'react';
 
+import {createObservable} from '../basics/observable';
 import {setLockState} from '../db';
-import {emptyRecentCaches} from '../platform/recent-cache';
+import {emptyRecentCaches} from '../basics/recent-cache';
 
-let state = 'off';
-const listeners = new Set();
+const state = createObservable('off');
 // The recent caches hold the words of boards' notes.
 const forgetters = new Set([emptyRecentCaches]);
 
-function enter(next) {
-  state = next;
-  listeners.forEach((listener) => listener());
-}
-
-export const getLockState = () => state;
-
-export function subscribeToLock(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const getLockState = state.get;
 
 export const useLockState = () =>
-  useSyncExternalStore(subscribeToLock, getLockState);
+  useSyncExternalStore(state.subscribe, state.get);
 
 /** Whatever keeps library data outside React registers how to drop it. */
 export function forgetOnLock(forget) {
@@ -31,19 +21,19 @@ export function forgetOnLock(forget) {
 }
 
 /** Takes the screens down. The app's LockGate then calls `finishLocking`. */
-export const lockNow = () => enter('locking');
+export const lockNow = () => state.set('locking');
 
 /** `prepare` runs on the locked library, before the screens come back. */
 export async function finishLocking(prepare) {
   await setLockState('locked');
   forgetters.forEach((forget) => forget());
   await prepare();
-  enter('locked');
+  state.set('locked');
 }
 
 /** Goes to 'unlocked' or 'off'. The caller has authenticated the user. */
 export async function liftLock(next) {
   // First, so that leaving the app during the write locks it again.
-  enter(next);
+  state.set(next);
   await setLockState(next);
 }

@@ -1,18 +1,17 @@
 import {useSyncExternalStore} from 'react';
 import {useSelector} from 'react-redux';
 
+import {createObservable} from '../basics/observable';
 import {countUnreadFiles} from '../db';
 import {isPowered, onPowerChange} from '../platform/power';
 import {onResume} from '../platform/resume';
 import {useQuery} from './use-query';
 
-const listeners = new Set();
-let powered = true;
+const powered = createObservable(true);
 let watching = false;
 
 async function readPower() {
-  powered = await isPowered().catch(() => powered);
-  listeners.forEach((listener) => listener());
+  powered.set(await isPowered().catch(powered.get));
 }
 
 function subscribeToPower(listener) {
@@ -23,14 +22,13 @@ function subscribeToPower(listener) {
     onResume(readPower);
     readPower();
   }
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  return powered.subscribe(listener);
 }
 
 /** Whether indexing is held until power is connected. */
 export function useAwaitsCharger() {
   const onlyCharging = useSelector(({settings}) => settings.indexOnlyCharging);
-  return !useSyncExternalStore(subscribeToPower, () => powered) && onlyCharging;
+  return !useSyncExternalStore(subscribeToPower, powered.get) && onlyCharging;
 }
 
 /** `{waiting, failed}` once they are counted, up to `limit` files in all. */

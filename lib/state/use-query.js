@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 
 import {CONCEALMENT, onChange} from '../db';
-import {createLatestRunner} from './latest-runner';
+import {createLatestRunner} from '../basics/latest-runner';
 
 const SLOW_MS = 250;
 

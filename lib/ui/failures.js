@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import {LibraryError, MAX_NAME_LENGTH} from '../db';
-import {isStorageFull} from '../platform/files';
+import {isDiskFull} from '../intake/causes';
 import {showToast} from './toasts';
 
 /** Says why a change was not saved. */
@@ -9,7 +9,7 @@ export function explainFailure(error) {
   if (error instanceof LibraryError) {
     return i18next.t(`ui:failure.${error.code}`, {limit: MAX_NAME_LENGTH});
   }
-  const full = isStorageFull(error) || /disk is full/.test(error.message);
+  const full = isDiskFull(error);
   return i18next.t(full ? 'ui:failure.storage-full' : 'ui:failure.not-saved');
 }
 

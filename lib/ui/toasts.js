@@ -2,18 +2,15 @@
 // the app raises while a dark scope is open is dark too.
 import {useEffect, useId, useSyncExternalStore} from 'react';
 
-let state = {toast: null, hosts: [], raise: 0};
-const listeners = new Set();
+import {createObservable} from '../basics/observable';
 
-function update(changes) {
-  state = {...state, ...changes};
-  listeners.forEach((listener) => listener());
-}
+const {get, set, subscribe} = createObservable({
+  toast: null,
+  hosts: [],
+  raise: 0,
+});
 
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const update = (changes) => set({...get(), ...changes});
 
 /** `action`, such as Undo, is `{label, onPress}`. */
 export const showToast = (message, action) =>
@@ -25,16 +22,16 @@ export const hideToast = () => update({toast: null});
 export const raiseToasts = (raise) => update({raise});
 
 export const useToastRaise = () =>
-  useSyncExternalStore(subscribe, () => state.raise);
+  useSyncExternalStore(subscribe, () => get().raise);
 
 /** Makes the caller a host. Returns the toast when it is this host's to show. */
 export function useHostedToast() {
   const id = useId();
   useEffect(() => {
-    update({hosts: [...state.hosts, id]});
-    return () => update({hosts: state.hosts.filter((host) => host !== id)});
+    update({hosts: [...get().hosts, id]});
+    return () => update({hosts: get().hosts.filter((host) => host !== id)});
   }, [id]);
   return useSyncExternalStore(subscribe, () =>
-    state.hosts.at(-1) === id ? state.toast : null,
+    get().hosts.at(-1) === id ? get().toast : null,
   );
 }

@@ -1,20 +1,14 @@
 import {useEffect, useSyncExternalStore} from 'react';
 
+import {createObservable} from '../basics/observable';
 import {askForReminders, remindersAllowed} from '../platform/reminders';
 import {onResume} from '../platform/resume';
 
-let allowed;
-const listeners = new Set();
+const allowed = createObservable(undefined);
 
 function publish(answer) {
-  allowed = answer;
-  listeners.forEach((listener) => listener());
+  allowed.set(answer);
   return answer;
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
 }
 
 export const requestReminders = () => askForReminders().then(publish);
@@ -27,5 +21,5 @@ export function useReminderPermission() {
     // The user may have changed it in the system's settings.
     return onResume(read);
   }, []);
-  return useSyncExternalStore(subscribe, () => allowed);
+  return useSyncExternalStore(allowed.subscribe, allowed.get);
 }

@@ -18,6 +18,7 @@ const {
   obj,
   PYRAMIDS,
 } = require('../support/models');
+const {removeStored} = require('../support/storage');
 const {
   dragOver,
   file,
@@ -68,11 +69,7 @@ test('dropped models take their side files, share a texture, and leave other pic
   expect(await skippedFiles(app)).toEqual([]);
 
   // Thumbnails are made again from what was stored.
-  await app.page.evaluate(async () =>
-    (await navigator.storage.getDirectory()).removeEntry('cache', {
-      recursive: true,
-    }),
-  );
+  await removeStored(app, 'cache');
   await app.restart();
   await expectTiles(['bust.obj', 'hand.gltf', 'sketch.jpg']);
   expect(await storedHashes(app)).toEqual(

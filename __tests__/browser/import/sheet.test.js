@@ -3,6 +3,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const {eventually, launchApp, PHONE} = require('../support/app');
+const {removeStored} = require('../support/storage');
 const {
   dragOver,
   holdEngine,
@@ -91,11 +92,7 @@ test('the finished sheet tags what came in, also with a tag that is only typed',
 
 test('an import works after the folder of cached pictures was removed', async () => {
   await app.importFiles(await pictures(6));
-  await app.page.evaluate(async () =>
-    (await navigator.storage.getDirectory()).removeEntry('cache', {
-      recursive: true,
-    }),
-  );
+  await removeStored(app, 'cache');
 
   await app.chooseFiles(await pictures(6));
   await app.button('Done').waitFor();

@@ -5,6 +5,7 @@ const {shapeIn} = require('../media/support/model-pictures');
 const {eventually, launchApp, PHONE} = require('../support/app');
 const {modelShown, tinyModel} = require('../support/models');
 const {touchOf} = require('../support/touch');
+const {removeStored} = require('../support/storage');
 
 jest.setTimeout(180000);
 
@@ -176,11 +177,7 @@ test('without WebGL a model still imports, and the lightbox says why it cannot s
 });
 
 test('a model whose file is gone cannot be read', async () => {
-  await app.page.evaluate(async () =>
-    (await navigator.storage.getDirectory()).removeEntry('originals', {
-      recursive: true,
-    }),
-  );
+  await removeStored(app, 'originals');
   await app.tile('pyramid.glb').click();
   await app.page
     .getByTestId('current-page')

@@ -9,12 +9,8 @@ const {
 const {expectColor} = require('../media/support/stills');
 const {eventually, launchApp, TABLET} = require('../support/app');
 const {makePdf, pageColor} = require('../support/pdfs');
-const {
-  pictureOnScreen,
-  saveStill,
-  stillShown,
-  storedFiles,
-} = require('../support/stills');
+const {pictureOnScreen, saveStill, stillShown} = require('../support/stills');
+const {storedFiles} = require('../support/storage');
 
 let app;
 const field = (label) => app.page.getByLabel(label, {exact: true});

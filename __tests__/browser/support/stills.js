@@ -1,6 +1,8 @@
 // What the tests of the video and the PDF viewer both do.
 const sharp = require('sharp');
 
+const {storedFiles} = require('./storage');
+
 /** Waits until the engine's picture of the frame or page is on the stage. */
 const stillShown = ({page}, number) =>
   page
@@ -21,20 +23,6 @@ async function pictureOnScreen({page}) {
   await page.keyboard.press('h');
   return sharp(picture).png().toBuffer();
 }
-
-/** Paths of the stored files under a folder of the library. */
-const storedFiles = ({page}, top) =>
-  page.evaluate(async (name) => {
-    async function walk(entry, path) {
-      if (entry.kind === 'file') return [path];
-      const paths = [];
-      for await (const child of entry.values())
-        paths.push(...(await walk(child, `${path}/${child.name}`)));
-      return paths;
-    }
-    const all = await walk(await navigator.storage.getDirectory(), '');
-    return all.filter((path) => path.startsWith(`/${name}/`)).sort();
-  }, top);
 
 /** The bytes of every PNG in the library, by path. */
 async function savedPictures(app) {
@@ -69,4 +57,4 @@ async function saveStill(app, label, message) {
   return [...after].find(([path]) => !before.has(path))[1];
 }
 
-module.exports = {pictureOnScreen, saveStill, stillShown, storedFiles};
+module.exports = {pictureOnScreen, saveStill, stillShown};

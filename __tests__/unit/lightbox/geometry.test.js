@@ -1,6 +1,4 @@
 import {
-  fitInside,
-  FITTED,
   refitted,
   toPicture,
   withinEdges,
@@ -15,6 +13,7 @@ import {
   restingPose,
   swipeSign,
 } from '../../../lib/lightbox/stage/swipes';
+import {fitInside, FITTED} from '../../../lib/picture/fit';
 import {seededRandom} from '../../support/seeded-random';
 
 const PHOTO = {width: 4000, height: 3000};

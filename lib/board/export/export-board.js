@@ -1,3 +1,4 @@
+import {createTurns} from '../../basics/turns';
 import {getPlacedReferences} from '../../db';
 import {EXPORT_FOLDER} from '../../media';
 import {loadSkia} from '../../platform/skia';
@@ -18,7 +19,7 @@ export const FORMATS = {
   },
 };
 
-let last = Promise.resolve();
+const inTurn = createTurns();
 
 async function write(format, job) {
   const {extension, mimeType, scale, load} = FORMATS[format];
@@ -40,7 +41,5 @@ async function write(format, job) {
  */
 export function exportBoard(format, job) {
   // A cancelled export has the same path as the next, which waits for it to end.
-  const done = last.then(() => write(format, job));
-  last = done.catch(() => {});
-  return done;
+  return inTurn(() => write(format, job));
 }

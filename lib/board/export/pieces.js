@@ -7,7 +7,7 @@ import {fitInside} from '../geometry';
  * The cached pictures that show an item's edited reference at `density` pixels a
  * unit, each `{size, box}`: the `whole` of it, and `tiles` when that is too soft.
  */
-export function piecesOf(item, reference, density) {
+function piecesOf(item, reference, density) {
   const box = fitInside(item, aspectOf(reference));
   // A thumbnail is compressed harder, which is hidden only by shrinking it.
   const tiny = Math.max(box.w, box.h) * density <= THUMBNAIL_SIDE / 2;

@@ -19,5 +19,5 @@ export {connectorBetween, rejoin} from './connector';
 export {cornersOnBoard, frameOf, toLocal, toWorld} from './frame';
 export {NOTE_SIDE, noteLayout} from './note';
 export {paletteCells, paletteSize} from './palette';
-export {arrowheadLength, pathOf, toSvgPath, VERBS} from './paths';
+export {pathOf, toSvgPath, VERBS} from './paths';
 export {endsOf, localPoints, spanning} from './points';

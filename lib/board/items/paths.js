@@ -16,7 +16,7 @@ const between = (a, b, t) => ({
   y: a.y + (b.y - a.y) * t,
 });
 
-export const arrowheadLength = ({strokeWidth}) => 8 + 3 * strokeWidth;
+const arrowheadLength = ({strokeWidth}) => 8 + 3 * strokeWidth;
 
 function arrow(item) {
   const [tail, tip] = localPoints(item);

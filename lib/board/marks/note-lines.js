@@ -1,5 +1,5 @@
 import {measureLine} from '../../platform/note-text';
-import {createRecentCache} from '../../platform/recent-cache';
+import {createRecentCache} from '../../basics/recent-cache';
 import {noteLayout} from '../items';
 import {paragraphsOf, wrapText} from './wrap-text';
 

@@ -6,7 +6,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import {drawLine} from '../../platform/note-text';
-import {createRecentCache} from '../../platform/recent-cache';
+import {createRecentCache} from '../../basics/recent-cache';
 import {toRect} from './brushes';
 
 const ICON_SIDE = 24;

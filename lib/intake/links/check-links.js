@@ -1,3 +1,4 @@
+import {createTurns} from '../../basics/turns';
 import {listAllLinksForRelinking, moveLinks, setLinksMissing} from '../../db';
 import {endLoan} from '../../platform/files';
 import {isFolderPlace, placeOfLink} from '../../platform/link-uri';
@@ -10,14 +11,9 @@ import {sortLinks} from './sort-links';
 import {createSurvey} from './survey';
 
 const MOVES_A_COMMIT = 200;
-let lastTurn = Promise.resolve();
 
 /** Checks and relinks take turns, so that none acts on what another has changed. */
-export function inTurn(job) {
-  const result = lastTurn.then(job);
-  lastTurn = result.catch(() => {});
-  return result;
-}
+export const inTurn = createTurns();
 
 const isAlone = ({link}) => !isFolderPlace(placeOfLink(link.uri));
 

@@ -1,20 +1,15 @@
+import {createObservable} from '../../basics/observable';
 import {forgetOnLock} from '../../state/lock';
+
+const nothingKnown = () => ({awaiting: new Set(), matches: new Map()});
 
 // What the last check found that is true only of this run: the places that
 // wait for access, and the `matches` of each link that has to be asked about.
-let status = {awaiting: new Set(), matches: new Map()};
-const listeners = new Set();
+const status = createObservable(nothingKnown());
 
-export const getLinkStatus = () => status;
+export const {get: getLinkStatus, subscribe: subscribeToLinkStatus} = status;
 
-export function setLinkStatus(changes) {
-  status = {...status, ...changes};
-  listeners.forEach((listener) => listener());
-}
+export const setLinkStatus = (changes) =>
+  status.set({...status.get(), ...changes});
 
-export function subscribeToLinkStatus(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-forgetOnLock(() => setLinkStatus({awaiting: new Set(), matches: new Map()}));
+forgetOnLock(() => status.set(nothingKnown()));

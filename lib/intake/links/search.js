@@ -1,5 +1,5 @@
 import {isSameFile} from '../../platform/linked-files';
-import {groupBy, once} from '../collections';
+import {groupBy, once} from '../../basics/collections';
 import {hashOf} from './survey';
 
 const bySize = (files) => groupBy(files, ({size}) => size);

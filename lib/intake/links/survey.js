@@ -7,7 +7,7 @@ import {
 } from '../../platform/link-uri';
 import {listLinkedFolder, nameOfPlace} from '../../platform/linked-files';
 import {readTree} from '../../platform/read-tree';
-import {once} from '../collections';
+import {once} from '../../basics/collections';
 
 // So that a file of the same size as a missing one is not hashed at each check.
 const hashes = new Map();

@@ -7,12 +7,11 @@ import {
 import {useTheme} from 'react-native-paper';
 import {useSharedValue} from 'react-native-reanimated';
 
-import {displaySize} from '../../picture';
+import {displaySize, fitInside, FITTED} from '../../picture';
 import {useAwaitsAccess} from '../../ui/links/use-link-status';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';
-import {fitInside, FITTED} from './geometry';
 import Page from './Page';
 import Upcoming from './Upcoming';
 import {useDrag} from './use-drag';

@@ -2,21 +2,10 @@
 // the stage's centre to the picture's. A frame is `{stage, fit}`, two sizes in dp.
 // Points are in dp from the stage's top left.
 
-export const FITTED = {x: 0, y: 0, zoom: 1};
-
 export function clamp(value, low, high) {
   'worklet';
 
   return Math.min(high, Math.max(low, value));
-}
-
-/** The largest size of the content's shape that the stage holds. */
-export function fitInside(content, stage) {
-  const scale = Math.min(
-    stage.width / content.width,
-    stage.height / content.height,
-  );
-  return {width: content.width * scale, height: content.height * scale};
 }
 
 /** How far the picture can move each way before its edge comes on stage. */

@@ -1,17 +1,9 @@
 import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 
-import {displaySize} from '../../picture';
+import {displaySize, fitInside, FITTED} from '../../picture';
 import {createCamera, GLIDE, glideTo, jumpTo, poseOf} from './camera';
-import {
-  clamp,
-  fitInside,
-  FITTED,
-  refitted,
-  withinEdges,
-  zoomAbout,
-  zoomStops,
-} from './geometry';
+import {clamp, refitted, withinEdges, zoomAbout, zoomStops} from './geometry';
 
 const ZOOM_STEP = 1.6;
 

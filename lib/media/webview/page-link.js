@@ -1,3 +1,4 @@
+import {createObservable} from '../../basics/observable';
 import {createChannel} from '../channel';
 
 /**
@@ -6,8 +7,7 @@ import {createChannel} from '../channel';
  * mounts as a new WebView.
  */
 export function createPageLink(createHandlers) {
-  const listeners = new Set();
-  let generation = 0;
+  const generation = createObservable(0);
   let outbox;
   let post;
   let channel;
@@ -24,20 +24,15 @@ export function createPageLink(createHandlers) {
   function restart() {
     channel.close();
     open();
-    generation += 1;
-    listeners.forEach((listener) => listener());
+    generation.set(generation.get() + 1);
   }
 
   open();
   return {
     restart,
     call: (...request) => channel.call(...request),
-    getGeneration: () => generation,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getGeneration: generation.get,
+    subscribe: generation.subscribe,
 
     /** Takes a message from the page. `reply` posts text to that page. */
     receive(text, reply) {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {listRoutines} from '../../db';
 import {scheduleReminders} from '../../platform/reminders';
-import {createLatestRunner} from '../../state/latest-runner';
+import {createLatestRunner} from '../../basics/latest-runner';
 import {useQuery} from '../../state/use-query';
 import {showToast} from '../../ui/toasts';
 import {useReminderPermission} from '../../ui/use-reminder-permission';

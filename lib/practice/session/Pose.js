@@ -5,11 +5,16 @@ import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
 import {getReferences} from '../../db';
-import {aspectOf, PictureView, usePicture} from '../../picture';
+import {
+  displaySize,
+  fitInside,
+  FITTED,
+  PictureView,
+  usePicture,
+} from '../../picture';
 import {useQuery} from '../../state/use-query';
 import EmptyState from '../../ui/EmptyState';
 
-const FITTED = {x: 0, y: 0, zoom: 1};
 const styles = {stage: {flex: 1, overflow: 'hidden'}};
 
 /** Has the next picture ready before its time starts. */
@@ -31,22 +36,19 @@ export default function Pose({ids, aids}) {
   const [reference, next] = ids.map((id) =>
     data.find((found) => found.id === id),
   );
-  const width =
-    stage &&
-    reference &&
-    Math.min(stage.width, stage.height * aspectOf(reference));
+  const fit = stage && reference && fitInside(displaySize(reference), stage);
   return (
     <View
       style={styles.stage}
       onLayout={({nativeEvent: {layout}}) =>
         setStage({width: layout.width, height: layout.height})
       }>
-      {width > 0 && (
+      {fit?.width > 0 && (
         <PictureView
           key={reference.id}
           reference={reference}
           stage={stage}
-          fit={{width, height: width / aspectOf(reference)}}
+          fit={fit}
           camera={camera}
           settled={FITTED}
           aids={aids}

@@ -1,19 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {AID_AMOUNTS, NO_AIDS} from '../../picture';
 import SliderField from '../../ui/SliderField';
 import SwitchRow from '../../ui/SwitchRow';
 
-const AIDS = [
-  {name: 'grayscale'},
-  {name: 'posterize', first: 4, max: 8},
-  {name: 'grid', first: 3, max: 12},
-  {name: 'mirror'},
-];
-
 export default function AidFields({aids, onChange}) {
   const {t} = useTranslation('practice', {keyPrefix: 'aids'});
-  return AIDS.map(({name, first, max}) => {
+  return Object.keys(NO_AIDS).map((name) => {
+    const {min, max, first} = AID_AMOUNTS[name] ?? {};
     const set = (value) => onChange({...aids, [name]: value});
     const amount = (on) => (on ? first : null);
     return (
@@ -26,7 +21,7 @@ export default function AidFields({aids, onChange}) {
         {first && aids[name] && (
           <SliderField
             label={t(`${name}Amount`)}
-            min={2}
+            min={min}
             max={max}
             value={aids[name]}
             valueText={t(`${name}Value`, {amount: aids[name]})}

@@ -9,7 +9,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {hasAids} from '../../../picture';
+import {AID_AMOUNTS, hasAids} from '../../../picture';
 import Button from '../../../ui/Button';
 import Choice from '../../../ui/Choice';
 import Section from '../../../ui/Section';
@@ -18,11 +18,10 @@ import {useLightbox} from '../../context';
 import AidToggle from './AidToggle';
 import Eyedropper from './Eyedropper';
 
-// An aid with a `range` is a number while it is on, at first its `start`.
 const AIDS = [
   {name: 'grayscale', icon: mdiCircleHalfFull},
-  {name: 'posterize', icon: mdiGradientHorizontal, range: [2, 8], start: 4},
-  {name: 'grid', icon: mdiGrid, range: [2, 12], start: 3},
+  {name: 'posterize', icon: mdiGradientHorizontal},
+  {name: 'grid', icon: mdiGrid},
   {name: 'mirror', icon: mdiFlipHorizontal},
 ];
 const PREFERENCES = {
@@ -45,18 +44,25 @@ export default function AidsPanel({reference}) {
     <>
       <View style={styles.aids}>
         <View style={styles.toggles}>
-          {AIDS.map(({name, icon, start = true}) => (
+          {AIDS.map(({name, icon}) => (
             <AidToggle
               key={name}
               icon={icon}
               label={t(name)}
               on={Boolean(aids[name])}
-              onPress={() => changeAids({[name]: aids[name] ? null : start})}
+              onPress={() =>
+                changeAids({
+                  [name]: aids[name]
+                    ? null
+                    : (AID_AMOUNTS[name]?.first ?? true),
+                })
+              }
             />
           ))}
         </View>
-        {AIDS.filter(({name, range}) => range && aids[name]).map(
-          ({name, range: [min, max]}) => (
+        {Object.entries(AID_AMOUNTS)
+          .filter(([name]) => aids[name])
+          .map(([name, {min, max}]) => (
             <SliderField
               key={name}
               label={t(`${name}Amount`)}
@@ -66,8 +72,7 @@ export default function AidsPanel({reference}) {
               valueText={t(`${name}Value`, {count: aids[name]})}
               onChange={(value) => changeAids({[name]: value})}
             />
-          ),
-        )}
+          ))}
         <Button
           icon={mdiEyeOutline}
           disabled={!hasAids(aids)}

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {updateReferences} from '../../../db';
-import {createLatestRunner} from '../../../state/latest-runner';
+import {createLatestRunner} from '../../../basics/latest-runner';
 import {saving} from '../../../ui/failures';
 import TextField from '../../../ui/TextField';
 
