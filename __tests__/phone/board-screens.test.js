@@ -22,10 +22,9 @@ import {mountRealSkiaView} from '../support/skia-view';
 
 jest.mock('../../lib/ui/use-wide', () => ({useWide: () => false}));
 // These references have no files. The painting has its own tests.
-jest.mock('../../lib/picture/urls', () => ({
-  knownUrl: () => undefined,
-  acquireUrl: () => ({loading: new Promise(() => {}), release() {}}),
-}));
+jest.mock('../../lib/picture/urls', () =>
+  jest.requireActual('../support/pending-urls'),
+);
 
 const Stack = createNativeStackNavigator();
 const PATIENT = {timeout: 30_000};

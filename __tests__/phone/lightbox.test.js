@@ -27,10 +27,9 @@ import TextField from '../../lib/ui/TextField';
 import {addReference, openEmptyLibrary} from '../support/library';
 
 // These references have no files. The picture has its own tests.
-jest.mock('../../lib/picture/urls', () => ({
-  knownUrl: () => undefined,
-  acquireUrl: () => ({loading: new Promise(() => {}), release() {}}),
-}));
+jest.mock('../../lib/picture/urls', () =>
+  jest.requireActual('../support/pending-urls'),
+);
 
 const Stack = createNativeStackNavigator();
 const PATIENT = {timeout: 30_000};
