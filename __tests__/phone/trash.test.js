@@ -97,3 +97,15 @@ test('the purge takes what is 30 days old, locked or not', async () => {
   expect(await inTrash()).toEqual(['recent.jpg']);
   expect(storedFiles()).toHaveLength(1);
 });
+
+test('a purge does not reveal a tag that only hidden references had', async () => {
+  const [hidden, plain] = await trashed(fileOf('a.jpg'), fileOf('b.jpg'));
+  await db.updateReferences([hidden.id], {hidden: true});
+  await db.addTag([hidden.id], 'secret');
+  await db.addTag([plain.id], 'hands');
+  await db.setLockState('locked');
+
+  await purgeReferences([hidden.id, plain.id]);
+
+  expect((await db.listTags()).map(({name}) => name)).toEqual(['hands']);
+});

@@ -37,9 +37,21 @@ export const deleteTrashed = (ids) =>
       )`,
       [JSON.stringify(ids)],
     );
+    // A tag with no references is shown to anyone, so theirs go with the last of them.
+    const [{guardedTags}] = await tx.query(
+      `SELECT json_group_array(DISTINCT tagId) AS guardedTags
+       FROM reference JOIN reference_tag USING (seq)
+       WHERE trashedAt IS NOT NULL AND id ${IN_LIST} AND +seq IN guarded_reference`,
+      [JSON.stringify(ids)],
+    );
     const rows = await tx.query(
       `DELETE FROM reference WHERE trashedAt IS NOT NULL AND id ${IN_LIST} RETURNING *`,
       [JSON.stringify(ids)],
+    );
+    await tx.exec(
+      `DELETE FROM tag WHERE uses = 0 AND id ${IN_LIST}
+       AND NOT EXISTS (SELECT 1 FROM smart_folder WHERE instr(rules, tag.id))`,
+      [guardedTags],
     );
     const references = rows.map(toReference);
     await tx.exec(
