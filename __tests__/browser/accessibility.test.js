@@ -1,6 +1,6 @@
-const {picture, file} = require('./import/support/imports');
 const {launchApp, PHONE, TABLET} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {picture, file} = require('./support/imports');
 
 // Each step goes on from the last. The lightbox has an audit of its own.
 const SCREENS = {

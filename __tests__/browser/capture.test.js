@@ -6,8 +6,8 @@ const {buildSync} = require('esbuild');
 const {chromium} = require('playwright-core');
 
 const {chromiumOptions} = require('../../scripts/chromium');
-const {card} = require('./media/support/pictures');
 const {eventually, launchApp} = require('./support/app');
+const {card} = require('./support/pictures');
 
 const DOT =
   'data:image/gif;base64,R0lGODlhAQABAAAAACH5BAEKAAEALAAAAAABAAEAAAICTAEAOw==';

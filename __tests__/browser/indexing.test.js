@@ -1,9 +1,9 @@
 const path = require('node:path');
 
-const {describeSamples, readSample} = require('./media/support/manifest');
 const {eventually, launchApp, PHONE} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
 const {makeLettering, makeTextPdf} = require('./support/lettering');
+const {describeSamples, readSample} = require('./support/samples');
 
 const INDEXED_MS = 100_000;
 

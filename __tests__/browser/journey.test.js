@@ -1,13 +1,13 @@
 const path = require('node:path');
 
-const {boardOf, middle} = require('./board/support');
-const {file} = require('./import/support/imports');
+const {eventually, launchApp, TABLET} = require('./support/app');
+const {boardOf, middle} = require('./support/board');
+const {file} = require('./support/imports');
 const {
   describeSamples,
   readSample,
   samplesWhere,
-} = require('./media/support/manifest');
-const {eventually, launchApp, TABLET} = require('./support/app');
+} = require('./support/samples');
 
 describeSamples('the main job, on real photos', () => {
   let app;

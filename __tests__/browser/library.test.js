@@ -1,5 +1,5 @@
-const {card} = require('./media/support/pictures');
 const {eventually, launchApp, PHONE, TABLET} = require('./support/app');
+const {card} = require('./support/pictures');
 
 const pngOf = async (name, width = 120, height = 90) => ({
   name,

@@ -1,9 +1,9 @@
 const sharp = require('sharp');
 
-const {picture} = require('./import/support/imports');
-const {plainPicture} = require('./lightbox/support/stage');
 const {eventually, launchApp, PHONE, TABLET} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {picture} = require('./support/imports');
+const {plainPicture} = require('./support/lightbox');
 const {createDesk, link} = require('./support/links');
 const {
   addDeviceLock,

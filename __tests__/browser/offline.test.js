@@ -1,9 +1,9 @@
-const {card} = require('./media/support/pictures');
-const {boardOf, flatPicture} = require('./board/support');
-const {file} = require('./import/support/imports');
 const {eventually, launchApp, TABLET} = require('./support/app');
+const {boardOf, flatPicture} = require('./support/board');
+const {file} = require('./support/imports');
 const {modelShown, tinyModel} = require('./support/models');
 const {makePdf} = require('./support/pdfs');
+const {card} = require('./support/pictures');
 
 test('it can be installed, and with the server off it starts, imports, finds and places', async () => {
   const app = await launchApp({...TABLET, serviceWorkers: 'allow'});

@@ -1,10 +1,10 @@
 const path = require('node:path');
 
-const {file} = require('./import/support/imports');
-const {plainPicture} = require('./lightbox/support/stage');
-const {describeSamples, readSample} = require('./media/support/manifest');
 const {eventually, launchApp, PHONE, TABLET} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {file} = require('./support/imports');
+const {plainPicture} = require('./support/lightbox');
+const {describeSamples, readSample} = require('./support/samples');
 const {touchOf} = require('./support/touch');
 
 const COLOURS = {a: '#e02020', b: '#e02828', c: '#2020e0', d: '#20e020'};

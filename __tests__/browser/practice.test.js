@@ -1,9 +1,9 @@
 const {createHash} = require('node:crypto');
 
-const {file, storedHashes} = require('./import/support/imports');
-const {card, look} = require('./media/support/pictures');
 const {eventually, launchApp, PHONE} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {file, storedHashes} = require('./support/imports');
+const {card, look} = require('./support/pictures');
 
 let app;
 let original;

@@ -1,7 +1,7 @@
 // A seeded stream of taps, drags, keys and typing, with restarts between.
 const {seededRandom} = require('../support/seeded-random');
-const {file, pictures} = require('./import/support/imports');
 const {launchApp, PHONE, TABLET} = require('./support/app');
+const {file, pictures} = require('./support/imports');
 const {makePdf} = require('./support/pdfs');
 const {storedFiles} = require('./support/stills');
 

@@ -17,7 +17,7 @@ import ThemeScope from '../../lib/ui/ThemeScope';
 import {resetPhone, storedFiles, textAt} from '../support/intake';
 
 // These files are text, and have no pictures to show.
-jest.mock('../../lib/ui/Thumbnail', () => () => null);
+jest.mock('../../lib/ui/grid/Thumbnail', () => () => null);
 
 const PAGE = 'https://example.org/gallery';
 const PATIENT = {timeout: 30_000};

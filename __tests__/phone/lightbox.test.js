@@ -23,7 +23,7 @@ import {createStore} from '../../lib/app/store';
 import {LightboxScreen} from '../../lib/lightbox';
 import Filmstrip from '../../lib/lightbox/chrome/Filmstrip';
 import DarkScope from '../../lib/ui/DarkScope';
-import TextField from '../../lib/ui/TextField';
+import TextField from '../../lib/ui/fields/TextField';
 import {addReference, openEmptyLibrary} from '../support/library';
 
 // These references have no files. The picture has its own tests.

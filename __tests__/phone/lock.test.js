@@ -19,8 +19,8 @@ import {startLibrary} from '../../lib/app/start-library';
 import {createStore} from '../../lib/app/store';
 import * as db from '../../lib/db';
 import {getImport, startImport} from '../../lib/import/import-session';
-import {acquireUrl, knownUrl} from '../../lib/picture/urls';
 import {picturePath} from '../../lib/picture/cache';
+import {acquireUrl, knownUrl} from '../../lib/picture/urls';
 import {writeBytes} from '../../lib/platform/files';
 import {shareFile} from '../../lib/platform/share';
 import {changeSetup} from '../../lib/practice';
@@ -29,7 +29,7 @@ import {changeLibraryView} from '../../lib/state/library-view';
 import {getLockState, liftLock} from '../../lib/state/lock';
 import {useQuery} from '../../lib/state/use-query';
 import {authenticate, unlock} from '../../lib/ui/lock/authenticate';
-import {showToast, useHostedToast} from '../../lib/ui/toasts';
+import {showToast, useHostedToast} from '../../lib/ui/overlays/toasts';
 import {fileOf, holdAt, resetPhone} from '../support/intake';
 import {addReference, namesIn} from '../support/library';
 

@@ -11,7 +11,7 @@ import {
   lockNow,
   useLockState,
 } from '../state/lock';
-import {hideToast} from '../ui/toasts';
+import {hideToast} from '../ui/overlays/toasts';
 import {leaveConcealedScopes, routesToKeep} from './after-locking';
 import CrashBoundary from './CrashBoundary';
 import Problem from './Problem';

@@ -6,7 +6,7 @@ import {useTheme} from 'react-native-paper';
 import {getBoard} from '../db';
 import {useQuery} from '../state/use-query';
 import EmptyState from '../ui/EmptyState';
-import {useLayer} from '../ui/layers';
+import {useLayer} from '../ui/overlays/layers';
 import Screen from '../ui/Screen';
 import Spinner from '../ui/Spinner';
 import BoardBar from './BoardBar';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {aspectOf, useOriginalUrl} from '../picture';
 import {VideoPlayer} from '../platform/video-player';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 import {fitInside} from './geometry';
 import {useItemPlace, useStageValue} from './use-stage-value';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {renameBoard} from '../db';
-import PromptDialog from '../ui/PromptDialog';
+import PromptDialog from '../ui/overlays/PromptDialog';
 
 export default function RenameDialog({board, onClose}) {
   const {t} = useTranslation('board');

@@ -6,7 +6,7 @@ import {addReferencesToBoard, getReferences} from '../db';
 import {aspectOf} from '../picture';
 import {claimIncomingFiles} from '../state/incoming-claim';
 import {saving} from '../ui/failures';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 
 /** Hands what is dropped or pasted to `place(references, pointInWindow)`, once imported. */
 export function useIncomingFiles(stage, place) {

@@ -7,9 +7,9 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 
 import Chip from '../ui/Chip';
 import EmptyState from '../ui/EmptyState';
+import TextField from '../ui/fields/TextField';
 import IconButton from '../ui/IconButton';
-import {useLayer} from '../ui/layers';
-import TextField from '../ui/TextField';
+import {useLayer} from '../ui/overlays/layers';
 import {addressOf} from './addresses';
 import CounterTray from './CounterTray';
 import {useCollection} from './use-collection';

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {isImporting, subscribeToImporting} from '../intake';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
-import {useLayer} from '../ui/layers';
+import {useLayer} from '../ui/overlays/layers';
 
 const styles = {screen: {flex: 1}};
 

@@ -4,9 +4,9 @@ import {Text, useTheme} from 'react-native-paper';
 
 import {getReferences} from '../db';
 import {useQuery} from '../state/use-query';
+import Thumbnail from '../ui/grid/Thumbnail';
 import Spinner from '../ui/Spinner';
 import {TARGET} from '../ui/theme';
-import Thumbnail from '../ui/Thumbnail';
 
 const styles = {
   tray: {

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 import {collectImage} from './collect-image';
 
 // More than a thumb can tap while they load, so a page that floods gains nothing.

@@ -9,7 +9,7 @@ import {useQuery} from '../state/use-query';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import IconButton from '../ui/IconButton';
-import {useLayer} from '../ui/layers';
+import {useLayer} from '../ui/overlays/layers';
 import Screen from '../ui/Screen';
 import Spinner from '../ui/Spinner';
 import {findGroups} from './find-groups';

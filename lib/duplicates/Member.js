@@ -3,8 +3,8 @@ import {Pressable, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
 import {formatBytes} from '../ui/format-bytes';
+import Thumbnail from '../ui/grid/Thumbnail';
 import {RADIUS} from '../ui/theme';
-import Thumbnail from '../ui/Thumbnail';
 import {ownWork} from './keep-pick';
 import Pick from './Pick';
 

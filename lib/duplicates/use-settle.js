@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {saving} from '../ui/failures';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 
 /**
  * `settle(write, message)` runs a write that resolves to its undo. `settled` is

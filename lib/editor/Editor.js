@@ -7,8 +7,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {editedSize} from '../picture';
 import Button from '../ui/Button';
-import ConfirmDialog from '../ui/ConfirmDialog';
-import {useLayer} from '../ui/layers';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
+import {useLayer} from '../ui/overlays/layers';
 import Screen from '../ui/Screen';
 import Spinner from '../ui/Spinner';
 import Tools from './Tools';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {getReference} from '../db';
 import {useQuery} from '../state/use-query';
 import DarkScope from '../ui/DarkScope';
-import {useFocusTrap} from '../ui/use-focus-trap';
+import {useFocusTrap} from '../ui/overlays/use-focus-trap';
 import Editor from './Editor';
 
 /** The route. Its param is the `id` of an image. */

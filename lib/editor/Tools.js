@@ -8,8 +8,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {rotated} from '../picture';
+import SliderField from '../ui/fields/SliderField';
 import IconButton from '../ui/IconButton';
-import SliderField from '../ui/SliderField';
 
 const TURNS = [
   {name: 'rotateLeft', icon: mdiRotateLeft, apply: (old) => rotated(old, -90)},

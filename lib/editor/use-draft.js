@@ -12,7 +12,7 @@ import {
 } from '../picture';
 import {shareFile} from '../platform/share';
 import {saving} from '../ui/failures';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 
 /** The recipe being worked on. `busy` names the action that is under way. */
 export function useDraft(reference, onSaved) {

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Text, useTheme} from 'react-native-paper';
 
 import {canLink} from '../platform/link-pickers';
-import Choice from '../ui/Choice';
+import Choice from '../ui/fields/Choice';
 
 /** Whether this import of files or a folder copies them or links them. */
 export default function CopyOrLink({linking, onChange}) {

@@ -7,7 +7,7 @@ import {watchInbox, watchLinks} from '../intake';
 import {listenForFiles} from '../platform/incoming';
 import {incomingClaimant} from '../state/incoming-claim';
 import {selectOpenFolderId} from '../state/library-view';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 import DropHighlight from './DropHighlight';
 import {
   dismissImport,

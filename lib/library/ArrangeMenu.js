@@ -5,9 +5,9 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {SORT_NAMES} from '../db';
 import {changeLibraryView} from '../state/library-view';
-import Choice from '../ui/Choice';
+import Choice from '../ui/fields/Choice';
 import Heading from '../ui/Heading';
-import Menu from '../ui/Menu';
+import Menu from '../ui/overlays/Menu';
 import Row from '../ui/Row';
 import {ROW_HEIGHTS} from './tile-sizes';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import {purgeReferences} from '../intake';
-import ConfirmDialog from '../ui/ConfirmDialog';
 import {saving} from '../ui/failures';
+import ConfirmDialog from '../ui/overlays/ConfirmDialog';
 
 export default function PurgeDialog({ids, onDone, onClose}) {
   const {t} = useTranslation('library');

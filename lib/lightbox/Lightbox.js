@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import {ALL, updateReferences} from '../db';
 import {saving} from '../ui/failures';
-import {useLayer} from '../ui/layers';
-import Panel from '../ui/Panel';
-import PanelLayout from '../ui/PanelLayout';
+import {useLayer} from '../ui/overlays/layers';
+import Panel from '../ui/overlays/Panel';
+import PanelLayout from '../ui/overlays/PanelLayout';
 import {useKeepAwake} from '../ui/use-keep-awake';
 import {useWide} from '../ui/use-wide';
 import Controls from './chrome/Controls';

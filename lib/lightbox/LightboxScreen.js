@@ -5,7 +5,7 @@ import {useDispatch} from 'react-redux';
 
 import {revealReference} from '../state/library-view';
 import DarkScope from '../ui/DarkScope';
-import {useFocusTrap} from '../ui/use-focus-trap';
+import {useFocusTrap} from '../ui/overlays/use-focus-trap';
 import Lightbox from './Lightbox';
 import {useSequence} from './use-sequence';
 

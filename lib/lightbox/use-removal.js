@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {restoreReferences, trashReferences} from '../db';
 import {saving} from '../ui/failures';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 
 /** The writes that take a reference out of the view. Each moves on, with Undo. */
 export function useRemoval({reference, drop, show, relist}) {

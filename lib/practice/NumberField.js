@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import TextField from '../ui/TextField';
+import TextField from '../ui/fields/TextField';
 
 const styles = {field: {flexGrow: 1, flexBasis: 120, gap: 4}};
 

@@ -7,7 +7,7 @@ import {Text} from 'react-native-paper';
 import {clearPictureCache, pictureCacheSize} from '../picture';
 import Button from '../ui/Button';
 import {formatBytes} from '../ui/format-bytes';
-import {showToast} from '../ui/toasts';
+import {showToast} from '../ui/overlays/toasts';
 
 const styles = {
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},

@@ -10,8 +10,8 @@ import {changeSettings} from '../state/settings';
 import {useAwaitsCharger, useUnreadFiles} from '../state/use-indexing';
 import Button from '../ui/Button';
 import {saving} from '../ui/failures';
+import SwitchRow from '../ui/fields/SwitchRow';
 import Section from '../ui/Section';
-import SwitchRow from '../ui/SwitchRow';
 
 const styles = {
   failed: {flexDirection: 'row', alignItems: 'center', gap: 8},

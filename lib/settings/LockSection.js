@@ -7,9 +7,9 @@ import {checkDeviceLock} from '../platform/device-lock';
 import {onResume} from '../platform/resume';
 import {lockNow, useLockState} from '../state/lock';
 import Button from '../ui/Button';
+import SwitchRow from '../ui/fields/SwitchRow';
 import {setLockEnabled, unlockWithNewPasskey} from '../ui/lock/authenticate';
 import Section from '../ui/Section';
-import SwitchRow from '../ui/SwitchRow';
 
 const styles = {button: {alignSelf: 'flex-start'}};
 

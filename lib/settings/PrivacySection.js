@@ -3,8 +3,8 @@ import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {changeSettings} from '../state/settings';
+import SwitchRow from '../ui/fields/SwitchRow';
 import Section from '../ui/Section';
-import SwitchRow from '../ui/SwitchRow';
 
 export default function PrivacySection() {
   const {t} = useTranslation('settings', {keyPrefix: 'privacy'});

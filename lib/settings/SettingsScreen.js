@@ -4,7 +4,7 @@ import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {changeSettings} from '../state/settings';
-import Choice from '../ui/Choice';
+import Choice from '../ui/fields/Choice';
 import {PAGE} from '../ui/page-style';
 import Screen from '../ui/Screen';
 import Section from '../ui/Section';

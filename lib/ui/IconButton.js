@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import Icon from './Icon';
+import Tooltip from './overlays/Tooltip';
 import {TARGET} from './theme';
-import Tooltip from './Tooltip';
 import Touchable from './Touchable';
 
 const HOVER_MS = 600;

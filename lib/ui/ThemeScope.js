@@ -2,7 +2,7 @@ import {ThemeProvider as NavigationTheme} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {Portal, ThemeProvider} from 'react-native-paper';
 
-import ToastHost from './ToastHost';
+import ToastHost from './overlays/ToastHost';
 import {useReducedMotion} from './use-reduced-motion';
 
 /** Everything inside takes `theme`, its dialogs, menus and toasts included. */

@@ -2,7 +2,7 @@ import i18next from 'i18next';
 
 import {LibraryError, MAX_NAME_LENGTH} from '../db';
 import {isDiskFull} from '../intake/causes';
-import {showToast} from './toasts';
+import {showToast} from './overlays/toasts';
 
 /** Says why a change was not saved. */
 export function explainFailure(error) {

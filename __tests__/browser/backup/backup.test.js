@@ -5,9 +5,9 @@ const {
   unzip,
   withDatabase,
 } = require('../../support/backups');
-const {picture} = require('../import/support/imports');
 const {eventually, launchApp, PHONE} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
+const {picture} = require('../support/imports');
 const {addDeviceLock} = require('../support/lock');
 const {
   chooseZip,

@@ -1,6 +1,6 @@
-const {picture} = require('../import/support/imports');
-const {plainPicture} = require('../lightbox/support/stage');
 const {eventually, launchApp, PHONE} = require('../support/app');
+const {picture} = require('../support/imports');
+const {plainPicture} = require('../support/lightbox');
 const {tinyModel} = require('../support/models');
 const {makePdf} = require('../support/pdfs');
 const {HAS_FFMPEG, makeVideo} = require('../support/videos');

@@ -7,7 +7,7 @@ const {
   flatPicture,
   middle,
   stripedPicture,
-} = require('./support');
+} = require('../support/board');
 
 let app;
 let board;

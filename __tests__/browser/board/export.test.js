@@ -4,6 +4,7 @@ const sharp = require('sharp');
 
 const {eventually, launchApp, TABLET} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
+const {boardOf, middle, stripedPicture} = require('../support/board');
 const {
   describeWithPoppler,
   exportAs,
@@ -12,8 +13,7 @@ const {
   poppler,
   storeBoards,
   worstDifference,
-} = require('./export-support');
-const {boardOf, middle, stripedPicture} = require('./support');
+} = require('../support/board-export');
 
 const MARGIN = 24;
 const GREEN = [40, 160, 60];

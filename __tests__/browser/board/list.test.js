@@ -1,5 +1,5 @@
 const {launchApp, PHONE} = require('../support/app');
-const {boardOf, flatPicture} = require('./support');
+const {boardOf, flatPicture} = require('../support/board');
 
 let app;
 beforeEach(async () => {

@@ -1,8 +1,14 @@
 /* eslint jest/expect-expect: ["error", {"assertFunctionNames": ["expect", "board.shows", "holds", "drawsAndErases", "connectsAndArranges"]}] */
 const {eventually, launchApp, PHONE, TABLET} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
+const {
+  around,
+  boardOf,
+  flatPicture,
+  middle,
+  shifted,
+} = require('../support/board');
 const {describeWithFfmpeg, makeVideo} = require('../support/videos');
-const {around, boardOf, flatPicture, middle, shifted} = require('./support');
 
 const GREEN = '#28a03c';
 

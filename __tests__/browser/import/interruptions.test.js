@@ -5,7 +5,7 @@ const path = require('node:path');
 
 const {seededRandom} = require('../../support/seeded-random');
 const {eventually, launchApp} = require('../support/app');
-const {picture, skippedFiles, storedHashes} = require('./support/imports');
+const {picture, skippedFiles, storedHashes} = require('../support/imports');
 
 const BATCH = 16;
 const KILLS = 20;

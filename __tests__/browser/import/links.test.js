@@ -3,8 +3,8 @@ const fs = require('node:fs');
 const sharp = require('sharp');
 
 const {eventually, launchApp, PHONE} = require('../support/app');
+const {file, picture, shownIn, storedHashes} = require('../support/imports');
 const {comeBack, createDesk, link, willPick} = require('../support/links');
-const {file, picture, shownIn, storedHashes} = require('./support/imports');
 
 let app;
 let desk;

@@ -3,13 +3,16 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 
-const {
-  describeSamples,
-  readSample,
-  samplesWhere,
-} = require('../media/support/manifest');
-const {isRed, redTexture, shapeIn} = require('../media/support/model-pictures');
 const {eventually, launchApp} = require('../support/app');
+const {
+  dragOver,
+  file,
+  picture,
+  shownIn,
+  skippedFiles,
+  storedHashes,
+} = require('../support/imports');
+const {isRed, redTexture, shapeIn} = require('../support/model-pictures');
 const {
   CORNERS,
   gltf,
@@ -18,15 +21,12 @@ const {
   obj,
   PYRAMIDS,
 } = require('../support/models');
-const {removeStored} = require('../support/storage');
 const {
-  dragOver,
-  file,
-  picture,
-  shownIn,
-  skippedFiles,
-  storedHashes,
-} = require('./support/imports');
+  describeSamples,
+  readSample,
+  samplesWhere,
+} = require('../support/samples');
+const {removeStored} = require('../support/storage');
 
 jest.setTimeout(300000);
 

@@ -3,7 +3,6 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 
-const {colorError} = require('../media/support/pictures');
 const {eventually, launchApp} = require('../support/app');
 const {
   file,
@@ -11,7 +10,8 @@ const {
   shownIn,
   skippedFiles,
   storedHashes,
-} = require('./support/imports');
+} = require('../support/imports');
+const {colorError} = require('../support/pictures');
 
 const hashesOf = (files) =>
   files

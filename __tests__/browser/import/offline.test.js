@@ -3,7 +3,7 @@ const http = require('node:http');
 const {PDFDocument, PDFString} = require('pdf-lib');
 
 const {launchApp} = require('../support/app');
-const {file, skippedFiles} = require('./support/imports');
+const {file, skippedFiles} = require('../support/imports');
 
 async function pdfThatOpens(url) {
   const pdf = await PDFDocument.create();

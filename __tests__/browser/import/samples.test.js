@@ -1,13 +1,13 @@
 const path = require('node:path');
 
+const {launchApp} = require('../support/app');
+const {file, shownIn, skippedFiles} = require('../support/imports');
+const {colorError} = require('../support/pictures');
 const {
   describeSamples,
   readSample,
   samplesWhere,
-} = require('../media/support/manifest');
-const {colorError} = require('../media/support/pictures');
-const {launchApp} = require('../support/app');
-const {file, shownIn, skippedFiles} = require('./support/imports');
+} = require('../support/samples');
 
 const named = (pattern) =>
   samplesWhere((sample) => pattern.test(sample.file)).map((sample) => ({

@@ -3,14 +3,14 @@ const os = require('node:os');
 const path = require('node:path');
 
 const {eventually, launchApp, PHONE} = require('../support/app');
-const {removeStored} = require('../support/storage');
 const {
   dragOver,
   holdEngine,
   picture,
   pictures,
   storedHashes,
-} = require('./support/imports');
+} = require('../support/imports');
+const {removeStored} = require('../support/storage');
 
 let app;
 beforeEach(async () => {

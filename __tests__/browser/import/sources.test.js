@@ -2,9 +2,9 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 
-const {colorError} = require('../media/support/pictures');
 const {eventually, launchApp, PHONE, TABLET} = require('../support/app');
-const {dragOver, picture, pictures, shownIn} = require('./support/imports');
+const {dragOver, picture, pictures, shownIn} = require('../support/imports');
+const {colorError} = require('../support/pictures');
 
 let app;
 let desktop;

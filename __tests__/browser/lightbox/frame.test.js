@@ -1,7 +1,11 @@
 const sharp = require('sharp');
 
 const {eventually, PHONE} = require('../support/app');
-const {numberedPictures, placeOn, setUpLightbox} = require('./support/stage');
+const {
+  numberedPictures,
+  placeOn,
+  setUpLightbox,
+} = require('../support/lightbox');
 
 const {width: WIDTH, height: HEIGHT} = PHONE.viewport;
 const app = setUpLightbox(PHONE, () => numberedPictures(3));

@@ -1,5 +1,9 @@
 const {eventually, PHONE} = require('../support/app');
-const {numberedPictures, placeOn, setUpLightbox} = require('./support/stage');
+const {
+  numberedPictures,
+  placeOn,
+  setUpLightbox,
+} = require('../support/lightbox');
 
 const {width: WIDTH, height: HEIGHT} = PHONE.viewport;
 const MIDDLE = {x: WIDTH / 2, y: HEIGHT / 2};

@@ -1,5 +1,5 @@
 const {eventually, TABLET} = require('../support/app');
-const {numberedPictures, setUpLightbox} = require('./support/stage');
+const {numberedPictures, setUpLightbox} = require('../support/lightbox');
 
 const COUNT = 60;
 const app = setUpLightbox(TABLET, () => numberedPictures(COUNT, 400, 300));

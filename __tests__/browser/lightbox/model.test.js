@@ -1,11 +1,11 @@
 const sharp = require('sharp');
 
-const {picture, shownIn} = require('../import/support/imports');
-const {shapeIn} = require('../media/support/model-pictures');
 const {eventually, launchApp, PHONE} = require('../support/app');
+const {picture, shownIn} = require('../support/imports');
+const {shapeIn} = require('../support/model-pictures');
 const {modelShown, tinyModel} = require('../support/models');
-const {touchOf} = require('../support/touch');
 const {removeStored} = require('../support/storage');
+const {touchOf} = require('../support/touch');
 
 jest.setTimeout(180000);
 

@@ -2,9 +2,9 @@ const {readFileSync} = require('node:fs');
 
 const sharp = require('sharp');
 
-const {file, picture} = require('../import/support/imports');
-const {CARD, card} = require('../media/support/pictures');
 const {eventually, launchApp, TABLET} = require('../support/app');
+const {file, picture} = require('../support/imports');
+const {CARD, card} = require('../support/pictures');
 
 let app;
 const lightbox = () => app.page.getByTestId('lightbox');

@@ -1,14 +1,14 @@
 const {degrees} = require('pdf-lib');
 const sharp = require('sharp');
 
+const {expectColor} = require('../media/support/stills');
+const {eventually, launchApp, TABLET} = require('../support/app');
+const {makePdf, pageColor} = require('../support/pdfs');
 const {
   describeSamples,
   readSample,
   samplesWhere,
-} = require('../media/support/manifest');
-const {expectColor} = require('../media/support/stills');
-const {eventually, launchApp, TABLET} = require('../support/app');
-const {makePdf, pageColor} = require('../support/pdfs');
+} = require('../support/samples');
 const {pictureOnScreen, saveStill, stillShown} = require('../support/stills');
 const {storedFiles} = require('../support/storage');
 

@@ -1,12 +1,12 @@
 const sharp = require('sharp');
 
+const {bytesOf} = require('../media/support/stills');
+const {eventually, launchApp, PHONE} = require('../support/app');
 const {
   describeSamples,
   readSample,
   samplesWhere,
-} = require('../media/support/manifest');
-const {bytesOf} = require('../media/support/stills');
-const {eventually, launchApp, PHONE} = require('../support/app');
+} = require('../support/samples');
 const {pictureOnScreen, saveStill, stillShown} = require('../support/stills');
 const {touchOf} = require('../support/touch');
 const {

@@ -1,8 +1,8 @@
 const {createHash} = require('node:crypto');
 const {zipSync} = require('fflate');
 
+const {card, colorError} = require('../support/pictures');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
-const {card, colorError} = require('./support/pictures');
 
 jest.setTimeout(120000);
 

@@ -6,8 +6,8 @@ const {
   tiffOf,
 } = require('../../support/image-files');
 const {eventually} = require('../support/app');
+const {CARD, card, colorError, look} = require('../support/pictures');
 const {setUpEngine} = require('./support/engine');
-const {CARD, card, colorError, look} = require('./support/pictures');
 
 jest.setTimeout(120000);
 

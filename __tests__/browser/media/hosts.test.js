@@ -4,8 +4,8 @@ const http = require('node:http');
 const {once} = require('node:events');
 const path = require('node:path');
 
+const {card} = require('../support/pictures');
 const {setUpEngine} = require('./support/engine');
-const {card} = require('./support/pictures');
 
 jest.setTimeout(120000);
 

@@ -3,9 +3,9 @@ const path = require('node:path');
 const {pathToFileURL} = require('node:url');
 
 const {eventually} = require('../support/app');
+const {isRed, redTexture, shapeIn} = require('../support/model-pictures');
 const {mtl, obj, PYRAMIDS} = require('../support/models');
 const {setUpEngine} = require('./support/engine');
-const {isRed, redTexture, shapeIn} = require('./support/model-pictures');
 
 jest.setTimeout(180000);
 

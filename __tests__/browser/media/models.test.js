@@ -1,8 +1,8 @@
 const sharp = require('sharp');
 
+const {isRed, redTexture, shapeIn} = require('../support/model-pictures');
 const {CORNERS, flatModel, gltf, PYRAMIDS} = require('../support/models');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
-const {isRed, redTexture, shapeIn} = require('./support/model-pictures');
 
 jest.setTimeout(180000);
 

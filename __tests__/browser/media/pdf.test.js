@@ -2,12 +2,12 @@ const {degrees, rgb} = require('pdf-lib');
 const sharp = require('sharp');
 
 const {drawThroughSoftMask, makePdf, pageColor} = require('../support/pdfs');
-const {HOST_NAMES, setUpEngine} = require('./support/engine');
 const {
   describeSamples,
   readSample,
   samplesWhere,
-} = require('./support/manifest');
+} = require('../support/samples');
+const {HOST_NAMES, setUpEngine} = require('./support/engine');
 const {bytesOf, expectColor} = require('./support/stills');
 
 const BLACK = [0, 0, 0];

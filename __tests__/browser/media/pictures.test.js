@@ -1,8 +1,8 @@
 const {createHash} = require('node:crypto');
 const sharp = require('sharp');
 
+const {CARD, card, colorError, look} = require('../support/pictures');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
-const {CARD, card, colorError, look} = require('./support/pictures');
 const {adobeRgb, withProfile} = require('./support/profiles');
 
 jest.setTimeout(120000);

@@ -1,12 +1,12 @@
 const sharp = require('sharp');
 
-const {HOST_NAMES, setUpEngine} = require('./support/engine');
+const {bitsApart, colorError} = require('../support/pictures');
 const {
   describeSamples,
   readSample,
   samplesWhere,
-} = require('./support/manifest');
-const {bitsApart, colorError} = require('./support/pictures');
+} = require('../support/samples');
+const {HOST_NAMES, setUpEngine} = require('./support/engine');
 
 jest.setTimeout(180000);
 

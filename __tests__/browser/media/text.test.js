@@ -1,6 +1,6 @@
 const {makeLettering, makeTextPdf} = require('../support/lettering');
+const {describeSamples, readSample} = require('../support/samples');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
-const {describeSamples, readSample} = require('./support/manifest');
 
 const FILLER = 'and enough other words to count as the text layer of a page';
 

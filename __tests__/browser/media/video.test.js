@@ -1,6 +1,11 @@
 const sharp = require('sharp');
 
 const {
+  describeSamples,
+  readSample,
+  samplesWhere,
+} = require('../support/samples');
+const {
   describeWithFfmpeg,
   framesOf,
   H264,
@@ -11,11 +16,6 @@ const {
   trimmedTo,
 } = require('../support/videos');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
-const {
-  describeSamples,
-  readSample,
-  samplesWhere,
-} = require('./support/manifest');
 const {bytesOf, expectColor} = require('./support/stills');
 
 const CODECS = {h264: 'H.264', hevc: 'HEVC (H.265)', vp9: 'VP9', av1: 'AV1'};

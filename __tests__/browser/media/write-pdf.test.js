@@ -1,6 +1,6 @@
 const sharp = require('sharp');
 
-const {describeWithPoppler, poppler} = require('../board/export-support');
+const {describeWithPoppler, poppler} = require('../support/board-export');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
 
 const box = {x: 0, y: 0, w: 200, h: 100};

@@ -1,9 +1,9 @@
 const {createHash} = require('node:crypto');
 const {readFileSync} = require('node:fs');
 
-const {boardOf} = require('../board/support');
-const {storedHashes} = require('../import/support/imports');
 const {eventually, PHONE} = require('../support/app');
+const {boardOf} = require('../support/board');
+const {storedHashes} = require('../support/imports');
 const {
   BLUE,
   colorsOf,

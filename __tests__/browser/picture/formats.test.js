@@ -1,9 +1,9 @@
 const {readFileSync} = require('node:fs');
 
 const {rawFiles} = require('../../support/image-files');
-const {file} = require('../import/support/imports');
-const {card} = require('../media/support/pictures');
 const {PHONE} = require('../support/app');
+const {file} = require('../support/imports');
+const {card} = require('../support/pictures');
 const {
   BLUE,
   colorsOf,

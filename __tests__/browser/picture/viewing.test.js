@@ -1,7 +1,7 @@
 const sharp = require('sharp');
 
-const {card} = require('../media/support/pictures');
 const {eventually, TABLET} = require('../support/app');
+const {card} = require('../support/pictures');
 const {
   BLUE,
   expectColor,

@@ -4,7 +4,7 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 
-const {dragOver} = require('../import/support/imports');
+const {dragOver} = require('./imports');
 
 /** A folder on the disk, outside the app. */
 function createDesk() {

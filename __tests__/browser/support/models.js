@@ -1,7 +1,7 @@
 // Makes one small model, a pyramid with its tip up, in each format.
 const {strToU8, zipSync} = require('fflate');
 
-const {file} = require('../import/support/imports');
+const {file} = require('./imports');
 
 const Y_UP = [
   [-1, 0, 1],

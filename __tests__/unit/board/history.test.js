@@ -11,13 +11,13 @@ import {
   listBoardItems,
   saveViewport,
 } from '../../../lib/db';
-import {showToast} from '../../../lib/ui/toasts';
+import {showToast} from '../../../lib/ui/overlays/toasts';
 import '../../../lib/app/translations';
 import {openStage, SIZE} from '../../support/board';
 import {expectSaved, handOn, written} from '../../support/board-hand';
 import {addReference, openEmptyLibrary} from '../../support/library';
 
-jest.mock('../../../lib/ui/toasts');
+jest.mock('../../../lib/ui/overlays/toasts');
 
 const PHOTO = {id: 'photo', width: 400, height: 300};
 let boardId;

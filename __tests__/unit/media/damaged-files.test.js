@@ -1,7 +1,7 @@
 // Our own parsers on damaged files. The decoders behind them are stand-ins.
 import {HEAD_BYTES, identify} from '../../../lib/media/engine/formats';
 import {callMagick} from '../../../lib/media/engine/magick/worker';
-import {card} from '../../browser/media/support/pictures';
+import {card} from '../../browser/support/pictures';
 import {
   box,
   join,

@@ -2,7 +2,7 @@ import {identify} from '../../../lib/media/engine/formats';
 import {readOrientation} from '../../../lib/media/engine/formats/exif';
 import {readJpegHeader} from '../../../lib/media/engine/formats/jpeg';
 import {toMediaError} from '../../../lib/media/media-error';
-import {card} from '../../browser/media/support/pictures';
+import {card} from '../../browser/support/pictures';
 
 const saved = async (format) =>
   new Uint8Array(

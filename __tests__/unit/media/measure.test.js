@@ -1,6 +1,6 @@
 import {measureColors} from '../../../lib/media/engine/measure/colors';
 import {perceptualHash} from '../../../lib/media/engine/measure/perceptual-hash';
-import {bitsApart} from '../../browser/media/support/pictures';
+import {bitsApart} from '../../browser/support/pictures';
 
 /** `colorAt` takes a place as fractions of the width and height. */
 function draw(colorAt, width = 100, height = 80) {

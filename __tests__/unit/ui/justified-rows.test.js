@@ -1,4 +1,4 @@
-import {justifiedRows} from '../../../lib/ui/justified-rows';
+import {justifiedRows} from '../../../lib/ui/grid/justified-rows';
 import {seededRandom} from '../../support/seeded-random';
 
 const GAP = 8;

@@ -3,7 +3,7 @@ import {Pressable} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
-import Slider from '../../ui/Slider';
+import Slider from '../../ui/fields/Slider';
 import {MONOSPACE, RADIUS, TARGET} from '../../ui/theme';
 import CommandButton from '../CommandButton';
 import {changePen, PEN_WIDTHS, selectPen} from '../pen';

@@ -2,7 +2,7 @@ import {mdiDotsHorizontal} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import Menu from '../../ui/Menu';
+import Menu from '../../ui/overlays/Menu';
 import CommandButton from '../CommandButton';
 import Card from './Card';
 import CommandRows from './CommandRows';

@@ -1,7 +1,7 @@
 import {mdiShapeOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 
-import Menu from '../../ui/Menu';
+import Menu from '../../ui/overlays/Menu';
 import CommandButton from '../CommandButton';
 import {COMMANDS} from '../commands';
 import {SHAPES} from '../tools/shape';

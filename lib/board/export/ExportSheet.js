@@ -6,8 +6,8 @@ import {ProgressBar, Text, useTheme} from 'react-native-paper';
 
 import {isStorageFull} from '../../platform/files';
 import Button from '../../ui/Button';
+import Sheet from '../../ui/overlays/Sheet';
 import Row from '../../ui/Row';
-import Sheet from '../../ui/Sheet';
 import {FORMATS} from './export-board';
 import {exportBounds, pngSize} from './extent';
 import {useExport} from './use-export';

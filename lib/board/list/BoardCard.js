@@ -10,11 +10,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import Thumbnail from '../../ui/grid/Thumbnail';
 import Icon from '../../ui/Icon';
-import Menu from '../../ui/Menu';
+import Menu from '../../ui/overlays/Menu';
 import Row from '../../ui/Row';
 import {RADIUS, SHADOW, TARGET} from '../../ui/theme';
-import Thumbnail from '../../ui/Thumbnail';
 import Touchable from '../../ui/Touchable';
 
 const GAP = 6;

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 
 import {deleteBoard} from '../../db';
-import ConfirmDialog from '../../ui/ConfirmDialog';
 import {FAB_CLEARANCE} from '../../ui/Fab';
 import {saving} from '../../ui/failures';
 import LockDialog from '../../ui/lock/LockDialog';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
 import RenameDialog from '../RenameDialog';
 import BoardCard from './BoardCard';
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-import {useLayer} from '../../ui/layers';
+import {useLayer} from '../../ui/overlays/layers';
 import {noteLayout} from '../items';
 import {useItemPlace} from '../use-stage-value';
 import {cameraForTyping, changeNote} from './typing';

@@ -9,8 +9,8 @@ import Button from '../../ui/Button';
 import Chip from '../../ui/Chip';
 import ColourPicker from '../../ui/colour/ColourPicker';
 import Swatches from '../../ui/colour/Swatches';
+import Sheet from '../../ui/overlays/Sheet';
 import Section from '../../ui/Section';
-import Sheet from '../../ui/Sheet';
 import {replaceItems} from '../changes';
 import {placePalette} from '../place';
 

@@ -1,7 +1,7 @@
 import {createContext, useMemo, useRef, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 
-import Thumbnail from '../../ui/Thumbnail';
+import Thumbnail from '../../ui/grid/Thumbnail';
 
 const SIDE = 120;
 const styles = StyleSheet.create({

@@ -13,10 +13,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useReferenceList} from '../../state/use-reference-list';
 import Button from '../../ui/Button';
+import SearchField from '../../ui/fields/SearchField';
+import {captionHeight} from '../../ui/grid/Tile';
+import TileGrid from '../../ui/grid/TileGrid';
 import IconButton from '../../ui/IconButton';
-import SearchField from '../../ui/SearchField';
-import {captionHeight} from '../../ui/Tile';
-import TileGrid from '../../ui/TileGrid';
 import {useWide} from '../../ui/use-wide';
 import TileStrip, {STRIP_PICTURE_HEIGHT} from './TileStrip';
 import TrayTile from './TrayTile';

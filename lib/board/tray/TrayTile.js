@@ -2,7 +2,7 @@ import {memo, useContext, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 
-import Tile from '../../ui/Tile';
+import Tile from '../../ui/grid/Tile';
 import {useWide} from '../../ui/use-wide';
 import {TileDragContext} from './TileDrag';
 

@@ -2,13 +2,13 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {addTag, updateReferences} from '../../db';
-import BoardPicker from '../../ui/BoardPicker';
 import Button from '../../ui/Button';
 import {saving} from '../../ui/failures';
-import FolderPicker from '../../ui/FolderPicker';
-import Sheet from '../../ui/Sheet';
-import TagField from '../../ui/TagField';
-import {showToast} from '../../ui/toasts';
+import BoardPicker from '../../ui/filing/BoardPicker';
+import FolderPicker from '../../ui/filing/FolderPicker';
+import TagField from '../../ui/filing/TagField';
+import Sheet from '../../ui/overlays/Sheet';
+import {showToast} from '../../ui/overlays/toasts';
 import PurgeDialog from '../PurgeDialog';
 
 function TagDialog({ids, onDone, onClose}) {

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {listReferenceIds} from '../../db';
-import {useLayer} from '../../ui/layers';
+import {useLayer} from '../../ui/overlays/layers';
 
 const NONE = new Set();
 

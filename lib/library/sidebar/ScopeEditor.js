@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
 import * as db from '../../db';
-import ConfirmDialog from '../../ui/ConfirmDialog';
 import {saving} from '../../ui/failures';
-import FolderPicker from '../../ui/FolderPicker';
+import FolderPicker from '../../ui/filing/FolderPicker';
 import LockDialog from '../../ui/lock/LockDialog';
-import PromptDialog from '../../ui/PromptDialog';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
+import PromptDialog from '../../ui/overlays/PromptDialog';
 import SmartFolderEditor from '../smart/SmartFolderEditor';
 
 const WRITES = {

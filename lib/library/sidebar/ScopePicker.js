@@ -9,7 +9,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ALL} from '../../db';
 import {changeLibraryView} from '../../state/library-view';
 import {unlock} from '../../ui/lock/authenticate';
-import Overlay from '../../ui/Overlay';
+import Overlay from '../../ui/overlays/Overlay';
 import ScopeEditor from './ScopeEditor';
 import Sidebar from './Sidebar';
 

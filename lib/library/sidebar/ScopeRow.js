@@ -20,7 +20,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-import Menu from '../../ui/Menu';
+import Menu from '../../ui/overlays/Menu';
 import Row from '../../ui/Row';
 
 const KINDS = {

@@ -2,8 +2,8 @@ import {mdiClose} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import Select from '../../ui/fields/Select';
 import IconButton from '../../ui/IconButton';
-import Select from '../../ui/Select';
 import {FIELDS, newRule} from './rule-fields';
 
 const styles = {

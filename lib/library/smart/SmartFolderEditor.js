@@ -5,11 +5,11 @@ import {Text, useTheme} from 'react-native-paper';
 
 import {newId, saveSmartFolder} from '../../db';
 import Button from '../../ui/Button';
-import Choice from '../../ui/Choice';
-import ConfirmDialog from '../../ui/ConfirmDialog';
 import {explainFailure} from '../../ui/failures';
-import Sheet from '../../ui/Sheet';
-import TextField from '../../ui/TextField';
+import Choice from '../../ui/fields/Choice';
+import TextField from '../../ui/fields/TextField';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
+import Sheet from '../../ui/overlays/Sheet';
 import {newRule} from './rule-fields';
 import RuleRow from './RuleRow';
 

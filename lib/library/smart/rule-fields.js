@@ -6,8 +6,8 @@ import {listTags} from '../../db';
 import {useQuery} from '../../state/use-query';
 import Chip from '../../ui/Chip';
 import ColourPicker from '../../ui/colour/ColourPicker';
-import Select from '../../ui/Select';
-import TextField from '../../ui/TextField';
+import Select from '../../ui/fields/Select';
+import TextField from '../../ui/fields/TextField';
 
 const KINDS = ['image', 'video', 'model3d', 'pdf'];
 const styles = {field: {flexGrow: 1, flexBasis: 90}};

@@ -4,8 +4,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
+import {raiseToasts} from '../../ui/overlays/toasts';
 import {RADIUS, SHADOW} from '../../ui/theme';
-import {raiseToasts} from '../../ui/toasts';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';

@@ -4,8 +4,8 @@ import {Pressable, ScrollView} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {useQuery} from '../../state/use-query';
+import Thumbnail from '../../ui/grid/Thumbnail';
 import {RADIUS} from '../../ui/theme';
-import Thumbnail from '../../ui/Thumbnail';
 import {createRowReader} from '../row-reader';
 
 const CELL = 52;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getReferences, updateReferences} from '../../db';
 import {importWritten} from '../../intake';
-import {showToast} from '../../ui/toasts';
+import {showToast} from '../../ui/overlays/toasts';
 import {useLightbox} from '../context';
 
 /** "walk.mp4" and "frame 10" give "walk frame 10". */

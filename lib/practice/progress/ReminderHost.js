@@ -1,11 +1,11 @@
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {createLatestRunner} from '../../basics/latest-runner';
 import {listRoutines} from '../../db';
 import {scheduleReminders} from '../../platform/reminders';
-import {createLatestRunner} from '../../basics/latest-runner';
 import {useQuery} from '../../state/use-query';
-import {showToast} from '../../ui/toasts';
+import {showToast} from '../../ui/overlays/toasts';
 import {useReminderPermission} from '../../ui/use-reminder-permission';
 import {nextTime} from './calendar';
 

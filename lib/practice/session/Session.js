@@ -13,7 +13,7 @@ import {Text, useTheme} from 'react-native-paper';
 import {MIN_COUNTED_SEC} from '../../db';
 import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
-import {useLayer} from '../../ui/layers';
+import {useLayer} from '../../ui/overlays/layers';
 import {MONOSPACE} from '../../ui/theme';
 import {useKeepAwake} from '../../ui/use-keep-awake';
 import {formatDuration} from '../format-duration';

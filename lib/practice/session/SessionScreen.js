@@ -4,7 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {listDrawableIds} from '../../db';
 import DarkScope from '../../ui/DarkScope';
-import {useFocusTrap} from '../../ui/use-focus-trap';
+import {useFocusTrap} from '../../ui/overlays/use-focus-trap';
 import Session from './Session';
 
 const styles = {screen: {flex: 1}};

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AID_AMOUNTS, NO_AIDS} from '../../picture';
-import SliderField from '../../ui/SliderField';
-import SwitchRow from '../../ui/SwitchRow';
+import SliderField from '../../ui/fields/SliderField';
+import SwitchRow from '../../ui/fields/SwitchRow';
 
 export default function AidFields({aids, onChange}) {
   const {t} = useTranslation('practice', {keyPrefix: 'aids'});

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 
-import Choice from '../../ui/Choice';
+import Choice from '../../ui/fields/Choice';
 import Section from '../../ui/Section';
 import AidFields from './AidFields';
 import PlanFields from './PlanFields';

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {listFolders, listSmartFolders, listTags} from '../../db';
 import {useQuery} from '../../state/use-query';
-import Select from '../../ui/Select';
+import Select from '../../ui/fields/Select';
 
 const styles = {field: {flexDirection: 'row'}};
 

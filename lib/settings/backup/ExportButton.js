@@ -8,7 +8,7 @@ import {currentSettings} from '../../state/current-settings';
 import Button from '../../ui/Button';
 import {formatBytes} from '../../ui/format-bytes';
 import {authenticate} from '../../ui/lock/authenticate';
-import Sheet from '../../ui/Sheet';
+import Sheet from '../../ui/overlays/Sheet';
 import TaskSheet from './TaskSheet';
 import {useTask} from './use-task';
 

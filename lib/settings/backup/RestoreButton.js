@@ -11,9 +11,9 @@ import {currentSettings} from '../../state/current-settings';
 import {changeLibraryView, filterByColour} from '../../state/library-view';
 import {ReopenLibrary} from '../../state/reopen-library';
 import Button from '../../ui/Button';
-import ConfirmDialog from '../../ui/ConfirmDialog';
 import {authenticate, authenticateForLock} from '../../ui/lock/authenticate';
-import {showToast} from '../../ui/toasts';
+import ConfirmDialog from '../../ui/overlays/ConfirmDialog';
+import {showToast} from '../../ui/overlays/toasts';
 import TaskSheet from './TaskSheet';
 import {useTask} from './use-task';
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {ProgressBar, Text, useTheme} from 'react-native-paper';
 
 import Button from '../../ui/Button';
-import Sheet from '../../ui/Sheet';
+import Sheet from '../../ui/overlays/Sheet';
 import {useKeepAwake} from '../../ui/use-keep-awake';
 import {causeOf} from './causes';
 

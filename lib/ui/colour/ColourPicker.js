@@ -7,10 +7,10 @@ import tinycolor from 'tinycolor2';
 
 import {rememberColour} from '../../state/recent-colours';
 import Button from '../Button';
+import SliderField from '../fields/SliderField';
+import TextField from '../fields/TextField';
+import Sheet from '../overlays/Sheet';
 import Section from '../Section';
-import Sheet from '../Sheet';
-import SliderField from '../SliderField';
-import TextField from '../TextField';
 import {RADIUS, TARGET} from '../theme';
 import GradientTrack from './GradientTrack';
 import Swatches from './Swatches';

@@ -11,11 +11,11 @@ import {Text, useTheme} from 'react-native-paper';
 import {getReference} from '../../db';
 import {pickFileFor, relinkTo, searchFolderForLinks} from '../../intake';
 import Button from '../Button';
-import ConfirmDialog from '../ConfirmDialog';
+import ConfirmDialog from '../overlays/ConfirmDialog';
+import Sheet from '../overlays/Sheet';
+import {showToast} from '../overlays/toasts';
 import Row from '../Row';
-import Sheet from '../Sheet';
 import Spinner from '../Spinner';
-import {showToast} from '../toasts';
 import {useMatches} from './use-link-status';
 
 const styles = {rows: {marginHorizontal: -12}};

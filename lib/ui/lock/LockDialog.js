@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {countHiddenByLocking, setBoardLocked, setFolderLocked} from '../../db';
 import {useLockState} from '../../state/lock';
 import {useQuery} from '../../state/use-query';
-import ConfirmDialog from '../ConfirmDialog';
 import {saving} from '../failures';
+import ConfirmDialog from '../overlays/ConfirmDialog';
 
 const SET_LOCKED = {folder: setFolderLocked, board: setBoardLocked};
 

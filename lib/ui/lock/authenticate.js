@@ -5,7 +5,7 @@ import {askOwner, checkDeviceLock} from '../../platform/device-lock';
 import {currentSettings, saveSettings} from '../../state/current-settings';
 import {getLockState, liftLock, lockNow} from '../../state/lock';
 import {saving} from '../failures';
-import {showToast} from '../toasts';
+import {showToast} from '../overlays/toasts';
 
 let asking = null;
 

@@ -1,4 +1,5 @@
-const {picture} = require('../../import/support/imports');
+const {picture} = require('../../support/imports');
+const {plainPicture} = require('../../support/lightbox');
 const {flatModel} = require('../../support/models');
 const {makePdf} = require('../../support/pdfs');
 const {
@@ -6,7 +7,6 @@ const {
   makeUnplayableVideo,
   makeVideo,
 } = require('../../support/videos');
-const {plainPicture} = require('../support/stage');
 
 const LEVELS = {black: 0, white: 255};
 

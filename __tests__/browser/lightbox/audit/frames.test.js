@@ -1,6 +1,6 @@
 // From the first frame that covers the Library to the last, none may be light.
 const {eventually, PHONE, TABLET} = require('../../support/app');
-const {plainPicture, setUpLightbox} = require('../support/stage');
+const {plainPicture, setUpLightbox} = require('../../support/lightbox');
 const {findLightSquare, readShot} = require('./pixels');
 
 /** Films `act`, and gives a letter a frame: L with a light surface, d without. */

@@ -1,5 +1,5 @@
-const {picture} = require('../../import/support/imports');
 const {launchApp, PHONE, TABLET} = require('../../support/app');
+const {picture} = require('../../support/imports');
 const {comeBack, createDesk, link, willPick} = require('../../support/links');
 const {auditScreen} = require('./audit');
 

@@ -1,7 +1,7 @@
-const {holdEngine} = require('../../import/support/imports');
 const {PHONE, TABLET} = require('../../support/app');
+const {holdEngine} = require('../../support/imports');
+const {setUpLightbox} = require('../../support/lightbox');
 const {HAS_FFMPEG} = require('../../support/videos');
-const {setUpLightbox} = require('../support/stage');
 const {auditScreen} = require('./audit');
 const {damagePictures, failingFiles, filesIn, SHADES} = require('./fixtures');
 const {FAILURE_TOURS, TOURS} = require('./tours');

@@ -1,6 +1,6 @@
 // The audit must be able to fail: each test plants one fault and expects it named.
 const {PHONE} = require('../../support/app');
-const {plainPicture, setUpLightbox} = require('../support/stage');
+const {plainPicture, setUpLightbox} = require('../../support/lightbox');
 const {auditScreen} = require('./audit');
 
 const app = setUpLightbox({...PHONE, deviceScaleFactor: 2}, async () => [

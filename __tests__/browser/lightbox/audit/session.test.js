@@ -1,6 +1,6 @@
 // The practice session shares the lightbox's dark scope, and so its audit.
 const {launchApp, PHONE, TABLET} = require('../../support/app');
-const {plainPicture} = require('../support/stage');
+const {plainPicture} = require('../../support/lightbox');
 const {auditScreen} = require('./audit');
 
 const STATES = {

@@ -1,6 +1,6 @@
 // Every panel and state of the lightbox. A tour opens `file` and takes its steps
 // in order; the screen is audited after each. `shade` is 'black' or 'white'.
-const {dragOver} = require('../../import/support/imports');
+const {dragOver} = require('../../support/imports');
 const {modelShown} = require('../../support/models');
 const {stillShown} = require('../../support/stills');
 

@@ -11,9 +11,9 @@ import {View} from 'react-native';
 
 import {AID_AMOUNTS, hasAids} from '../../../picture';
 import Button from '../../../ui/Button';
-import Choice from '../../../ui/Choice';
+import Choice from '../../../ui/fields/Choice';
+import SliderField from '../../../ui/fields/SliderField';
 import Section from '../../../ui/Section';
-import SliderField from '../../../ui/SliderField';
 import {useLightbox} from '../../context';
 import AidToggle from './AidToggle';
 import Eyedropper from './Eyedropper';

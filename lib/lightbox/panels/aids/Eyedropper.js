@@ -6,7 +6,7 @@ import {Text, useTheme} from 'react-native-paper';
 
 import {hasTiles} from '../../../picture';
 import Chip from '../../../ui/Chip';
-import {copyColour} from '../../../ui/copy-colour';
+import {copyColour} from '../../../ui/colour/copy-colour';
 import IconButton from '../../../ui/IconButton';
 import {MONOSPACE, RADIUS, TARGET} from '../../../ui/theme';
 import {useLightbox} from '../../context';

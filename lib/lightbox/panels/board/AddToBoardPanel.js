@@ -1,4 +1,4 @@
-import BoardPicker from '../../../ui/BoardPicker';
+import BoardPicker from '../../../ui/filing/BoardPicker';
 
 /** Stays open, so that a run of pictures goes on a board with a tap each. */
 export default function AddToBoardPanel({reference}) {

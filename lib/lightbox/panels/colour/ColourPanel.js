@@ -9,7 +9,7 @@ import {filterByColour} from '../../../state/library-view';
 import {useReferenceList} from '../../../state/use-reference-list';
 import Button from '../../../ui/Button';
 import EmptyState from '../../../ui/EmptyState';
-import TileGrid from '../../../ui/TileGrid';
+import TileGrid from '../../../ui/grid/TileGrid';
 import {useScopeName} from '../../../ui/use-scope-name';
 import {useLightbox} from '../../context';
 

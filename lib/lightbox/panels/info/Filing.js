@@ -12,7 +12,7 @@ import {getScopeName, updateReferences} from '../../../db';
 import {useQuery} from '../../../state/use-query';
 import Chip from '../../../ui/Chip';
 import {saving} from '../../../ui/failures';
-import FolderPicker from '../../../ui/FolderPicker';
+import FolderPicker from '../../../ui/filing/FolderPicker';
 import {useLightbox} from '../../context';
 
 const styles = {chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6}};

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
+import TagField from '../../../ui/filing/TagField';
 import Section from '../../../ui/Section';
-import TagField from '../../../ui/TagField';
 import Facts from './Facts';
 import Filing from './Filing';
 import NoteField from './NoteField';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {updateReferences} from '../../../db';
 import {createLatestRunner} from '../../../basics/latest-runner';
+import {updateReferences} from '../../../db';
 import {saving} from '../../../ui/failures';
-import TextField from '../../../ui/TextField';
+import TextField from '../../../ui/fields/TextField';
 
 /** Saves at each keystroke, so paging or closing can never lose or misplace text. */
 export default function NoteField({reference: {id, note}}) {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import {copyColour} from '../../../ui/copy-colour';
+import {copyColour} from '../../../ui/colour/copy-colour';
 import Row from '../../../ui/Row';
 import {MONOSPACE, RADIUS} from '../../../ui/theme';
 import Touchable from '../../../ui/Touchable';

@@ -4,8 +4,8 @@ import {FlatList} from 'react-native';
 import {getReference, listSavedFrom} from '../../../db';
 import {aspectOf} from '../../../picture';
 import {useQuery} from '../../../state/use-query';
+import Thumbnail from '../../../ui/grid/Thumbnail';
 import Section from '../../../ui/Section';
-import Thumbnail from '../../../ui/Thumbnail';
 import Touchable from '../../../ui/Touchable';
 import {useLightbox} from '../../context';
 

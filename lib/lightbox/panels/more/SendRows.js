@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 import {exportPicture} from '../../../picture';
 import {copyImage} from '../../../platform/clipboard';
 import {shareFile} from '../../../platform/share';
+import {showToast} from '../../../ui/overlays/toasts';
 import Row from '../../../ui/Row';
 import Spinner from '../../../ui/Spinner';
-import {showToast} from '../../../ui/toasts';
 import {originalFile} from './original-file';
 
 /** The ways out of the app. One runs at a time, since a large export takes a while. */

@@ -8,8 +8,8 @@ import {listSimilar} from '../../../db';
 import {useQuery} from '../../../state/use-query';
 import Button from '../../../ui/Button';
 import EmptyState from '../../../ui/EmptyState';
+import TileGrid from '../../../ui/grid/TileGrid';
 import Spinner from '../../../ui/Spinner';
-import TileGrid from '../../../ui/TileGrid';
 import {useScopeName} from '../../../ui/use-scope-name';
 import {useLightbox} from '../../context';
 

@@ -6,8 +6,8 @@ import {Text, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Button from '../../../ui/Button';
+import TextField from '../../../ui/fields/TextField';
 import Icon from '../../../ui/Icon';
-import TextField from '../../../ui/TextField';
 import {RADIUS} from '../../../ui/theme';
 
 const BELOW_TOP_BAR = 104;

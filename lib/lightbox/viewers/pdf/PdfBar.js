@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import PromptDialog from '../../../ui/PromptDialog';
+import PromptDialog from '../../../ui/overlays/PromptDialog';
 import {TARGET} from '../../../ui/theme';
 import Touchable from '../../../ui/Touchable';
 import SaveStillButton from '../SaveStillButton';

@@ -9,8 +9,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import Slider from '../../../ui/fields/Slider';
 import IconButton from '../../../ui/IconButton';
-import Slider from '../../../ui/Slider';
 import SaveStillButton from '../SaveStillButton';
 import StepButton from '../StepButton';
 import {clockTime} from './clock-time';

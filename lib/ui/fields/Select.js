@@ -1,0 +1,50 @@
+import {mdiChevronDown} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import Button from '../Button';
+import Chip from '../Chip';
+import Sheet from '../overlays/Sheet';
+import Row from '../Row';
+
+const styles = {rows: {marginHorizontal: -8}};
+
+/** Picks one of any number of `options`, each `{value, label}`, in a dialog. */
+export default function Select({label, options, value, onChange}) {
+  const {t} = useTranslation('ui');
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Chip
+        trailingIcon={mdiChevronDown}
+        aria-label={chosen ? t('chosen', {label, value: chosen.label}) : label}
+        onPress={() => setOpen(true)}>
+        {chosen?.label ?? label}
+      </Chip>
+      {open && (
+        <Sheet
+          dialog
+          title={label}
+          actions={<Button onPress={close}>{t('cancel')}</Button>}
+          onClose={close}>
+          <View style={styles.rows}>
+            {options.map((option) => (
+              <Row
+                key={String(option.value)}
+                label={option.label}
+                selected={option === chosen}
+                onPress={() => {
+                  close();
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
