@@ -1,6 +1,7 @@
 // A seeded stream of taps, drags, keys and typing, with restarts between.
 const {seededRandom} = require('../support/seeded-random');
 const {launchApp, PHONE, TABLET} = require('./support/app');
+const {runSql} = require('./support/database');
 const {file, pictures} = require('./support/imports');
 const {makePdf} = require('./support/pdfs');
 const {storedFiles} = require('./support/stills');
@@ -43,24 +44,6 @@ function reachableControls() {
       ? [{...point, typed: control.matches('input, textarea')}]
       : [];
   });
-}
-
-/** Asks the app's own database worker, from a page on which the app is not running. */
-async function readDatabase({page, origin}, statements) {
-  await page.goto(`${origin}/page.css`);
-  return page.evaluate(async (all) => {
-    const worker = new Worker('/vendor/sqlite.worker.js', {type: 'module'});
-    const call = (method, ...args) =>
-      new Promise((resolve) => {
-        worker.onmessage = ({data}) => resolve(data.error ?? data.result);
-        worker.postMessage({method, args});
-      });
-    await call('open');
-    await call('run', 'PRAGMA locking_mode = EXCLUSIVE', []);
-    const answers = [];
-    for (const sql of all) answers.push(await call('run', sql, []));
-    return answers;
-  }, statements);
 }
 
 test(`${ACTIONS} random actions leave no error, a sound database and every file`, async () => {
@@ -108,10 +91,10 @@ test(`${ACTIONS} random actions leave no error, a sound database and every file`
 
     expect(app.problems).toEqual([]);
 
-    const [integrity, broken, copies] = await readDatabase(app, [
-      'PRAGMA integrity_check',
-      'PRAGMA foreign_key_check',
-      "SELECT uri FROM reference WHERE storage = 'copied'",
+    const [integrity, broken, copies] = await runSql(app, [
+      ['PRAGMA integrity_check'],
+      ['PRAGMA foreign_key_check'],
+      ["SELECT uri FROM reference WHERE storage = 'copied'"],
     ]);
     expect([integrity, broken]).toEqual([[{integrity_check: 'ok'}], []]);
     expect(await storedFiles(app, 'originals')).toEqual(

@@ -44,6 +44,12 @@ function inheritFavourite(tx, keeper, others) {
   return replaceValue(tx, keeper, 'favourite', Number(loved));
 }
 
+/** What was written about a locked picture must not come out with its copy. */
+function inheritSecrecy(tx, keeper, others) {
+  const exposes = !keeper.guarded && others.some(({guarded}) => guarded);
+  return replaceValue(tx, keeper, 'hidden', Number(keeper.hidden || exposes));
+}
+
 /** Whatever names one of the others in `column` names the keeper instead. */
 const inheritLinks = (table, column) => async (tx, keeper, others) => {
   const rows = await tx.query(
@@ -79,6 +85,7 @@ const STEPS = [
   inheritTags,
   inheritNotes,
   inheritFavourite,
+  inheritSecrecy,
   inheritLinks('canvas_item', 'refId'),
   // Frames and pages that were saved from one of the others.
   inheritLinks('reference', 'parentId'),
@@ -87,7 +94,8 @@ const STEPS = [
 
 const readMembers = (tx, ids) =>
   tx.query(
-    `SELECT id, seq, note, favourite FROM visible_reference
+    `SELECT id, seq, note, favourite, hidden, seq IN guarded_reference AS guarded
+    FROM visible_reference
     WHERE shelf = 'library' AND id ${IN_LIST} ORDER BY seq`,
     [JSON.stringify(ids)],
   );

@@ -3,6 +3,8 @@ const fs = require('node:fs');
 
 const sharp = require('sharp');
 
+const {runSql} = require('./database');
+
 const present = spawnSync('pdftoppm', ['-v']).status === 0;
 if (!present && process.env.CI) throw new Error('poppler is missing');
 if (!present) console.warn('Skipping the tests that need poppler: not found');
@@ -13,57 +15,42 @@ const describeWithPoppler = present ? describe : describe.skip;
 const poppler = (pdf, tool, ...args) =>
   execFileSync(tool, args, {input: pdf, maxBuffer: 2 ** 28});
 
-// Runs in a page of the app's origin, while the app is closed.
-async function insertBoards(boards) {
-  const worker = new Worker('/vendor/sqlite.worker.js', {type: 'module'});
-  const call = (method, ...args) =>
-    new Promise((resolve, reject) => {
-      worker.onmessage = ({data: {result, error}}) =>
-        error ? reject(new Error(error.message)) : resolve(result);
-      worker.postMessage({method, args});
-    });
-  const insert = (table, row) =>
-    call(
-      'run',
-      `INSERT INTO ${table} (${Object.keys(row)})
-      VALUES (${Object.keys(row).map(() => '?')})`,
-      Object.values(row).map((v) =>
-        v instanceof Object ? JSON.stringify(v) : v,
-      ),
-    );
-  await call('open');
-  await call('run', 'PRAGMA locking_mode = EXCLUSIVE', []);
-  const references = await call(
-    'run',
-    'SELECT id, fileName FROM reference',
-    [],
-  );
-  for (const {name, viewport, items} of boards) {
-    await insert('board', {
-      id: name,
-      name,
-      viewport,
-      createdAt: 1,
-      updatedAt: 1,
-    });
-    for (const [z, {file, ...item}] of items.entries()) {
-      const refId = references.find(({fileName}) => fileName === file)?.id;
-      const row = {id: `${name}-${z}`, boardId: name, z, rotation: 0};
-      await insert('canvas_item', {...row, refId: refId ?? null, ...item});
-    }
-  }
-  worker.terminate();
-}
+const insertion = (table, row) => [
+  `INSERT INTO ${table} (${Object.keys(row)}) VALUES (${Object.keys(row).map(() => '?')})`,
+  ...Object.values(row).map((value) =>
+    value instanceof Object ? JSON.stringify(value) : value,
+  ),
+];
 
 /** Stores boards with exact geometry. An item names its reference by `file`. */
 async function storeBoards(app, boards) {
-  const blank = `${app.origin}/blank`;
-  const body = '<link rel="icon" href="/icon.svg">';
-  await app.page.route(blank, (route) =>
-    route.fulfill({contentType: 'text/html', body}),
+  const [references] = await runSql(app, [
+    ['SELECT id, fileName FROM reference'],
+  ]);
+  const idOf = (file) =>
+    references.find(({fileName}) => fileName === file)?.id ?? null;
+  await runSql(
+    app,
+    boards.flatMap(({name, viewport, items}) => [
+      insertion('board', {
+        id: name,
+        name,
+        viewport,
+        createdAt: 1,
+        updatedAt: 1,
+      }),
+      ...items.map(({file, ...item}, z) =>
+        insertion('canvas_item', {
+          id: `${name}-${z}`,
+          boardId: name,
+          z,
+          rotation: 0,
+          refId: idOf(file),
+          ...item,
+        }),
+      ),
+    ]),
   );
-  await app.page.goto(blank);
-  await app.page.evaluate(insertBoards, boards);
 }
 
 async function openBoard(app, name) {

@@ -10,6 +10,7 @@ import {
   listSharedTags,
   mergeDuplicates,
   readDuplicateFacts,
+  setLockState,
   trashReferences,
   updateReferences,
 } from '../../../lib/db';
@@ -147,4 +148,19 @@ describe('Remove others', () => {
     );
     expect(await namesIn({})).toEqual(['frame', 'two', 'one']);
   });
+});
+
+test('a keeper that inherits from a hidden copy is hidden too, until that is undone', async () => {
+  const [keeperId, secret] = [
+    await addReference('open.jpg'),
+    await addReference('secret.jpg'),
+  ];
+  await updateReferences([secret], {hidden: true, note: 'private'});
+  await setLockState('unlocked');
+  const undo = await mergeDuplicates({keeperId, removedIds: [secret]});
+  await setLockState('locked');
+  expect(await namesIn({text: 'private'})).toEqual([]);
+  await undo();
+  expect(await namesIn({})).toEqual(['open.jpg']);
+  await setLockState('off');
 });
