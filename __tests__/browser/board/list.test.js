@@ -50,6 +50,6 @@ test('Skia is not fetched until a board opens', async () => {
   await app.page.getByText('Create your first board').waitFor();
   expect(await fetchedSkia()).toBe(false);
   await app.button('New board').click();
-  await boardOf(app).canvas().locator('canvas').waitFor();
+  await boardOf(app).canvas().locator('canvas').first().waitFor();
   expect(await fetchedSkia()).toBe(true);
 });
