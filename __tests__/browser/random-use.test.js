@@ -4,7 +4,7 @@ const {launchApp, PHONE, TABLET} = require('./support/app');
 const {runSql} = require('./support/database');
 const {file, pictures} = require('./support/imports');
 const {makePdf} = require('./support/pdfs');
-const {storedFiles} = require('./support/stills');
+const {storedFiles} = require('./support/storage');
 
 const ACTIONS = 2000;
 const RESTART_EVERY = 250;
