@@ -16,7 +16,10 @@ const sharp = (app) =>
 const holdToast = (app, text) =>
   app.page.getByRole('alert').getByText(text).hover();
 const dropToast = (app) =>
-  app.lightbox().getByRole('alert').click({position: {x: 8, y: 20}});
+  app
+    .lightbox()
+    .getByRole('alert')
+    .click({position: {x: 8, y: 20}});
 
 const bars = {
   file: (shade) => `${shade}.png`,
