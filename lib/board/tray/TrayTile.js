@@ -16,11 +16,14 @@ function TrayTile({reference, onPress, ...tile}) {
   const drag = useContext(TileDragContext);
   // A browser also reports the end of a mouse drag as a click.
   const pulled = useRef(false);
+  const letGo = useRef(null);
   const config = useMemo(
     () => ({
       disableReanimated: true,
       ...(wide ? {activeOffsetX: PULL} : {activeOffsetY: PULL}),
       onActivate: (event) => {
+        // Input goes before timers, so the last drag's may not have run yet.
+        clearTimeout(letGo.current);
         pulled.current = true;
         drag.move(inWindow(event));
         drag.start(reference);
@@ -28,7 +31,7 @@ function TrayTile({reference, onPress, ...tile}) {
       onUpdate: (event) => drag.move(inWindow(event)),
       onDeactivate: (event) => {
         drag.end(reference, event.canceled ? null : inWindow(event));
-        setTimeout(() => {
+        letGo.current = setTimeout(() => {
           pulled.current = false;
         });
       },
