@@ -1,5 +1,6 @@
 const {launchApp, PHONE, TABLET} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {boardOf} = require('./support/board');
 const {picture, file} = require('./support/imports');
 
 // Each step goes on from the last. The lightbox has an audit of its own.
@@ -37,7 +38,11 @@ const SCREENS = {
     (app) => app.tiles().waitFor(),
   ],
   'no boards': [(app) => app.openTab('Boards')],
-  board: ['New board', (app) => app.tiles().first().click()],
+  // The Library's tiles linger for a moment under the opening board.
+  board: [
+    'New board',
+    (app) => boardOf(app).tray().getByTestId('tile').first().click(),
+  ],
   boards: ['Back'],
   practice: [(app) => app.openTab('Practice')],
   progress: [(app) => app.openTab('Progress')],

@@ -2,6 +2,7 @@ const sharp = require('sharp');
 
 const {eventually, launchApp, PHONE, TABLET} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
+const {boardOf} = require('./support/board');
 const {picture} = require('./support/imports');
 const {plainPicture} = require('./support/lightbox');
 const {createDesk, link} = require('./support/links');
@@ -232,8 +233,8 @@ test("a board's export and its undo history keep nothing that is locked away", a
   await click('Show locked boards');
   await app.button('Lock now').waitFor();
   await click('New board');
-  await app.tile('open.png').click();
-  await app.tile('blue.png').click();
+  await boardOf(app).tile('open').click();
+  await boardOf(app).tile('blue').click();
 
   async function exportHasBlue() {
     const download = app.page.waitForEvent('download');
