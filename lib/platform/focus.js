@@ -1,6 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 
-/** A phone has no Tab key to hold. `aria-modal` holds VoiceOver, but not TalkBack. */
+/** A phone has no Tab key to hold. OverlayHost holds its screen reader. */
 export const holdFocus = () => () => {};
 
 export const moveFocusTo = (view) =>

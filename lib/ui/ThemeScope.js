@@ -1,7 +1,8 @@
 import {ThemeProvider as NavigationTheme} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {Portal, ThemeProvider} from 'react-native-paper';
+import {ThemeProvider} from 'react-native-paper';
 
+import OverlayHost from './overlays/OverlayHost';
 import ToastHost from './overlays/ToastHost';
 import {useReducedMotion} from './use-reduced-motion';
 
@@ -15,7 +16,7 @@ export default function ThemeScope({theme, children}) {
   return (
     <ThemeProvider theme={paperTheme}>
       <NavigationTheme value={theme.navigation}>
-        <Portal.Host>{children}</Portal.Host>
+        <OverlayHost>{children}</OverlayHost>
         <ToastHost />
       </NavigationTheme>
     </ThemeProvider>

@@ -4,6 +4,7 @@ import {Portal, useTheme} from 'react-native-paper';
 import {SHADOW, STOPS_GESTURES} from '../theme';
 import Fade from './Fade';
 import {useLayer} from './layers';
+import {useOpenOverlay} from './OverlayHost';
 import {useFocusTrap} from './use-focus-trap';
 
 // Compiled, because the browser honours 'box-none' in no other style.
@@ -29,10 +30,11 @@ export default function Overlay({
 }) {
   const {colors} = useTheme();
   useLayer(onClose, {modal});
+  const coverProps = useOpenOverlay(modal);
   const trapFocus = useFocusTrap();
   return (
     <Portal>
-      <Fade style={styles.fill}>
+      <Fade {...coverProps} style={styles.fill}>
         {modal && (
           <Pressable
             aria-hidden
