@@ -29,24 +29,44 @@ const refuseAs = (cause, name) => (error) => {
   throw refusal(cause, name);
 };
 
-async function listEntries({path, blob}, job) {
+async function readerOfZip({path, blob}, job) {
   const reader = blob
     ? new BlobReader(blob)
     : readerOf(await job.openFile(path));
   const start = String.fromCharCode(...(await reader.readUint8Array(0, 2)));
   if (start !== 'PK') throw refusal('not-zip');
-  // Names are held to the manifest below, which can then name the odd one.
-  const entries = await new ZipReader(reader, {filenameValidation: 'tolerant'})
-    .getEntries({onprogress: () => job.stopIfCancelled()})
-    .catch(refuseAs('cut-off'));
-  return entries.filter(
-    ({directory, filename}) => !directory && !SYSTEM_FILE.test(filename),
-  );
+  return reader;
 }
 
+// One at a time, since zip.js takes 8 kB for each entry that is kept.
+async function forEachEntry(reader, job, use) {
+  // Names are held to the manifest below, which can then name the odd one.
+  const zip = new ZipReader(reader, {filenameValidation: 'tolerant'});
+  const entries = zip.getEntriesGenerator();
+  for (;;) {
+    const {done, value: entry} = await entries
+      .next()
+      .catch(refuseAs('cut-off'));
+    if (done) return;
+    job.stopIfCancelled();
+    if (!entry.directory && !SYSTEM_FILE.test(entry.filename)) await use(entry);
+  }
+}
+
+/** The manifest, and the `names` and total `bytes` of the other files. */
 async function openArchive(zip, job) {
-  const all = await listEntries(zip, job);
-  const found = all.find(({filename}) => MANIFEST_PLACE.test(filename));
+  const reader = await readerOfZip(zip, job);
+  const filenames = [];
+  let bytes = 0;
+  let found;
+  await forEachEntry(reader, job, (entry) => {
+    if (!found && MANIFEST_PLACE.test(entry.filename)) {
+      found = entry;
+    } else {
+      filenames.push(entry.filename);
+      bytes += entry.uncompressedSize;
+    }
+  });
   if (!found || found.uncompressedSize > MAX_MANIFEST_BYTES)
     throw refusal('not-library');
   const manifest = await found
@@ -55,23 +75,29 @@ async function openArchive(zip, job) {
     .catch(refuseAs('damaged-file', MANIFEST));
   if (manifest?.app !== ARCHIVE_APP) throw refusal('not-library');
   const folder = found.filename.slice(0, -MANIFEST.length);
-  const entries = all
-    .filter((entry) => entry !== found)
-    .map((entry) => ({
-      entry,
-      name: entry.filename.slice(
-        entry.filename.startsWith(folder) ? folder.length : 0,
+  const nameOf = (filename) =>
+    filename.slice(filename.startsWith(folder) ? folder.length : 0);
+  return {
+    manifest,
+    bytes,
+    names: filenames.map(nameOf),
+    forEachFile: (use) =>
+      forEachEntry(
+        reader,
+        job,
+        (entry) =>
+          entry.filename !== found.filename &&
+          use(entry, nameOf(entry.filename)),
       ),
-    }));
-  return {manifest, entries};
+  };
 }
 
-function checkNames({manifest, entries}) {
+function checkNames({manifest, names}) {
   const expected = new Set([
     ARCHIVED_DATABASE,
     ...Object.keys(manifest.files ?? {}),
   ]);
-  for (const {name} of entries) {
+  for (const name of names) {
     const allowed = name === ARCHIVED_DATABASE || isOriginalPath(name);
     if (!allowed || !expected.delete(name))
       throw refusal('unexpected-file', name);
@@ -85,14 +111,11 @@ export const readManifest = async ({zip}, job) =>
 
 /** Checks each file against the manifest, and writes it into `folder` if there is one. */
 export async function unpackArchive({zip, folder}, job) {
-  const {manifest, entries} = await openArchive(zip, job);
-  checkNames({manifest, entries});
+  const {manifest, names, bytes, forEachFile} = await openArchive(zip, job);
+  checkNames({manifest, names});
   const hasher = await createSHA256();
-  const advance = trackProgress(
-    job,
-    entries.reduce((sum, {entry}) => sum + entry.uncompressedSize, 0),
-  );
-  for (const {entry, name} of entries) {
+  const advance = trackProgress(job, bytes);
+  await forEachFile(async (entry, name) => {
     const read = (append) =>
       entry
         .getData(
@@ -111,5 +134,5 @@ export async function unpackArchive({zip, folder}, job) {
     await (folder ? job.writeInPieces(`${folder}/${name}`, read) : read());
     if (hasher.digest() !== manifest.files?.[name])
       throw refusal('damaged-file', name);
-  }
+  });
 }

@@ -3,6 +3,10 @@ import {createSHA256} from 'hash-wasm';
 import {ARCHIVE_APP, MANIFEST} from '../../archive-layout';
 import {readerOf, TextReader, trackProgress, ZipWriter} from './streams';
 
+// zip.js keeps each entry that `add` resolves to until the end, beside its own
+// record for the index. That copy is nearly half of an export's memory.
+const empty = (entry) => Object.keys(entry).forEach((key) => delete entry[key]);
+
 /**
  * Zips `files`, each `{name, path, bytes, hash?}`, and a manifest with `about`.
  * Resolves to the zip's `bytes`, and the names that are `damaged`: gone, or not
@@ -25,7 +29,7 @@ export async function writeArchive({files, about, outPath}, job) {
         hasher.update(read);
         advance(read.length);
       });
-      await zip.add(name, reader);
+      empty(await zip.add(name, reader));
       hashes[name] = hasher.digest();
     }
     if (!hashes[name] || (hash && hash !== hashes[name])) damaged.push(name);
