@@ -55,6 +55,33 @@ test('a second pick leaves the copies of one that is still importing', async () 
   expect((await imported(first))[0][1]).toBe('jpeg first');
 });
 
+test('the gallery is not opened again while it is still copying', async () => {
+  let finish;
+  const copied = new Promise((resolve) => {
+    finish = resolve;
+  });
+  gallery.willPick([fileOf('a.jpg', 'jpeg slow')], copied);
+  const picks = Promise.all([pickFromGallery(), pickFromGallery()]);
+  setTimeout(finish, 50);
+  const [first, second] = await picks;
+
+  expect(second).toEqual([]);
+  expect((await imported(first))[0][1]).toBe('jpeg slow');
+});
+
+if (Platform.OS === 'ios') {
+  test('a video that cannot be fetched is skipped, and the gallery works afterwards', async () => {
+    gallery.willPick([{...fileOf('a.mov'), video: true, unavailable: true}]);
+    const sources = withReadableNames(await pickFromGallery(), 'Gallery');
+
+    expect((await importFiles(sources)).skipped).toMatchObject([
+      {name: expect.stringMatching(/^Gallery /), code: 'unreadable'},
+    ]);
+    gallery.willPick([fileOf('b.jpg', 'jpeg next')]);
+    expect((await imported(await pickFromGallery()))[0][1]).toBe('jpeg next');
+  });
+}
+
 test('files with odd names, or with no details, are copied in', async () => {
   const names = ['50% #2 手.png', 'a%20b?.jpg', `${'n'.repeat(196)}.jpg`];
   documents.willPick([

@@ -16,7 +16,12 @@ function temporaryCopy(name, bytes) {
 
 // iOS keeps a video's name. A picture gets a UUID, and is a jpg unless its
 // first byte says PNG or GIF.
-function iosAsset({name, bytes, video}) {
+function iosAsset({name, bytes, video, unavailable}) {
+  // With no URL from the system, mapVideoToAsset takes the folder for the file.
+  if (unavailable) {
+    disk.rmSync(TemporaryDirectoryPath, {recursive: true});
+    return {uri: pathToFileURL(TemporaryDirectoryPath).href};
+  }
   const type = {0x89: 'png', 0x47: 'gif'}[bytes[0]] ?? 'jpg';
   const fileName = video ? name : `${randomUUID().toUpperCase()}.${type}`;
   return {fileName, uri: temporaryCopy(fileName, bytes)};
@@ -33,9 +38,7 @@ function androidAsset({name, bytes, video}) {
   return {fileName: name, uri};
 }
 
-async function launchImageLibrary(options) {
-  const {items, ...response} = answer;
-  answer = {didCancel: true};
+function respond({items, copied, ...response}, options) {
   if (!items) return response;
 
   const {mediaType, selectionLimit = 1, quality = 1} = options;
@@ -55,14 +58,28 @@ async function launchImageLibrary(options) {
   return {assets};
 }
 
+// Both phones keep only the latest callback, and React Native aborts when one
+// is called twice.
+let waiting = false;
+
+async function launchImageLibrary(options) {
+  if (waiting) throw new Error('Callback arg cannot be called more than once');
+  const next = answer;
+  answer = {didCancel: true};
+  waiting = true;
+  await next.copied;
+  waiting = false;
+  return respond(next, options);
+}
+
 module.exports = {
   launchImageLibrary,
 
   // Not part of the library: what happens in the next pick. Unset, it cancels.
   gallery: {
-    /** Takes a list of {name, bytes, video?}. */
-    willPick(items) {
-      answer = {items};
+    /** Takes a list of {name, bytes, video?, unavailable?}, and answers after `copied`. */
+    willPick(items, copied) {
+      answer = {items, copied};
     },
     willFail(errorCode, errorMessage) {
       answer = {errorCode, errorMessage};

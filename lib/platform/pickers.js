@@ -23,27 +23,36 @@ const locate = (uri) =>
     ? {uri: decodeURIComponent(uri.slice('file://'.length)), temporary: true}
     : {uri};
 
-const listTemporary = () => fs.readDir(fs.TemporaryDirectoryPath);
+// A video that iOS could not fetch has no name, and for its URI the temporary
+// folder itself, which the picker has just tried to remove.
+const sourceOf = ({fileName, fileSize, uri}) =>
+  fileName
+    ? {
+        name: fileName,
+        size: fileSize,
+        unnamed: MACHINE_NAME.test(fileName),
+        ...locate(uri),
+      }
+    : {unnamed: true, unreadable: true};
+
+async function listTemporary() {
+  await fs.mkdir(fs.TemporaryDirectoryPath);
+  return fs.readDir(fs.TemporaryDirectoryPath);
+}
 
 // The system empties its temporary folder in the end, so a failure is harmless.
 const discard = (entries) =>
   Promise.allSettled(entries.map(({path}) => fs.unlink(path)));
 
-/** Resolves to sources, none when cancelled. `unnamed` marks a made-up name. */
-export async function pickFromGallery() {
+async function openGallery() {
   const before = await listTemporary();
   const response = await duringSystemUi(launchImageLibrary(UNCONVERTED));
-  const sources = (response.assets ?? []).map((asset) => ({
-    name: asset.fileName,
-    size: asset.fileSize,
-    unnamed: MACHINE_NAME.test(asset.fileName),
-    ...locate(asset.uri),
-  }));
+  const sources = (response.assets ?? []).map(sourceOf);
 
   // Android makes more copies of each asset than the one that it returns.
   const wanted = new Set([
     ...before.map(({name}) => name),
-    ...sources.map(({uri}) => uri.split('/').pop()),
+    ...sources.map(({uri}) => uri?.split('/').pop()),
   ]);
   await discard(
     (await listTemporary()).filter(
@@ -55,6 +64,19 @@ export async function pickFromGallery() {
     throw new Error(response.errorMessage ?? response.errorCode);
   }
   return sources;
+}
+
+let picking = null;
+
+/** Resolves to sources, none when cancelled. `unnamed` marks a made-up name. */
+export function pickFromGallery() {
+  // The picker holds one callback, and copies after it has closed. A second pick
+  // meanwhile would get the first one's files, and its own answer would crash.
+  if (picking) return picking.then(() => []);
+  picking = openGallery().finally(() => {
+    picking = null;
+  });
+  return picking;
 }
 
 /** Resolves to sources, none when cancelled. */
