@@ -5,6 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {seeks} from 'react-native-video';
 
@@ -32,6 +33,7 @@ const METRICS = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 const CLIP = {first: 0, count: 4, times: [0, 1, 3, 4], end: 6, drawable: true};
+const LOADED = {duration: 6, naturalSize: {width: 640, height: 360}};
 const BOOK = {first: 1, count: 12, drawable: true};
 
 function Slots() {
@@ -43,7 +45,7 @@ function Slots() {
   );
 }
 
-async function show(kind, format, changes = {}) {
+async function show(kind, format, changes = {}, aids = {}) {
   const uri = `originals/a.${format}`;
   await writeBytes(uri, Buffer.from(format));
   const file = {kind, format, uri, bytes: 3, contentHash: kind, codec: 'AV1'};
@@ -55,7 +57,7 @@ async function show(kind, format, changes = {}) {
   const {Viewer} = viewerOf(reference);
   const slots = {bar: createSlot(), overlay: createSlot(), still: createSlot()};
   const lightbox = {reference, slots, viewerCommands: {}, setContentSize() {}};
-  const view = {stage: SIZE, fit: SIZE, camera: createCamera(), aids: {}};
+  const view = {stage: SIZE, fit: SIZE, camera: createCamera(), aids};
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <DarkScope>
@@ -98,7 +100,7 @@ beforeEach(async () => {
 
 test('the bar follows the player, and a pause seeks to the middle of its frame', async () => {
   await show('video', 'mov');
-  await emit('Video', 'onLoad', {currentTime: 0, duration: 6});
+  await emit('Video', 'onLoad', LOADED);
   expect((await native('Video')).props).toMatchObject({
     source: {uri: `file://${encodeURI(libraryFolder)}/originals/a.mov`},
     paused: true,
@@ -119,7 +121,7 @@ test('the bar follows the player, and a pause seeks to the middle of its frame',
 
 test('the end stops a clip unless it loops, and Play starts it again', async () => {
   await show('video', 'mp4');
-  await emit('Video', 'onLoad', {});
+  await emit('Video', 'onLoad', LOADED);
   await press('Loop');
   await press('Play');
   await emit('Video', 'onEnd');
@@ -137,12 +139,31 @@ test('the end stops a clip unless it loops, and Play starts it again', async () 
 test('a clip that only the player can decode plays, and else names its codec', async () => {
   ImageDecoder.openSequence.mockResolvedValue({...CLIP, drawable: false});
   await show('video', 'mp4');
-  await emit('Video', 'onLoad', {});
+  await emit('Video', 'onLoad', LOADED);
   await press('Next frame');
   expect(seeks).toEqual([2]);
   expect(screen.getByRole('button', {name: 'Save frame'})).toBeDisabled();
   await emit('Video', 'onError', {error: {errorCode: '24003'}});
   await shown("This device can't play AV1 video");
+});
+
+test('a clip that loads with sound and no picture names its codec', async () => {
+  ImageDecoder.openSequence.mockResolvedValue({...CLIP, drawable: false});
+  await show('video', 'mp4');
+  // ReactExoplayerView.videoLoaded, when no video track was selected.
+  await emit('Video', 'onLoad', {
+    ...LOADED,
+    naturalSize: {width: 0, height: 0},
+  });
+  await shown("This device can't play AV1 video");
+  expect(screen.UNSAFE_queryByType('Video')).toBeNull();
+});
+
+test('the player is mirrored, but never put under a filter', async () => {
+  await show('video', 'mp4', {}, {mirror: true, grayscale: true});
+  const style = StyleSheet.flatten((await native('Video')).props.style);
+  expect(style.transform).toEqual([{scaleX: -1}]);
+  expect(style.filter).toBeUndefined();
 });
 
 test("a saved frame has its parent, its number and its parent's folder", async () => {

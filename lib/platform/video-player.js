@@ -2,6 +2,9 @@ import {useImperativeHandle, useRef} from 'react';
 import Video from 'react-native-video';
 
 const PROGRESS_MS = 33;
+// Android draws the clip on a surface behind the window, whatever `viewType` says.
+// A filter cannot reach it there, and its layer could cover the picture.
+const UNFILTERED = {filter: undefined};
 
 /**
  * Plays the clip at `url`, stretched to its `style`. Its ref has `seek(seconds)`,
@@ -35,8 +38,11 @@ export function VideoPlayer({
       disableFocus
       mixWithOthers="mix"
       progressUpdateInterval={PROGRESS_MS}
-      style={style}
-      onLoad={() => onReady()}
+      style={[style, UNFILTERED]}
+      // Android plays the sound alone when it has no decoder for the picture.
+      onLoad={({naturalSize}) =>
+        naturalSize.width > 0 ? onReady() : onError()
+      }
       onProgress={({currentTime}) => onTime(currentTime)}
       // It also comes at each turn of a loop.
       onEnd={() => loop || onEnd()}
