@@ -114,6 +114,7 @@ test('the page gets no files and opens no other app, and offline it says so', as
   expect(props).toMatchObject({
     source: {uri: PAGE},
     incognito: true,
+    mediaCapturePermissionGrantType: 'deny',
     originWhitelist: ['*'],
   });
   expect(
@@ -129,4 +130,13 @@ test('the page gets no files and opens no other app, and offline it says so', as
   await shown(/Type an address/);
   render(props.renderError('NSURLErrorDomain', -1009, 'offline'));
   await shown('No connection');
+});
+
+test('a page whose process Android ended is dropped, and its address opens again', async () => {
+  const [dead] = mounted;
+  act(() => dead.props.onRenderProcessGone({nativeEvent: {didCrash: false}}));
+  expect(mounted).toEqual([]);
+
+  fireEvent(screen.getByLabelText('Web address'), 'submitEditing');
+  expect(mounted[0].props.source).toEqual({uri: PAGE});
 });

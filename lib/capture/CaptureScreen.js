@@ -10,6 +10,7 @@ import EmptyState from '../ui/EmptyState';
 import TextField from '../ui/fields/TextField';
 import IconButton from '../ui/IconButton';
 import {useLayer} from '../ui/overlays/layers';
+import {showToast} from '../ui/overlays/toasts';
 import {addressOf} from './addresses';
 import CounterTray from './CounterTray';
 import {useCollection} from './use-collection';
@@ -45,6 +46,12 @@ export default function CaptureScreen({navigation, route}) {
     setPage({url: uri});
     setTyped(null);
   };
+  // Not loaded again unasked, since the page itself may be what ended it.
+  const dropPage = () => {
+    setVisit(null);
+    setPage({url: page.url});
+    showToast(t('notLoaded'));
+  };
   return (
     <SafeAreaView style={[styles.screen, {backgroundColor: colors.ground}]}>
       <View style={styles.bar}>
@@ -78,6 +85,7 @@ export default function CaptureScreen({navigation, route}) {
           collecting={collecting}
           onImage={collect}
           onNavigate={setPage}
+          onGone={dropPage}
         />
       ) : (
         <EmptyState icon={mdiWeb} title={t('title')} hint={t('hint')} />

@@ -15,13 +15,17 @@ const OFFLINE_CODES = [-2, -6, -8, -1001, -1003, -1004, -1005, -1009, -1020];
 // Anything that fails this list would be handed to another app.
 const EVERY_ORIGIN = ['*'];
 
-/** A page of the open web: no files, nothing remembered, and no other schemes. */
+/**
+ * A page of the open web: incognito, with no files and no other schemes. After
+ * `onGone` it is of no more use: Android cannot reload one whose process died.
+ */
 export default function WebPage({
   webRef,
   uri,
   collecting,
   onImage,
   onNavigate,
+  onGone,
 }) {
   const {t} = useTranslation('capture');
   const {colors} = useTheme();
@@ -54,6 +58,7 @@ export default function WebPage({
       setSupportMultipleWindows={false}
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
+      mediaCapturePermissionGrantType="deny"
       onShouldStartLoadWithRequest={({url}) =>
         isWebAddress(url) || url === 'about:blank'
       }
@@ -63,6 +68,7 @@ export default function WebPage({
         collecting && isWebAddress(url) && onImage(urlsInMessage(data), url)
       }
       onContentProcessDidTerminate={() => webRef.current.reload()}
+      onRenderProcessGone={onGone}
       renderError={renderError}
     />
   );

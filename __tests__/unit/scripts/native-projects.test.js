@@ -83,3 +83,13 @@ test('both projects cover the app switcher under the names that the app calls', 
   );
   expect(read(`${IOS}/Info.plist`)).toContain('NSFaceIDUsageDescription');
 });
+
+// A web page's upload field offers the camera, and the share sheet "Save Image".
+test.each(['Camera', 'Microphone', 'PhotoLibraryAdd'])(
+  'iOS has the %s text, without which it ends the app',
+  (name) => {
+    expect(read(`${IOS}/Info.plist`)).toMatch(
+      new RegExp(`<key>NS${name}UsageDescription</key>\\s*<string>\\w`),
+    );
+  },
+);
