@@ -8,17 +8,11 @@ const {card} = require('./support/pictures');
 test('it can be installed, and with the server off it starts, imports, finds and places', async () => {
   const app = await launchApp({...TABLET, serviceWorkers: 'allow'});
   try {
-    await app.page.waitForFunction(
-      () => navigator.serviceWorker.controller,
-      null,
-      {timeout: 100_000},
-    );
     const session = await app.context.newCDPSession(app.page);
     expect(await session.send('Page.getInstallabilityErrors')).toEqual({
       installabilityErrors: [],
     });
-    app.stopServer();
-    await app.restart();
+    await app.restartOffline();
 
     // Each of these needs a decoder that has not been loaded before.
     await app.importFiles([

@@ -47,18 +47,29 @@ function actionsOf(app) {
   };
 }
 
-/**
- * Serves the build and opens it in Chromium with an empty profile on disk.
- * `problems` collects console errors and requests to any other origin.
- */
-async function launchApp(options = TABLET) {
+async function serveBuild() {
   const server = await serve({
     dir: path.join(__dirname, '../../../out'),
     port: 0,
   });
+  return {
+    port: server.address().port,
+    stop() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+}
+
+/**
+ * Serves the build and opens it in Chromium with an empty profile on disk.
+ * `problems` collects console errors and requests to any other origin.
+ */
+async function launchApp(options = TABLET, startServer = serveBuild) {
+  const server = await startServer();
   const profile = fs.mkdtempSync(path.join(os.tmpdir(), 'moodboard-'));
   const app = {
-    origin: `http://localhost:${server.address().port}`,
+    origin: `http://localhost:${server.port}`,
     problems: [],
   };
 
@@ -108,13 +119,19 @@ async function launchApp(options = TABLET) {
       await closed;
       await start();
     },
-    stopServer() {
-      server.closeAllConnections();
-      server.close();
+    /** Waits for the app's offline copy, and opens it again with no server. */
+    async restartOffline() {
+      await app.page.waitForFunction(
+        () => navigator.serviceWorker.controller,
+        null,
+        {timeout: 100_000},
+      );
+      await server.stop();
+      await app.restart();
     },
     async close() {
       await app.context.close();
-      app.stopServer();
+      await server.stop();
       fs.rmSync(profile, {recursive: true, force: true, maxRetries: 5});
     },
   });
