@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
-import {listReferenceIds, TRASH_DAYS} from '../db';
+import {TRASH_DAYS} from '../db';
 import Button from '../ui/Button';
 import PurgeDialog from './PurgeDialog';
+import {readIds} from './read-ids';
 
 const styles = {
   notice: {
@@ -28,9 +29,7 @@ export default function TrashNotice({scope}) {
         style={[styles.text, {color: colors.secondaryText}]}>
         {t('trash.notice', {days: TRASH_DAYS})}
       </Text>
-      <Button
-        danger
-        onPress={async () => setIds(await listReferenceIds({scope}))}>
+      <Button danger onPress={async () => setIds(await readIds({scope}))}>
         {t('trash.empty')}
       </Button>
       {ids && <PurgeDialog ids={ids} onClose={() => setIds(null)} />}

@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
-import {listReferenceIds} from '../../db';
 import {useLayer} from '../../ui/overlays/layers';
+import {readIds} from '../read-ids';
 
 const NONE = new Set();
 
@@ -38,8 +38,10 @@ export function useSelection(view, references, focused) {
 
   const start = () => setState({view, ids: NONE});
   const stop = () => setState(null);
-  const selectAll = async () =>
-    setState({view, ids: new Set(await listReferenceIds(view))});
+  const selectAll = async () => {
+    const ids = await readIds(view);
+    if (ids) setState({view, ids: new Set(ids)});
+  };
   useLayer(stop, {
     active: focused && Boolean(selected),
     modal: false,
