@@ -2,10 +2,9 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {aspectOf, useOriginalUrl} from '../picture';
+import {displaySize, fitInside, useOriginalUrl} from '../picture';
 import {VideoPlayer} from '../platform/video-player';
 import {showToast} from '../ui/overlays/toasts';
-import {fitInside} from './geometry';
 import {useItemPlace, useStageValue} from './use-stage-value';
 
 const styles = StyleSheet.create({
@@ -17,10 +16,6 @@ const ignore = () => {};
 function Player({stage, reference, place}) {
   const {t} = useTranslation('board');
   const url = useOriginalUrl(reference);
-  const {w, h} = fitInside(
-    {x: 0, y: 0, w: place.width, h: place.height},
-    aspectOf(reference),
-  );
   const fail = () => {
     stage.update({playing: null});
     showToast(t('clipFailed', {name: reference.fileName}));
@@ -32,7 +27,7 @@ function Player({stage, reference, place}) {
           playing
           loop
           url={url}
-          style={{width: w, height: h}}
+          style={fitInside(displaySize(reference), place)}
           onReady={ignore}
           onTime={ignore}
           onEnd={ignore}

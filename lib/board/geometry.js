@@ -1,4 +1,5 @@
 // Points are {x, y}. Boxes, and so items, are {x, y, w, h}.
+import {fitInside as fitSize} from '../picture/fit';
 
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -35,8 +36,11 @@ export const cornersOf = ({x, y, w, h}) => [
 
 /** The largest box of these proportions in the middle of `box`. */
 export function fitInside(box, aspect) {
-  const w = Math.min(box.w, box.h * aspect);
-  return centredOn(centreOf(box), {w, h: w / aspect});
+  const {width, height} = fitSize(
+    {width: aspect, height: 1},
+    {width: box.w, height: box.h},
+  );
+  return centredOn(centreOf(box), {w: width, h: height});
 }
 
 export const boxBetween = (a, b) => ({

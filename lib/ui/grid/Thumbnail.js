@@ -2,7 +2,7 @@ import {mdiImageBrokenVariant} from '@mdi/js';
 import {Image, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-import {aspectOf, usePicture} from '../../picture';
+import {displaySize, fitInside, usePicture} from '../../picture';
 import Icon from '../Icon';
 import {RADIUS} from '../theme';
 
@@ -19,8 +19,7 @@ const styles = {
 export default function Thumbnail({reference, width, height}) {
   const {colors} = useTheme();
   const {url, error} = usePicture(reference, 'thumbnail');
-  const aspect = aspectOf(reference);
-  const fitted = Math.min(width, height * aspect);
+  const fit = fitInside(displaySize(reference), {width, height});
   return (
     <View
       testID="thumbnail"
@@ -40,7 +39,7 @@ export default function Thumbnail({reference, width, height}) {
           resizeMode="stretch"
           fadeDuration={0}
           style={[
-            {width: Math.ceil(fitted), height: Math.ceil(fitted / aspect)},
+            {width: Math.ceil(fit.width), height: Math.ceil(fit.height)},
             reference.hasAlpha && {backgroundColor: colors.pictureBacking},
           ]}
         />
