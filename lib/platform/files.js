@@ -4,14 +4,13 @@ import {strFromU8, strToU8} from 'fflate';
 import {createTurns} from '../basics/turns';
 import {isLink} from './link-uri';
 import {createLoans} from './loans';
+import {createStaging, newStagingPath} from './staging';
+
+export {newStagingPath};
 
 // Paths are relative to this folder, because iOS moves the app's container.
 export const libraryFolder = `${fs.DocumentDirectoryPath}/library`;
 
-// A file is written here and then renamed, so that it is whole or absent.
-const STAGING = 'staging';
-const thisRun = `${Date.now()}-`;
-let stagedCount = 0;
 const inTurn = createTurns();
 
 const absolute = (path) => `${libraryFolder}/${path}`;
@@ -44,32 +43,21 @@ export function move(from, to) {
   });
 }
 
-/** A path for a passing file or folder. What is left there goes at the next start. */
-export const newStagingPath = () => `${STAGING}/${thisRun}${stagedCount++}`;
-
-async function writeWhole(path, write) {
-  const staged = newStagingPath();
-  try {
-    await fs.mkdir(absolute(STAGING));
-    await write(absolute(staged));
-    await move(staged, path);
-  } catch (error) {
-    await remove(staged);
-    throw error;
-  }
-}
-
 export const namesIn = async (folder) =>
   (await exists(folder))
     ? (await fs.readDir(absolute(folder))).map(({name}) => name)
     : [];
 
-/** Removes what earlier runs left half written. */
-export async function clearStaging() {
-  for (const name of await namesIn(STAGING)) {
-    if (!name.startsWith(thisRun)) await remove(`${STAGING}/${name}`);
-  }
-}
+const staging = createStaging({namesIn, remove});
+
+export const clearStaging = staging.clear;
+
+const writeWhole = (path, write) =>
+  staging.stage(async (staged) => {
+    await fs.mkdir(absolute(parentOf(staged)));
+    await write(absolute(staged));
+    await move(staged, path);
+  });
 
 /** Phone only: base64 is what crosses both the WebView and the native bridge. */
 export const writeBase64 = (path, text) =>
@@ -80,7 +68,7 @@ export const appendBase64 = (path, text) =>
   fs.appendFile(absolute(path), text, 'base64');
 
 const loans = createLoans({
-  prefix: `${STAGING}/${thisRun}lent-`,
+  prefix: `${newStagingPath()}-lent-`,
   remove,
   async copy(address, path) {
     await writeWhole(path, (staged) => fs.copyFile(address, staged));

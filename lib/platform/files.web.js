@@ -10,11 +10,8 @@ import {
   whenAbsent,
   withAccess,
 } from './opfs.web';
+import {createStaging} from './staging';
 import {writeInWorker} from './write-in-worker.web';
-
-// A file is written here and then renamed, so that it is whole or absent.
-const STAGING = 'staging';
-const startedAt = Date.now();
 
 // A video is never held whole in memory.
 const SLICE_BYTES = 16 * 2 ** 20;
@@ -57,9 +54,18 @@ const moveHandle = (handle, to) =>
 
 export const move = async (from, to) => moveHandle(await fileAt(from), to);
 
-/** A path for a passing file or folder. What is left there goes at the next start. */
-export const newStagingPath = () =>
-  `${STAGING}/${startedAt}-${crypto.randomUUID()}`;
+export async function namesIn(folder) {
+  const names = [];
+  if (await exists(folder)) {
+    for await (const name of (await folderAt(folder)).keys()) names.push(name);
+  }
+  return names;
+}
+
+const staging = createStaging({namesIn, remove});
+
+export const clearStaging = staging.clear;
+export {newStagingPath} from './staging';
 
 function writeAll(access, bytes) {
   if (access.write(bytes) < bytes.byteLength) {
@@ -108,29 +114,10 @@ export async function writeBytes(path, bytes, {flush} = {}) {
     await writeInWorker({path, blob});
     return;
   }
-  const staged = newStagingPath();
-  const {handle} = await writeInPlace(staged, blob, {flush});
-  try {
+  await staging.stage(async (staged) => {
+    const {handle} = await writeInPlace(staged, blob, {flush});
     await moveHandle(handle, path);
-  } catch (error) {
-    await remove(staged).catch(() => {});
-    throw error;
-  }
-}
-
-export async function namesIn(folder) {
-  const names = [];
-  if (await exists(folder)) {
-    for await (const name of (await folderAt(folder)).keys()) names.push(name);
-  }
-  return names;
-}
-
-/** Removes what earlier runs left half written. Workers start after the page. */
-export async function clearStaging() {
-  for (const name of await namesIn(STAGING)) {
-    if (parseInt(name, 10) < startedAt) await remove(`${STAGING}/${name}`);
-  }
+  });
 }
 
 export const copyIn = ({blob, bytes}, path) => writeBytes(path, blob ?? bytes);
