@@ -1,3 +1,4 @@
+import {shareHold} from '../basics/shared-hold';
 import {
   startBackgroundWork,
   stopBackgroundWork,
@@ -7,24 +8,24 @@ import {
 const LINGER_MS = 2000;
 
 let starting = null;
-let holders = 0;
+let held = false;
 let linger;
 
 async function stop() {
   await starting;
-  if (holders > 0) return;
+  if (held) return;
   starting = null;
   await stopBackgroundWork().catch(() => {});
 }
 
 /** Asks to keep running behind other apps. Returns a function that lets go. */
-export function stayRunning(notification) {
-  holders += 1;
+export const stayRunning = shareHold((notification) => {
+  held = true;
   clearTimeout(linger);
   // If the system refuses, the work still goes on while the app is open.
   starting ??= startBackgroundWork(notification).catch(() => {});
   return () => {
-    holders -= 1;
-    if (holders === 0) linger = setTimeout(stop, LINGER_MS);
+    held = false;
+    linger = setTimeout(stop, LINGER_MS);
   };
-}
+});

@@ -3,6 +3,7 @@
 import {useEffect, useState} from 'react';
 import {Appearance} from 'react-native';
 
+import {shareHold} from '../basics/shared-hold';
 import {
   forceDarkAppearance,
   paintSystemChrome,
@@ -13,11 +14,11 @@ import {darkTheme, lightTheme} from './theme';
 const HAND_BACK_MS = 500;
 
 let appTheme = lightTheme;
-let scopes = 0;
+let inScope = false;
 let handingBack;
 const schemeReaders = new Set();
 
-const paint = () => paintSystemChrome(scopes > 0 ? darkTheme : appTheme);
+const paint = () => paintSystemChrome(inScope ? darkTheme : appTheme);
 
 export function setAppTheme(theme) {
   appTheme = theme;
@@ -25,14 +26,13 @@ export function setAppTheme(theme) {
 }
 
 /** Returns the call that leaves the scope. */
-export function enterDarkScope() {
-  scopes += 1;
+export const enterDarkScope = shareHold(() => {
+  inScope = true;
   clearTimeout(handingBack);
-  if (scopes === 1) forceDarkAppearance(true);
+  forceDarkAppearance(true);
   paint();
   return () => {
-    scopes -= 1;
-    if (scopes > 0) return;
+    inScope = false;
     forceDarkAppearance(false);
     paint();
     handingBack = setTimeout(
@@ -40,13 +40,13 @@ export function enterDarkScope() {
       HAND_BACK_MS,
     );
   };
-}
+});
 
 /** The scheme that the user chose for the device, never the one a scope forces. */
 export function useSystemScheme() {
   const [scheme, setScheme] = useState(Appearance.getColorScheme);
   useEffect(() => {
-    const read = () => scopes === 0 && setScheme(Appearance.getColorScheme());
+    const read = () => !inScope && setScheme(Appearance.getColorScheme());
     const subscription = Appearance.addChangeListener(read);
     schemeReaders.add(read);
     return () => {
