@@ -1,7 +1,7 @@
+import {padNumbers} from '../basics/digits';
 import {LibraryError} from './library-error';
 
 export const MAX_NAME_LENGTH = 80;
-const NUMBER_WIDTH = 20;
 
 export const stripAccents = (text) =>
   text.normalize('NFKD').replace(/\p{M}/gu, '').normalize('NFC');
@@ -11,10 +11,7 @@ export const foldName = (name) =>
   name.toUpperCase().toLowerCase().normalize('NFC');
 
 /** Sorts as people expect: 2.jpg before 10.jpg, Été beside etching. */
-export const sortName = (name) =>
-  stripAccents(name)
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
+export const sortName = (name) => padNumbers(stripAccents(name).toLowerCase());
 
 /** A typed name for a tag, folder or board, as it is stored. */
 export function cleanName(typed) {

@@ -1,13 +1,12 @@
-const twoDigits = (number) => String(number).padStart(2, '0');
+import {localDateOf, twoDigits} from '../basics/digits';
 
 /**
  * Names the sources that a gallery left unnamed after the moment of the pick,
  * such as "Gallery 2027-01-06 14.05 2". Intake adds the true extension.
  */
 export function withReadableNames(sources, prefix, now = new Date()) {
-  const day = [now.getFullYear(), now.getMonth() + 1, now.getDate()];
   const time = [now.getHours(), now.getMinutes()];
-  const stem = `${prefix} ${day.map(twoDigits).join('-')} ${time.map(twoDigits).join('.')}`;
+  const stem = `${prefix} ${localDateOf(now)} ${time.map(twoDigits).join('.')}`;
   return sources.map((source, index) => {
     if (!source.unnamed) return source;
     return {

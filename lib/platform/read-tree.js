@@ -1,11 +1,11 @@
+import {padNumbers} from '../basics/digits';
+
 // Such as .git and the bins of deleted files.
 const SYSTEM_FOLDER = /^(\.|\$RECYCLE\.BIN$|System Volume Information$)/;
 
 export const isSystemFolder = (name) => SYSTEM_FOLDER.test(name);
 
-// Hermes has no numeric collation to rely on.
-const sortKey = ({name}) =>
-  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+const sortKey = ({name}) => padNumbers(name.toLowerCase());
 
 const inNameOrder = (entries) =>
   entries

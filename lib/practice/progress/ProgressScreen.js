@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
+import {localDateOf} from '../../basics/digits';
 import {listPracticeDays, listPracticeSessions} from '../../db';
 import {onResume} from '../../platform/resume';
 import {useQuery} from '../../state/use-query';
@@ -11,7 +12,7 @@ import Heading from '../../ui/Heading';
 import {PAGE} from '../../ui/page-style';
 import Screen from '../../ui/Screen';
 import Section from '../../ui/Section';
-import {localDateOf, streakOf, weekOf} from './calendar';
+import {streakOf, weekOf} from './calendar';
 import Goals from './Goals';
 import HistoryRow from './HistoryRow';
 import Routines from './Routines';

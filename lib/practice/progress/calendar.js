@@ -1,11 +1,8 @@
 // Days are counted on local dates as text, never on hours, so that a change of
 // clocks or time zone cannot lose one.
+import {twoDigits} from '../../basics/digits';
+
 const DAY_MS = 24 * 60 * 60 * 1000;
-const twoDigits = (number) => String(number).padStart(2, '0');
-
-export const localDateOf = (date) =>
-  `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
-
 const daysBefore = (localDate, days) =>
   new Date(Date.parse(localDate) - days * DAY_MS).toISOString().slice(0, 10);
 

@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 
+import {twoDigits} from '../../basics/digits';
 import {MIN_COUNTED_SEC} from '../../db';
 import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
@@ -40,7 +41,7 @@ const styles = {
 };
 
 const clockText = (seconds) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 
 export default function Session({setup, ids, onClose}) {
   const {t} = useTranslation('practice', {keyPrefix: 'session'});

@@ -1,9 +1,9 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 
+import {localDateOf} from '../../basics/digits';
 import {newId, savePracticeSession} from '../../db';
 import {saving} from '../../ui/failures';
-import {localDateOf} from '../progress/calendar';
 import {createDeck} from './deck';
 import {advance, skip, START, stepsOf} from './run';
 
