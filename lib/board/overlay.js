@@ -1,5 +1,6 @@
 // What is drawn over the items, in screen points.
 import {boxOnScreen} from './camera';
+import {withoutConnectors} from './changes';
 import {grow} from './geometry';
 import {cornersOnBoard, frameOf, toWorld} from './items';
 import {selectedItems} from './open-board';
@@ -15,7 +16,7 @@ const onScreen = ({camera, size}, box) => ({
 
 /** `{frame, corners, turn}` for these items. Connectors alone have no handles. */
 export function handlesOf(stage, items) {
-  const solid = items.filter(({type}) => type !== 'connector');
+  const solid = withoutConnectors(items);
   if (solid.length === 0) return null;
   const exact = onScreen(stage, frameOf(solid));
   const margin = Math.max(0, THINNEST_FRAME - Math.min(exact.w, exact.h)) / 2;

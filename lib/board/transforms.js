@@ -1,4 +1,5 @@
 // Each takes items and returns them changed. Distances are in board units.
+import {groupBy} from '../basics/collections';
 import {boundsOf, packBoxes} from '../db';
 import {centredOn, centreOf, distance, moveItems, turn} from './geometry';
 import {cornersOnBoard, endsOf, extentOf, frameOf, spanning} from './items';
@@ -76,12 +77,7 @@ export function rotateItems(items, degrees) {
 
 /** Lays items side by side near where they are, clear of `others`. A group stays whole. */
 export function packItems(items, others) {
-  const units = new Map();
-  for (const item of items) {
-    const key = item.groupId ?? item.id;
-    if (!units.has(key)) units.set(key, []);
-    units.get(key).push(item);
-  }
+  const units = groupBy(items, ({id, groupId}) => groupId ?? id);
   const parts = [...units.values()]
     .map((members) => ({members, ...boundsOf(members.map(extentOf))}))
     .sort((a, b) => a.y - b.y || a.x - b.x);

@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {createTurns} from '../basics/turns';
 import {showToast} from '../ui/overlays/toasts';
 import {collectImage} from './collect-image';
 
@@ -13,7 +14,7 @@ export function useCollection(folderId) {
   const [ids, setIds] = useState([]);
   const [waiting, setWaiting] = useState(0);
   const {current: queue} = useRef({
-    last: Promise.resolve(),
+    inTurn: createTurns(),
     length: 0,
     taken: new Set(),
   });
@@ -31,7 +32,7 @@ export function useCollection(folderId) {
       return;
     queue.taken.add(urls[0]);
     count(1);
-    queue.last = queue.last.then(async () => {
+    queue.inTurn(async () => {
       const {id, failure} = await collectImage(urls, {pageUrl, folderId});
       count(-1);
       if (id) setIds((others) => [id, ...others]);

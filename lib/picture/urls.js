@@ -1,5 +1,6 @@
 // URLs of cached pictures, shared by their users. Recent ones are kept, so that
 // a tile that comes back has its picture in its first frame.
+import {createObservable} from '../basics/observable';
 import {releaseUrl, urlOf} from '../platform/files';
 import {forgetOnLock} from '../state/lock';
 import {ensurePicture, picturePath} from './cache';
@@ -7,8 +8,7 @@ import {ensurePicture, picturePath} from './cache';
 const MAX_IDLE = 400;
 const entries = new Map();
 const idle = new Set();
-const listeners = new Set();
-let round = 0;
+const round = createObservable(0);
 let held = null;
 
 function forget(path) {
@@ -26,12 +26,7 @@ const loadUrl = (reference, size, path, signal) =>
   urlOf(path).catch(() => ensurePicture(reference, size, signal).then(urlOf));
 
 /** Counts the times that every URL was dropped. Their users then ask again. */
-export const getUrlRound = () => round;
-
-export function subscribeToUrlRound(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const {get: getUrlRound, subscribe: subscribeToUrlRound} = round;
 
 /** For when cached files go. No picture is loaded or made before `until` settles. */
 export function dropUrls(until) {
@@ -40,8 +35,7 @@ export function dropUrls(until) {
   });
   held = hold;
   [...entries.keys()].forEach(forget);
-  round += 1;
-  listeners.forEach((listener) => listener());
+  round.set(round.get() + 1);
 }
 
 export const knownUrl = (path) => entries.get(path)?.url;

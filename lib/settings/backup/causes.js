@@ -1,14 +1,10 @@
 import {LibraryError} from '../../db';
-import {isStorageFull} from '../../platform/files';
+import {isDiskFull} from '../../intake/causes';
 
 /** The key and the values of the message for a failed 'export' or 'restore'. */
 export function causeOf(error, job) {
   const {code, details, message} = error;
-  if (
-    code === 'storage-full' ||
-    isStorageFull(error) ||
-    /disk is full/.test(message)
-  )
+  if (code === 'storage-full' || isDiskFull(error))
     return [`${job}.storage-full`];
   if (code === 'bad-archive')
     return job === 'export'
