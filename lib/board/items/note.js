@@ -5,7 +5,7 @@ export const NOTE_SIDE = 200;
 const PADDING_SHARE = 0.07;
 const LARGEST_FONT_SHARE = 0.11;
 const LINE_HEIGHT = 1.3;
-const SHRNOTE_INK = 0.9;
+const SHRINK = 0.9;
 const WIDE_FROM = 0x1100;
 
 // Generous widths in ems, since the font is the device's.
@@ -43,7 +43,7 @@ export function noteLayout({w, h, text = '', colors = NOTE_PAPERS}) {
     size *
     LINE_HEIGHT;
   let fontSize = side * LARGEST_FONT_SHARE;
-  while (heightAt(fontSize) > box.h) fontSize *= SHRNOTE_INK;
+  while (heightAt(fontSize) > box.h) fontSize *= SHRINK;
   return {
     box,
     fontSize,
