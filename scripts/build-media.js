@@ -31,7 +31,8 @@ const OPTIONS = {
 };
 
 const filesIn = (folder, suffix) =>
-  (fs.existsSync(folder) ? fs.readdirSync(folder) : [])
+  fs
+    .readdirSync(folder)
     .filter((name) => name.endsWith(suffix))
     .map((name) => path.join(folder, name));
 

@@ -2,7 +2,6 @@ export {storedPathsOf} from './reference-rows';
 export {
   getPlacedReferences,
   listBoardItems,
-  referenceItems,
   saveBoardItems,
 } from './board-items';
 export * from './board-layout';

@@ -14,7 +14,6 @@ export function useLook() {
     aids,
     changeAids: (changes) => setAids((old) => ({...old, ...changes})),
     toggleAid: (name) => setAids((old) => ({...old, [name]: !old[name]})),
-    clearAids: () => setAids(NO_AIDS),
     comparing,
     setComparing,
     shownAids: comparing ? NO_AIDS : aids,

@@ -1,8 +1,6 @@
 import {createPageFiles} from './webview/page-files';
 import {createPageLink} from './webview/page-link';
 
-export {mediaPageUrl} from './webview/page-url';
-
 export const pageLink = createPageLink(createPageFiles);
 
 // One page serves both lanes: background work, and what is on screen.

@@ -3,8 +3,6 @@ import {createFrameLane} from './frame-lane.web';
 
 const MAX_BACKGROUND_WORKERS = 4;
 
-export const mediaPageUrl = async (name) => `/media/${name}`;
-
 /** A Worker that starts with its first job, and again after it was stopped. */
 function createWorkerLane() {
   let running = null;
@@ -62,11 +60,7 @@ function createLane() {
   };
 }
 
-// The page is also rendered at build time, where there is no navigator.
-const cores =
-  typeof navigator === 'undefined' ? 1 : navigator.hardwareConcurrency;
-
 export const lanes = Array.from(
-  {length: Math.min(cores, MAX_BACKGROUND_WORKERS) + 1},
+  {length: Math.min(navigator.hardwareConcurrency, MAX_BACKGROUND_WORKERS) + 1},
   createLane,
 );

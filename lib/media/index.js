@@ -10,7 +10,6 @@ export {
 } from './cache-paths';
 export {frameAt, middleOfFrame, startingAt} from './frame-times';
 export {hashLink} from './hash-link';
-export {mediaPageUrl} from './host';
 export {ImageDecoder} from './image-decoder';
 export {MAX_BYTES, MAX_TEXT} from './limits';
 export {MediaError} from './media-error';

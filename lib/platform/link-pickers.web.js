@@ -3,9 +3,7 @@ import {handleOfLink} from './linked-files.web';
 import {chooseFiles} from './pickers.web';
 import {isSystemFolder} from './read-tree';
 
-// The page is also rendered at build time, where there is no window.
-export const canLink =
-  typeof window !== 'undefined' && Boolean(window.showOpenFilePicker);
+export const canLink = Boolean(window.showOpenFilePicker);
 
 const whenCancelled = (value) => (error) => {
   if (error.name === 'AbortError') return value;

@@ -14,7 +14,7 @@ const NOT_A_READ =
   /^(add|announce|create|delete|ensure|expect|forget|keep|merge|move|remove|rename|replace|restore|retry|save|set|trash|update)[A-Z]|^[A-Z]/;
 const OTHERS =
   `boundsOf extentOf foldName newId onChange openLibrary overlaps packBoxes
-  referenceItems startingSize storedPathsOf stripAccents
+  startingSize storedPathsOf stripAccents
   adoptSnapshot eraseDatabase eraseScratchDatabase snapshotForExport
   findUnusedPictureKeys listBoardIdsWithout strayFilesAmong
   listAllLinksForRelinking listAllUnreadForIndexing listExpiredTrash listStrayFiles`.split(
