@@ -5,9 +5,9 @@ const path = require('node:path');
 const esbuild = require('esbuild');
 
 const {buildMedia} = require('./build-media');
+const {ROOT} = require('./run');
 
-const root = path.join(__dirname, '..');
-const vendor = path.join(root, 'public', 'vendor');
+const vendor = path.join(ROOT, 'public', 'vendor');
 const WORKERS = ['files.worker.js', 'sqlite.worker.js'];
 const WASM = [
   '@sqlite.org/sqlite-wasm/sqlite3.wasm',
@@ -16,7 +16,7 @@ const WASM = [
 
 async function buildVendor() {
   await esbuild.build({
-    entryPoints: WORKERS.map((file) => path.join(root, 'lib/platform', file)),
+    entryPoints: WORKERS.map((file) => path.join(ROOT, 'lib/platform', file)),
     outdir: vendor,
     bundle: true,
     format: 'esm',

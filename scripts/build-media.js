@@ -5,7 +5,8 @@ const fs = require('node:fs');
 const path = require('node:path');
 const esbuild = require('esbuild');
 
-const ROOT = path.join(__dirname, '..');
+const {ROOT} = require('./run');
+
 const PAGES = path.join(ROOT, 'lib/media/pages');
 const BUNDLES = path.join(ROOT, 'lib/media/engine/bundles');
 

@@ -1,15 +1,14 @@
 // Writes __tests__/fixtures/library-v<format version>.zip, by running the app's
 // own import, database and export code in Chromium. See docs/backups.md.
-const {execFileSync} = require('node:child_process');
 const path = require('node:path');
 const esbuild = require('esbuild');
 const {chromium} = require('playwright-core');
 const sharp = require('sharp');
 
 const {chromiumOptions} = require('./chromium');
+const {ROOT, runNode} = require('./run');
 const {serve} = require('./server');
 
-const ROOT = path.join(__dirname, '..');
 const COLOURS = {
   'hand.png': '#c0392b',
   'été 手.png': '#2471a3',
@@ -44,7 +43,7 @@ async function bundle() {
 }
 
 async function makeFixture() {
-  execFileSync(process.execPath, [path.join(__dirname, 'build-assets.js')]);
+  runNode('scripts/build-assets.js');
   const server = await serve({dir: path.join(ROOT, 'public'), port: 0});
   const browser = await chromium.launch(chromiumOptions());
   try {
