@@ -2,8 +2,9 @@ const {createHash} = require('node:crypto');
 
 const {eventually, launchApp, PHONE} = require('./support/app');
 const {seriousViolations} = require('./support/axe');
-const {file, storedHashes} = require('./support/imports');
+const {file} = require('./support/imports');
 const {card, look} = require('./support/pictures');
+const {storedHashes} = require('./support/storage');
 
 let app;
 let original;

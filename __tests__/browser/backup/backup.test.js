@@ -9,10 +9,10 @@ const {eventually, launchApp, PHONE} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
 const {picture} = require('../support/imports');
 const {addDeviceLock} = require('../support/lock');
+const {hashesIn} = require('../support/storage');
 const {
   chooseZip,
   exportLibrary,
-  hashesIn,
   restore,
   rowsIn,
   spoilDatabase,

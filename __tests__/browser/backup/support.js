@@ -5,29 +5,6 @@ const {execFileSync} = require('node:child_process');
 
 const {unzip} = require('../../support/backups');
 
-/** The SHA-256 of each file in a folder of the library, by path. */
-const hashesIn = (page, top) =>
-  page.evaluate(async (start) => {
-    const hashes = {};
-    async function visit(entry, place) {
-      if (entry.kind === 'file') {
-        const bytes = await (await entry.getFile()).arrayBuffer();
-        const digest = await crypto.subtle.digest('SHA-256', bytes);
-        hashes[place] = Array.from(new Uint8Array(digest), (byte) =>
-          byte.toString(16).padStart(2, '0'),
-        ).join('');
-        return;
-      }
-      for await (const [name, child] of entry.entries())
-        await visit(child, `${place}/${name}`);
-    }
-    for await (const [name, entry] of (
-      await navigator.storage.getDirectory()
-    ).entries())
-      if (name === start) await visit(entry, name);
-    return hashes;
-  }, top);
-
 // In a process of its own, since Jest loads no ES module.
 const DUMP = `
   const sqlite = await (await import('@sqlite.org/sqlite-wasm')).default();
@@ -111,7 +88,6 @@ async function spoilDatabase(app, at, bytes) {
 module.exports = {
   chooseZip,
   exportLibrary,
-  hashesIn,
   restore,
   rowsIn,
   spoilDatabase,

@@ -3,8 +3,8 @@ const {picture} = require('../support/imports');
 const {plainPicture} = require('../support/lightbox');
 const {tinyModel} = require('../support/models');
 const {makePdf} = require('../support/pdfs');
+const {hashesIn} = require('../support/storage');
 const {HAS_FFMPEG, makeVideo} = require('../support/videos');
-const {hashesIn} = require('./support');
 
 let app;
 afterEach(() => app.close());

@@ -5,7 +5,8 @@ const path = require('node:path');
 
 const {seededRandom} = require('../../support/seeded-random');
 const {eventually, launchApp} = require('../support/app');
-const {picture, skippedFiles, storedHashes} = require('../support/imports');
+const {picture, skippedFiles} = require('../support/imports');
+const {storedHashes} = require('../support/storage');
 
 const BATCH = 16;
 const KILLS = 20;

@@ -4,11 +4,12 @@ const fs = require('node:fs');
 const sharp = require('sharp');
 
 const {eventually, launchApp} = require('../support/app');
-const {file, picture, storedHashes} = require('../support/imports');
+const {file, picture} = require('../support/imports');
 const {comeBack, createDesk, link} = require('../support/links');
 const {CORNERS, gltf, modelShown} = require('../support/models');
 const {makePdf} = require('../support/pdfs');
 const {stillShown} = require('../support/stills');
+const {storedHashes} = require('../support/storage');
 const {describeWithFfmpeg, makeVideo} = require('../support/videos');
 
 let app;

@@ -3,8 +3,9 @@ const fs = require('node:fs');
 const sharp = require('sharp');
 
 const {eventually, launchApp, PHONE} = require('../support/app');
-const {file, picture, shownIn, storedHashes} = require('../support/imports');
+const {file, picture, shownIn} = require('../support/imports');
 const {comeBack, createDesk, link, willPick} = require('../support/links');
+const {storedHashes} = require('../support/storage');
 
 let app;
 let desk;

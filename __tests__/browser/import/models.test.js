@@ -10,7 +10,6 @@ const {
   picture,
   shownIn,
   skippedFiles,
-  storedHashes,
 } = require('../support/imports');
 const {isRed, redTexture, shapeIn} = require('../support/model-pictures');
 const {
@@ -26,7 +25,7 @@ const {
   readSample,
   samplesWhere,
 } = require('../support/samples');
-const {removeStored} = require('../support/storage');
+const {removeStored, storedHashes} = require('../support/storage');
 
 jest.setTimeout(300000);
 

@@ -4,14 +4,9 @@ const os = require('node:os');
 const path = require('node:path');
 
 const {eventually, launchApp} = require('../support/app');
-const {
-  file,
-  picture,
-  shownIn,
-  skippedFiles,
-  storedHashes,
-} = require('../support/imports');
+const {file, picture, shownIn, skippedFiles} = require('../support/imports');
 const {colorError} = require('../support/pictures');
+const {storedHashes} = require('../support/storage');
 
 const hashesOf = (files) =>
   files

@@ -3,14 +3,8 @@ const os = require('node:os');
 const path = require('node:path');
 
 const {eventually, launchApp, PHONE} = require('../support/app');
-const {
-  dragOver,
-  holdEngine,
-  picture,
-  pictures,
-  storedHashes,
-} = require('../support/imports');
-const {removeStored} = require('../support/storage');
+const {dragOver, holdEngine, picture, pictures} = require('../support/imports');
+const {removeStored, storedHashes} = require('../support/storage');
 
 let app;
 beforeEach(async () => {

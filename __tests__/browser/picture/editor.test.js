@@ -3,7 +3,7 @@ const {readFileSync} = require('node:fs');
 
 const {eventually, PHONE} = require('../support/app');
 const {boardOf} = require('../support/board');
-const {storedHashes} = require('../support/imports');
+const {storedHashes} = require('../support/storage');
 const {
   BLUE,
   colorsOf,

@@ -38,28 +38,6 @@ const shownIn = (tile) =>
     ),
   );
 
-/** The SHA-256 of each stored original or half-written file, sorted. */
-const storedHashes = (app) =>
-  app.page.evaluate(async () => {
-    const hashes = [];
-    async function visit(entry) {
-      if (entry.kind === 'directory') {
-        for await (const child of entry.values()) await visit(child);
-        return;
-      }
-      const bytes = await (await entry.getFile()).arrayBuffer();
-      const hash = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-      hashes.push(
-        Array.from(hash, (n) => n.toString(16).padStart(2, '0')).join(''),
-      );
-    }
-    const root = await navigator.storage.getDirectory();
-    for await (const entry of root.values()) {
-      if (['originals', 'staging'].includes(entry.name)) await visit(entry);
-    }
-    return hashes.sort();
-  });
-
 const skippedFiles = async (app) =>
   (await app.page.getByTestId('skipped-file').allInnerTexts()).map((text) =>
     text.split('\n'),
@@ -103,5 +81,4 @@ module.exports = {
   pictures,
   shownIn,
   skippedFiles,
-  storedHashes,
 };

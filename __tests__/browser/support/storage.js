@@ -1,18 +1,48 @@
 // The library folder, as the tests read and harm it behind the app's back.
 
+/** Each file under a top folder by its path: its SHA-256 when `hashed`, or else null. */
+const walk = (page, top, hashed) =>
+  page.evaluate(
+    async (wanted) => {
+      const files = {};
+      async function hashOf(entry) {
+        const bytes = await (await entry.getFile()).arrayBuffer();
+        const digest = await crypto.subtle.digest('SHA-256', bytes);
+        return Array.from(new Uint8Array(digest), (byte) =>
+          byte.toString(16).padStart(2, '0'),
+        ).join('');
+      }
+      async function visit(entry, path) {
+        if (entry.kind === 'file') {
+          files[path] = wanted.hashed ? await hashOf(entry) : null;
+          return;
+        }
+        for await (const [name, child] of entry.entries())
+          await visit(child, `${path}/${name}`);
+      }
+      const root = await navigator.storage.getDirectory();
+      for await (const [name, entry] of root.entries())
+        if (name === wanted.top) await visit(entry, name);
+      return files;
+    },
+    {top, hashed},
+  );
+
 /** Paths of the stored files under a top folder, each from a slash. */
-const storedFiles = ({page}, top) =>
-  page.evaluate(async (name) => {
-    async function walk(entry, path) {
-      if (entry.kind === 'file') return [path];
-      const paths = [];
-      for await (const child of entry.values())
-        paths.push(...(await walk(child, `${path}/${child.name}`)));
-      return paths;
-    }
-    const all = await walk(await navigator.storage.getDirectory(), '');
-    return all.filter((path) => path.startsWith(`/${name}/`)).sort();
-  }, top);
+const storedFiles = async ({page}, top) =>
+  Object.keys(await walk(page, top, false))
+    .map((path) => `/${path}`)
+    .sort();
+
+/** The SHA-256 of each file under a top folder, by path. */
+const hashesIn = (page, top) => walk(page, top, true);
+
+/** The SHA-256 of each stored original or half-written file, sorted. */
+const storedHashes = async ({page}) =>
+  Object.values({
+    ...(await hashesIn(page, 'originals')),
+    ...(await hashesIn(page, 'staging')),
+  }).sort();
 
 const removeStored = ({page}, top) =>
   page.evaluate(
@@ -23,4 +53,4 @@ const removeStored = ({page}, top) =>
     top,
   );
 
-module.exports = {removeStored, storedFiles};
+module.exports = {hashesIn, removeStored, storedFiles, storedHashes};
