@@ -1,8 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 import {WebView} from 'react-native-webview';
 
+import {fileUrl} from '../platform/file-url';
 import {libraryFolder} from '../platform/files';
-import {fileUrl, mediaPageUrl} from './webview/page-url';
+import {mediaPageUrl} from './webview/page-url';
 
 // An address outside this list would be handed to another app, so the list
 // admits all, and `onShouldStartLoadWithRequest` refuses them.

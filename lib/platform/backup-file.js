@@ -1,5 +1,6 @@
 import {errorCodes, saveDocuments} from '@react-native-documents/picker';
 
+import {fileUrl} from './file-url';
 import {copyIn, readablePath} from './files';
 
 /** A picked zip as the engine reads it. Its page reads only the library folder. */
@@ -13,9 +14,7 @@ export async function saveZip(path) {
   const file = await readablePath(path);
   try {
     const [{error}] = await saveDocuments({
-      sourceUris: [
-        `file://${file.split('/').map(encodeURIComponent).join('/')}`,
-      ],
+      sourceUris: [fileUrl(file)],
       fileName: path.split('/').pop(),
       mimeType: 'application/zip',
     });

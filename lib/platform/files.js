@@ -2,6 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {strFromU8, strToU8} from 'fflate';
 
 import {createTurns} from '../basics/turns';
+import {fileUrl} from './file-url';
 import {isLink} from './link-uri';
 import {createLoans} from './loans';
 import {createStaging, newStagingPath} from './staging';
@@ -125,7 +126,7 @@ export async function releaseSource({uri, temporary}) {
 export async function urlOf(path) {
   const file = await readablePath(path);
   if (!(await fs.exists(file))) throw new Error(`No such file: ${path}`);
-  return `file://${encodeURI(file)}`;
+  return fileUrl(file);
 }
 
 // A file URL holds nothing to release.

@@ -9,6 +9,7 @@ import {
 import {Platform} from 'react-native';
 
 import {duringSystemUi} from './away';
+import {pathOfFileUrl} from './file-url';
 import {listAddress} from './linked-files';
 import {readTree} from './read-tree';
 
@@ -60,9 +61,7 @@ export async function pickFolder() {
     pickDirectory({requestLongTermAccess: false}),
   ).catch(whenCancelled(null));
   if (!folder) return null;
-  const uri = isIos
-    ? decodeURIComponent(folder.uri.slice('file://'.length))
-    : folder.uri;
+  const uri = isIos ? pathOfFileUrl(folder.uri) : folder.uri;
   return readTree({uri, name: nameIn(folder.uri)}, (entry) =>
     listAddress(entry.uri),
   );

@@ -3,6 +3,7 @@ import {errorCodes, pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 
 import {duringSystemUi} from './away';
+import {isFileUrl, pathOfFileUrl} from './file-url';
 
 // Any other choice makes one of the phones re-encode the picture.
 const UNCONVERTED = {
@@ -17,11 +18,9 @@ const MACHINE_NAME = /^([\dA-F]{8}(-[\dA-F]{4}){3}-[\dA-F]{12}|100\d{7})\./;
 const ANDROID_COPY = /^rn_image_picker_lib_temp_/;
 const IOS_COPY = /^[\dA-F-]{36}\.(jpg|png|gif)$|\.(mov|mp4|m4v)$|-Inbox$/i;
 
-// A file URL is the picker's own copy. react-native-fs doesn't decode URLs.
+// A file URL is the picker's own copy.
 const locate = (uri) =>
-  uri.startsWith('file://')
-    ? {uri: decodeURIComponent(uri.slice('file://'.length)), temporary: true}
-    : {uri};
+  isFileUrl(uri) ? {uri: pathOfFileUrl(uri), temporary: true} : {uri};
 
 // A video that iOS could not fetch has no name, and for its URI the temporary
 // folder itself, which the picker has just tried to remove.

@@ -2,6 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
 import {duringSystemUi} from './away';
+import {fileUrl} from './file-url';
 import {readablePath} from './files';
 import {safeFileName} from './safe-file-name';
 
@@ -22,7 +23,7 @@ export async function shareFile({path, name, mimeType}) {
   await fs.copyFile(await readablePath(path), copy);
   await duringSystemUi(
     Share.open({
-      url: `file://${copy.split('/').map(encodeURIComponent).join('/')}`,
+      url: fileUrl(copy),
       type: mimeType,
       failOnCancel: false,
     }),

@@ -1,6 +1,7 @@
 import {hash, stat} from '@dr.pogodin/react-native-fs';
 import {FileSystem} from 'react-native-file-access';
 
+import {fileUrl} from '../../platform/file-url';
 import {
   appendBase64,
   exists,
@@ -9,7 +10,6 @@ import {
 } from '../../platform/files';
 import {reportFullDisk} from '../full-disk';
 import {unreadable} from '../media-error';
-import {fileUrl} from './page-url';
 
 // The page decodes files from anywhere, so it is held to the library folder,
 // and to reading linked files.

@@ -7,10 +7,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 
+import {fileUrl} from '../../platform/file-url';
 import {libraryFolder, prepareStorage, remove} from '../../platform/files';
-
-export const fileUrl = (path) =>
-  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 // An iOS WebView may read one folder only, so the pages are copied next to the
 // files that they decode, whenever the app holds another build of them.
