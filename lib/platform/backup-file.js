@@ -1,7 +1,8 @@
-import {errorCodes, saveDocuments} from '@react-native-documents/picker';
+import {saveDocuments} from '@react-native-documents/picker';
 
 import {fileUrl} from './file-url';
 import {copyIn, readablePath} from './files';
+import {whenCancelled} from './picker-cancel';
 
 /** A picked zip as the engine reads it. Its page reads only the library folder. */
 export async function reachZip(source, sparePath) {
@@ -12,18 +13,13 @@ export async function reachZip(source, sparePath) {
 /** Has the user save a stored zip, which iOS moves away. False when cancelled. */
 export async function saveZip(path) {
   const file = await readablePath(path);
-  try {
-    const [{error}] = await saveDocuments({
-      sourceUris: [fileUrl(file)],
-      fileName: path.split('/').pop(),
-      mimeType: 'application/zip',
-    });
-    if (error) throw new Error(error);
-    return true;
-  } catch (error) {
-    if (error.code === errorCodes.OPERATION_CANCELED) return false;
-    throw error;
-  }
+  const saved = await saveDocuments({
+    sourceUris: [fileUrl(file)],
+    fileName: path.split('/').pop(),
+    mimeType: 'application/zip',
+  }).catch(whenCancelled(null));
+  if (saved?.[0].error) throw new Error(saved[0].error);
+  return Boolean(saved);
 }
 
 /** How long the stored zip is still needed after `saveZip`. */

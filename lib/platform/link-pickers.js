@@ -1,7 +1,6 @@
 // Files picked here are the user's own. Never hand one to the picker's
 // keepLocalCopy, which moves it on iOS, and never mark one as `temporary`.
 import {
-  errorCodes,
   pick,
   pickDirectory,
   releaseSecureAccess,
@@ -11,16 +10,12 @@ import {Platform} from 'react-native';
 import {duringSystemUi} from './away';
 import {pathOfFileUrl} from './file-url';
 import {listAddress} from './linked-files';
+import {whenCancelled} from './picker-cancel';
 import {readTree} from './read-tree';
 
 const isIos = Platform.OS === 'ios';
 
 export const canLink = true;
-
-const whenCancelled = (value) => (error) => {
-  if (error.code === errorCodes.OPERATION_CANCELED) return value;
-  throw error;
-};
 
 const nameIn = (uri) =>
   decodeURIComponent(uri).split(/[/:]/).filter(Boolean).pop();

@@ -1,9 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {errorCodes, pick} from '@react-native-documents/picker';
+import {pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
 
 import {duringSystemUi} from './away';
 import {isFileUrl, pathOfFileUrl} from './file-url';
+import {whenCancelled} from './picker-cancel';
 
 // Any other choice makes one of the phones re-encode the picture.
 const UNCONVERTED = {
@@ -80,20 +81,15 @@ export function pickFromGallery() {
 
 /** Resolves to sources, none when cancelled. */
 export async function pickFiles({multiple = true} = {}) {
-  try {
-    const files = await duringSystemUi(
-      pick({mode: 'import', allowMultiSelection: multiple}),
-    );
-    // Name and size are null when the file's provider gives no details.
-    return files.map(({uri, name, size}) => ({
-      name: name ?? decodeURIComponent(uri).split('/').pop(),
-      size: size ?? undefined,
-      ...locate(uri),
-    }));
-  } catch (error) {
-    if (error.code === errorCodes.OPERATION_CANCELED) return [];
-    throw error;
-  }
+  const files = await duringSystemUi(
+    pick({mode: 'import', allowMultiSelection: multiple}),
+  ).catch(whenCancelled([]));
+  // Name and size are null when the file's provider gives no details.
+  return files.map(({uri, name, size}) => ({
+    name: name ?? decodeURIComponent(uri).split('/').pop(),
+    size: size ?? undefined,
+    ...locate(uri),
+  }));
 }
 
 /** Removes the copies of picks that a kill cut off. Call before any pick. */
