@@ -23,15 +23,22 @@ const COLUMNS = [
   'strokeWidth',
 ];
 const LISTS = ['colors', 'points'];
+// SQLite's JSON would round these.
+const FRACTIONS = ['x', 'y', 'w', 'h', 'rotation', 'strokeWidth'];
+// The rest are read as one JSON text, which either driver hands over far faster.
+const OTHERS = COLUMNS.filter((column) => !FRACTIONS.includes(column));
 
 /** An item has only the fields that its type uses. */
-const toItem = (row) =>
-  Object.fromEntries(
-    COLUMNS.filter((column) => row[column] !== null).map((column) => [
-      column,
-      LISTS.includes(column) ? JSON.parse(row[column]) : row[column],
-    ]),
-  );
+function toItem(row) {
+  const item = {};
+  const put = (column, value) => {
+    if (value !== null)
+      item[column] = LISTS.includes(column) ? JSON.parse(value) : value;
+  };
+  FRACTIONS.forEach((column) => put(column, row[column]));
+  JSON.parse(row.others).forEach((value, at) => put(OTHERS[at], value));
+  return item;
+}
 
 /** New items for these `{refId, x, y, w, h}`, in front of the `existing` ones. */
 export const referenceItems = (placements, existing) =>
@@ -45,9 +52,8 @@ export const referenceItems = (placements, existing) =>
 
 export async function readItems(reader, boardId) {
   const rows = await reader.query(
-    `SELECT item.* FROM visible_board board
-    JOIN canvas_item item ON item.boardId = board.id
-    WHERE board.id = ? ORDER BY z`,
+    `SELECT ${FRACTIONS}, json_array(${OTHERS}) AS others FROM canvas_item
+    WHERE boardId = (SELECT id FROM visible_board WHERE id = ?) ORDER BY z`,
     [boardId],
   );
   return rows.map(toItem);

@@ -4,6 +4,7 @@ import {sortName} from './names';
 import {
   GIVEN_COLUMNS,
   hashHalves,
+  ROW_AS_JSON,
   splitFacts,
   storedPathsOf,
   toReference,
@@ -60,12 +61,14 @@ export const addReferences = (references) =>
 
 /** The visible ones among `ids`, in that order. */
 export async function getReferences(ids) {
-  const rows = await query(
-    `SELECT r.* FROM json_each(?) wanted
-    CROSS JOIN visible_reference r ON r.id = wanted.value ORDER BY wanted.key`,
+  const [{list}] = await query(
+    `SELECT json_group_array(${ROW_AS_JSON}) AS list FROM (
+      SELECT r.* FROM json_each(?) wanted
+      CROSS JOIN visible_reference r ON r.id = wanted.value ORDER BY wanted.key
+    )`,
     [JSON.stringify(ids)],
   );
-  return rows.map(toReference);
+  return JSON.parse(list).map(toReference);
 }
 
 export const getReference = async (id) =>
