@@ -6,14 +6,12 @@ import {useTheme} from 'react-native-paper';
 
 import {getPlacedReferences} from '../db';
 import {useQuery} from '../state/use-query';
-import {withSkia} from '../ui/with-skia';
 import ClipPlayer from './ClipPlayer';
 import Controls from './controls/Controls';
+import Painting from './LazyPainting';
 import NoteEditor from './notes/NoteEditor';
 import {useCanvasGesture} from './use-canvas-gesture';
 import {useStageValue} from './use-stage-value';
-
-const Painting = withSkia(() => import('./render/Painting'));
 
 const styles = {fill: {flex: 1, overflow: 'hidden'}};
 

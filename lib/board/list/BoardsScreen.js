@@ -6,7 +6,6 @@ import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {createBoard, listBoards} from '../../db';
-import {loadSkia} from '../../platform/skia';
 import {useQuery} from '../../state/use-query';
 import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
@@ -15,6 +14,7 @@ import {saving} from '../../ui/failures';
 import LockRow from '../../ui/lock/LockRow';
 import Screen from '../../ui/Screen';
 import Spinner from '../../ui/Spinner';
+import Painting from '../LazyPainting';
 import BoardGrid from './BoardGrid';
 
 const styles = {
@@ -35,7 +35,7 @@ export default function BoardsScreen({navigation}) {
   });
   useEffect(() => {
     // A head start for the canvas, which reports a failure itself.
-    loadSkia().catch(() => {});
+    Painting.preload().catch(() => {});
   }, []);
   const open = (id) => navigation.navigate('Board', {id});
   // A double tap makes one board.

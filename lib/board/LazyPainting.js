@@ -1,0 +1,3 @@
+import {withSkia} from '../ui/with-skia';
+
+export default withSkia(() => import('./render/Painting'));
