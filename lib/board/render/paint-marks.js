@@ -6,6 +6,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import {drawLine} from '../../platform/note-text';
+import {drawCommands} from '../../platform/raster';
 import {createRecentCache} from '../../basics/recent-cache';
 import {toRect} from './brushes';
 
@@ -26,26 +27,21 @@ export const paintOf = (color, width = 0) =>
     return paint;
   });
 
-function drawOnce(canvas, path, paint) {
-  canvas.drawPath(path, paint);
-  path.dispose();
-}
-
 function paintIcon(canvas, {icon, box, fill}) {
   canvas.save();
   canvas.translate(box.x, box.y);
   canvas.scale(box.w / ICON_SIDE, box.h / ICON_SIDE);
-  drawOnce(canvas, Skia.Path.MakeFromSVGString(icon), paintOf(fill));
+  const path = Skia.Path.MakeFromSVGString(icon);
+  canvas.drawPath(path, paintOf(fill));
+  path.dispose();
   canvas.restore();
 }
-
-const paintPath = (canvas, {path, stroke, width}) =>
-  drawOnce(canvas, Skia.Path.MakeFromCmds(path), paintOf(stroke, width));
 
 /** `view` is the `{density, region}` that text is made sharp for. */
 export function paintMarks(canvas, marks, view) {
   for (const mark of marks) {
-    if (mark.path) paintPath(canvas, mark);
+    if (mark.path)
+      drawCommands(canvas, mark.path, paintOf(mark.stroke, mark.width));
     else if (mark.text) drawLine(canvas, mark, view);
     else if (mark.icon) paintIcon(canvas, mark);
     else canvas.drawRect(toRect(mark.box), paintOf(mark.fill));

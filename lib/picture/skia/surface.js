@@ -1,6 +1,7 @@
 // Offscreen drawing is done in main memory, where no GPU limit can blank it.
-import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
+import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 
+import {makeSurface} from '../../platform/raster';
 import {rectOf} from '../pieces';
 
 export const sizeOfImage = (image) => ({
@@ -10,9 +11,8 @@ export const sizeOfImage = (image) => ({
 
 /** Returns `{canvas, finish, dispose}`. `finish()` gives the image and disposes. */
 export function beginImage({width, height}) {
-  let surface = Skia.Surface.Make(width, height);
-  // CanvasKit's failure comes wrapped.
-  if (!surface || surface.ref === null) {
+  let surface = makeSurface(width, height);
+  if (!surface) {
     throw new Error(`Not enough memory for ${width} × ${height} pixels`);
   }
   const dispose = () => {
