@@ -6,6 +6,9 @@ import {paintSelection} from './paint-selection';
 import {fewEnough} from './resting-items';
 import {densityOf} from './screenful';
 
+// A view with nothing in it would still be blended into every frame.
+const OUT_OF_SIGHT = {x: 0, y: 0, scale: 0};
+
 /**
  * What changes with each move of a pointer, on a view of its own: the lifted
  * items, the stroke being drawn and the selection.
@@ -14,7 +17,7 @@ export function createLiveLayer(stage, scene, show) {
   // Dropped items stay here until the settled layer shows them.
   const landing = new Set();
   let picture = null;
-  let drawnFrom = [];
+  let drawnFrom = null;
 
   function paint(canvas, items) {
     const {camera, size} = stage;
@@ -57,12 +60,12 @@ export function createLiveLayer(stage, scene, show) {
             scene.references,
           ];
       const same = (value, at) => value === drawnFrom[at];
-      if (from.length === drawnFrom.length && from.every(same)) return;
+      if (from.length === drawnFrom?.length && from.every(same)) return;
       drawnFrom = from;
 
       const whole = {x: 0, y: 0, w: size.width, h: size.height};
       const next = record(whole, (canvas) => paint(canvas, items));
-      show(next);
+      show(next, blank ? OUT_OF_SIGHT : undefined);
       picture?.dispose();
       picture = next;
     },

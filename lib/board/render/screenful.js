@@ -42,5 +42,7 @@ export function recordCells(screenful, cells, ground) {
 export function placeOf(screenful, camera) {
   const {x, y} = boxOnScreen(camera, screenful.size, areaOf(screenful));
   const scale = camera.zoom / screenful.camera.zoom;
-  return {x: x + OVERSCAN, y: y + OVERSCAN, scale};
+  // On whole pixels, a picture that is only moved is copied and stays sharp.
+  const place = (at) => PixelRatio.roundToNearestPixel(at + OVERSCAN);
+  return {x: place(x), y: place(y), scale};
 }
