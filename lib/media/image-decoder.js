@@ -47,6 +47,10 @@ export const ImageDecoder = {
   join: (parts, size, outPath, options) =>
     run('join', {parts, ...size, outPath}, options),
 
+  // See docs/boards.md.
+  packSheet: ({tiles, width, height, opaque}, outPath, options) =>
+    run('packSheet', {tiles, width, height, opaque, outPath}, options),
+
   // See docs/board-export.md.
   writePdf: (drawing, outPath, options) =>
     run('writePdf', {...drawing, outPath}, options),

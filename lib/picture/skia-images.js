@@ -3,13 +3,12 @@
 //
 // A `size` is 'thumbnail', 'preview', a tile `{level, column, row}`, or a number:
 // the thumbnail scaled down to that long side, for drawing many at once.
-import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
-
+import {fitWithin} from '../media';
 import {forgetOnLock} from '../state/lock';
 import {picturePath} from './cache';
 import {rectOf} from './pieces';
 import {copyPixels, decodeUrl} from './skia/decode';
-import {sizeOfImage} from './skia/surface';
+import {drawInto, redraw, sizeOfImage} from './skia/surface';
 import {TEXTURE_BUDGET, textureBytes} from './texture-sizes';
 import {acquireUrl} from './urls';
 
@@ -42,24 +41,10 @@ function unpack(image) {
 }
 
 function shrink(image, side) {
-  const whole = {x: 0, y: 0, width: image.width(), height: image.height()};
-  const scale = Math.min(1, side / Math.max(whole.width, whole.height));
-  const width = Math.ceil(whole.width * scale);
-  const height = Math.ceil(whole.height * scale);
-  const surface = Skia.Surface.Make(width, height);
-  surface
-    .getCanvas()
-    .drawImageRectOptions(
-      image,
-      whole,
-      {x: 0, y: 0, width, height},
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-    );
-  const small = surface.makeImageSnapshot();
-  surface.dispose();
-  image.dispose();
-  return small;
+  const size = fitWithin(sizeOfImage(image), side);
+  return redraw(image, size, (canvas) =>
+    drawInto(canvas, image, rectOf(size), {}),
+  );
 }
 
 function forget(key) {
@@ -84,39 +69,32 @@ function startLoads() {
   }
 }
 
-async function load(key, entry, reference, size) {
+async function decodeInTurn(entry, reference, size) {
   await new Promise((resolve) => {
     waiting.push(resolve);
     startLoads();
   });
   try {
     if (entry.users === 0) return null;
-    entry.image =
-      typeof size === 'number'
-        ? shrink(await decode(reference, 'thumbnail'), size)
-        : unpack(await decode(reference, size));
-    heldBytes += entry.bytes;
-    trim();
-    return entry.image;
+    return typeof size === 'number'
+      ? shrink(await decode(reference, 'thumbnail'), size)
+      : unpack(await decode(reference, size));
   } finally {
-    // One that failed, or that nobody waited for, is tried again by its next user.
-    if (!entry.image) forget(key);
     loads -= 1;
     startLoads();
   }
 }
 
-/** Hands over an image that was come by in a quicker way. Nobody holds it yet. */
-export function offerImage(reference, size, image) {
-  const key = imageKey(reference, size);
-  if (entries.has(key)) {
-    image.dispose();
-    return;
+async function load(key, entry, making) {
+  try {
+    entry.image = await making;
+    if (entry.image) heldBytes += entry.bytes;
+    trim();
+    return entry.image;
+  } finally {
+    // One that failed, or that nobody waited for, is tried again by its next user.
+    if (!entry.image) forget(key);
   }
-  const bytes = textureBytes(reference, size);
-  entries.set(key, {users: 0, bytes, image, loading: Promise.resolve(image)});
-  heldBytes += bytes;
-  trim();
 }
 
 /** Frees every image that nobody holds. */
@@ -133,13 +111,16 @@ export const peekImage = (reference, size) =>
 /**
  * Returns `{loading, release}`: a promise of the image, and the call that frees
  * it. Released images stay in memory until the texture budget needs their room.
+ * `shortcut(reference)` may resolve to the image, if it has a quicker way to it.
  */
-export function acquireImage(reference, size) {
+export function acquireImage(reference, size, shortcut) {
   const key = imageKey(reference, size);
   if (!entries.has(key)) {
     const created = {users: 0, bytes: textureBytes(reference, size)};
     entries.set(key, created);
-    created.loading = load(key, created, reference, size);
+    const make = async () =>
+      (await shortcut?.(reference)) ?? decodeInTurn(created, reference, size);
+    created.loading = load(key, created, make());
   }
   const entry = entries.get(key);
   entry.users += 1;

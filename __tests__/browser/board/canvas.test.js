@@ -8,6 +8,7 @@ const {
   middle,
   stripedPicture,
 } = require('../support/board');
+const {removeStored, storedFiles} = require('../support/storage');
 
 let app;
 let board;
@@ -154,6 +155,27 @@ test('the tray searches, and a double tap opens the lightbox', async () => {
   await app.button('Close', lightbox).click();
   await lightbox.waitFor({state: 'detached'});
   await board.shows('green', around(centre, 240, 240));
+});
+
+test('a board seen from afar reopens from its sheets alone', async () => {
+  await openBoard(TABLET, [flatPicture('red', 400, 400)]);
+  await board.tile('red').click();
+  const centre = middle(await board.area());
+  await board.shows('red', around(centre, 240, 240));
+  // The selection's handles would cover so small a picture.
+  await app.page.keyboard.press('Escape');
+  await app.page.mouse.move(centre.x, centre.y);
+  for (let notch = 0; notch < 12; notch++) await app.page.mouse.wheel(0, 200);
+  await board.shows('red', around(centre, 12, 12));
+  await eventually(async () =>
+    expect(await storedFiles(app, 'cache')).toContainEqual(
+      expect.stringContaining('/board-sheets/'),
+    ),
+  );
+  await removeStored(app, 'originals');
+  await removeStored(app, 'cache/thumbnails');
+  await reopen();
+  await board.shows('red', around(centre, 12, 12));
 });
 
 test("zooming in shows the original's own pixels", async () => {

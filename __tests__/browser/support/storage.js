@@ -44,13 +44,12 @@ const storedHashes = async ({page}) =>
     ...(await hashesIn(page, 'staging')),
   }).sort();
 
-const removeStored = ({page}, top) =>
-  page.evaluate(
-    async (name) =>
-      (await navigator.storage.getDirectory()).removeEntry(name, {
-        recursive: true,
-      }),
-    top,
-  );
+const removeStored = ({page}, path) =>
+  page.evaluate(async (names) => {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of names.slice(0, -1))
+      folder = await folder.getDirectoryHandle(name);
+    await folder.removeEntry(names.at(-1), {recursive: true});
+  }, path.split('/'));
 
 module.exports = {hashesIn, removeStored, storedFiles, storedHashes};

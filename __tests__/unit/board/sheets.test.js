@@ -12,9 +12,15 @@ import {
   trashReferences,
 } from '../../../lib/db';
 import {purgeReferences} from '../../../lib/intake';
+import {ImageDecoder} from '../../../lib/media';
 import {peekImage} from '../../../lib/picture/skia-images';
 import {acquireUrl} from '../../../lib/picture/urls';
-import {namesIn, readBytes, writeBase64} from '../../../lib/platform/files';
+import {
+  namesIn,
+  readBytes,
+  remove,
+  writeBase64,
+} from '../../../lib/platform/files';
 import {openStage} from '../../support/board';
 import {showStage} from '../../support/board-screen';
 import {addReference, openEmptyLibrary} from '../../support/library';
@@ -32,6 +38,17 @@ function thumbnailUrl({contentHash}) {
   return `data:image/png;base64,${surface.makeImageSnapshot().encodeToBase64()}`;
 }
 
+// The engine's own packing is tested in Chromium.
+async function packSheet({tiles, width, height}, outPath) {
+  const surface = Skia.Surface.Make(width, height);
+  const paint = Skia.Paint();
+  for (const {path, rect} of tiles) {
+    paint.setColor(Skia.Color(`#${/(\w+)\.img$/.exec(path)[1]}`));
+    surface.getCanvas().drawRect(rect, paint);
+  }
+  await writeBase64(outPath, surface.makeImageSnapshot().encodeToBase64());
+}
+
 describe('on a board', () => {
   let boardId;
   let ids;
@@ -41,6 +58,7 @@ describe('on a board', () => {
   /** Opens the board until it shows these colours, then until `done`. */
   async function visit(expected, done = async () => {}) {
     acquireUrl.mockClear();
+    ImageDecoder.packSheet.mockClear();
     const stage = await openStage(boardId);
     stage.update({camera: {x: 0, y: 0, zoom: 0.15}});
     const screen = showStage(stage);
@@ -69,6 +87,7 @@ describe('on a board', () => {
       .mockImplementation(async (url) =>
         Skia.Data.fromBytes(fs.readFileSync(new URL(url))),
       );
+    jest.spyOn(ImageDecoder, 'packSheet').mockImplementation(packSheet);
     await openEmptyLibrary();
     boardId = await createBoard('Colours');
     ids = [];
@@ -81,6 +100,13 @@ describe('on a board', () => {
   test('closing frees the images, and reopening reads no thumbnail', async () => {
     expect(peekImage(await getReference(ids[0]), 64)).toBeUndefined();
     expect(await visit(COLOURS)).toBe(0);
+    expect(ImageDecoder.packSheet).not.toHaveBeenCalled();
+  });
+
+  test('when no sheet can be made, the thumbnails are read', async () => {
+    await remove(sheetFolder(boardId));
+    ImageDecoder.packSheet.mockRejectedValue(new Error('A thumbnail is gone'));
+    expect(await visit(COLOURS)).toBe(COLOURS.length);
   });
 
   test('a deleted reference leaves the sheets, and a purge removes them', async () => {

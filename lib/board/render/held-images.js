@@ -4,13 +4,13 @@ import {SIZES} from './texture-plan';
 const LARGEST_FIRST = [...SIZES].reverse();
 
 /** Holds the images of a plan in memory, and calls `onArrival` as each comes or fails. */
-export function createHeldImages(onArrival) {
+export function createHeldImages(sheets, onArrival) {
   let plan = new Map();
   let held = new Map();
   let loading = 0;
 
-  function acquire(reference, size) {
-    const hold = acquireImage(reference, size);
+  function acquire(reference, size, shortcut) {
+    const hold = acquireImage(reference, size, shortcut);
     if (peekImage(reference, size)) return hold;
     loading += 1;
     hold.loading
@@ -31,8 +31,9 @@ export function createHeldImages(onArrival) {
     held = new Map();
     const keep = (reference, size) => {
       const key = imageKey(reference, size);
-      if (!held.has(key))
-        held.set(key, previous.get(key) ?? acquire(reference, size));
+      if (held.has(key)) return;
+      const shortcut = size === smallest ? sheets.cut : undefined;
+      held.set(key, previous.get(key) ?? acquire(reference, size, shortcut));
     };
     plan.forEach(({reference, inView}) => inView && keep(reference, smallest));
     // A preview may have to be made first, so thumbnails go ahead of them all.

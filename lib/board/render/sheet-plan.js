@@ -44,23 +44,21 @@ function group(pictures, side, opaque) {
       opaque,
       width: COLUMNS * side,
       height: Math.ceil(members.length / COLUMNS) * side,
-      tiles: members.map(({reference}, place) => ({
-        reference,
+      tiles: members.map(({reference, path}, place) => ({
+        path,
         rect: rectOf(reference, place, side),
       })),
     }));
 }
 
-/** Sheets `{name, opaque, width, height, tiles: [{reference, rect}]}` of `side` px tiles. */
+/** Sheets `{name, opaque, width, height, tiles: [{path, rect}]}` of `side` px tiles. */
 export function planSheets(references, side) {
   const pictures = [
     ...new Map(references.map((one) => [picturePath(one, 'thumbnail'), one])),
-  ].map(([path, reference]) => ({reference, hash: hashOf(path)}));
-  const isOpaque = ({reference}) =>
-    reference.kind !== 'model' && !reference.hasAlpha;
+  ].map(([path, reference]) => ({reference, path, hash: hashOf(path)}));
   return [true, false].flatMap((opaque) =>
     group(
-      pictures.filter((picture) => isOpaque(picture) === opaque),
+      pictures.filter(({reference}) => !reference.hasAlpha === opaque),
       side,
       opaque,
     ),

@@ -1,84 +1,78 @@
-import {ImageFormat} from '@shopify/react-native-skia';
-
+import {ImageDecoder} from '../../media';
+import {picturePath} from '../../picture/cache';
 import {copyPixels, decodeFile} from '../../picture/skia/decode';
-import {beginImage, drawInto} from '../../picture/skia/surface';
-import {offerImage, peekImage} from '../../picture/skia-images';
 import {namesIn, remove} from '../../platform/files';
-import {saveImage} from '../../platform/skia';
 import {planSheets, sheetFolder} from './sheet-plan';
 
-const QUALITY = 90;
-const READS_AT_ONCE = 4;
+/** One sheet, which the media engine makes if it is absent or damaged. */
+function openSheet(folder, {name, ...layout}) {
+  const path = `${folder}/${name}`;
+  const closing = new AbortController();
+  const {signal} = closing;
+  const orders = [];
 
-/**
- * The smallest pictures of a board, many to a file, so that it opens with a few
- * reads. They are cache: without them, the thumbnails are read instead.
- */
-export function createSheets(boardId) {
-  const folder = sheetFolder(boardId);
-  let wanted = {sheets: []};
-  const unreadable = new Set();
+  const read = () =>
+    decodeFile(path).catch(async () => {
+      await ImageDecoder.packSheet(layout, path, {signal, urgent: true});
+      return decodeFile(path);
+    });
 
-  async function read({name, tiles}, plan) {
-    const missing = tiles.filter(
-      ({reference}) => !peekImage(reference, plan.side),
-    );
-    if (missing.length === 0) return;
-    const encoded = await decodeFile(`${folder}/${name}`);
+  // One decoding serves all who have asked by the time that it ends.
+  async function serve() {
+    let sheet;
     try {
-      if (plan !== wanted) return;
-      for (const {reference, rect} of missing)
-        offerImage(reference, plan.side, copyPixels(encoded, rect));
-    } finally {
-      encoded.dispose();
+      sheet = await read();
+      if (!signal.aborted)
+        orders.forEach(({rect, resolve}) => resolve(copyPixels(sheet, rect)));
+    } catch {
+      // A sheet is cache. Those who got nothing read their thumbnails.
     }
-  }
-
-  async function write({name, opaque, tiles, ...size}, side) {
-    const images = tiles.map(({reference}) => peekImage(reference, side));
-    if (!images.every(Boolean)) return;
-    const {canvas, finish} = beginImage(size);
-    tiles.forEach(({rect}, at) => drawInto(canvas, images[at], rect, {}));
-    const sheet = finish();
-    const format = opaque ? ImageFormat.JPEG : ImageFormat.PNG;
-    await saveImage(`${folder}/${name}`, sheet, format, QUALITY).finally(() =>
-      sheet.dispose(),
-    );
-    unreadable.delete(name);
+    orders.splice(0).forEach(({resolve}) => resolve(null));
+    sheet?.dispose();
   }
 
   return {
-    /** Puts in memory the tiles of these references that a sheet holds, and removes other sheets. */
-    async load(references, side) {
-      const plan = {side, sheets: planSheets(references, side)};
-      wanted = plan;
-      const stored = new Set(await namesIn(folder));
-      const queue = plan.sheets.filter(({name}) => stored.has(name));
-      const readOn = async () => {
-        while (queue.length > 0 && plan === wanted) {
-          const sheet = queue.pop();
-          await read(sheet, plan).catch(() => unreadable.add(sheet.name));
-        }
-      };
-      await Promise.all(Array.from({length: READS_AT_ONCE}, readOn));
-      plan.sheets.forEach(({name}) => stored.delete(name));
-      for (const name of stored)
-        if (plan === wanted) await remove(`${folder}/${name}`);
-    },
+    close: () => closing.abort(),
+    cut: (rect) =>
+      new Promise((resolve) => {
+        if (orders.push({rect, resolve}) === 1) serve();
+      }),
+  };
+}
 
-    /** Writes the sheets whose tiles are all in memory, until `isBusy()`. */
-    async save(isBusy) {
-      const plan = wanted;
-      const stored = new Set(await namesIn(folder));
-      for (const sheet of plan.sheets) {
-        if (plan !== wanted || isBusy()) return;
-        if (!stored.has(sheet.name) || unreadable.has(sheet.name))
-          await write(sheet, plan.side);
+/** The smallest pictures of a board, many to a file, so that it opens with a few reads. */
+export function createSheets(boardId) {
+  const folder = sheetFolder(boardId);
+  let sheets = new Map();
+  const places = new Map();
+
+  async function removeOthers() {
+    for (const name of await namesIn(folder))
+      if (!sheets.has(name)) await remove(`${folder}/${name}`);
+  }
+
+  return {
+    /** Shares these references out among sheets of `side` px tiles. */
+    plan(references, side) {
+      const earlier = sheets;
+      sheets = new Map();
+      places.clear();
+      for (const layout of planSheets(references, side)) {
+        const sheet = earlier.get(layout.name) ?? openSheet(folder, layout);
+        sheets.set(layout.name, sheet);
+        layout.tiles.forEach(({path, rect}) => places.set(path, {sheet, rect}));
       }
+      earlier.forEach((sheet, name) => sheets.has(name) || sheet.close());
+      // What cannot be removed now goes at the next opening.
+      removeOthers().catch(() => {});
     },
 
-    stop() {
-      wanted = {sheets: []};
+    /** Resolves to a planned reference's tile as an image of its own, or to null. */
+    cut(reference) {
+      const {sheet, rect} = places.get(picturePath(reference, 'thumbnail'));
+      return sheet.cut(rect);
     },
+
+    stop: () => sheets.forEach((sheet) => sheet.close()),
   };
 }

@@ -8,7 +8,6 @@ import {planTextures, smallestSize, surroundings} from './texture-plan';
 
 // Each announcement repaints cells, so arrivals are told together.
 const announceMs = (itemCount) => 150 + itemCount / 3;
-const SAVE_AFTER_MS = 1000;
 
 const lookOf = ({image, failed, tiles}) => [
   image ?? failed,
@@ -19,44 +18,30 @@ const lookOf = ({image, failed, tiles}) => [
 export function createTextures(stage) {
   const textures = {onChange: null};
   const sheets = createSheets(stage.board().id);
-  const timers = {};
-  let references = new Map();
-  // Thumbnails are not read while sheets, which may spare them, are on their way.
-  let awaited = references;
-  let smallest = smallestSize(0);
+  let timer = null;
+  let references = null;
   let planned = null;
   let items = [];
   let looks = new Map();
   let news = false;
-  let opening = true;
   let stopped = false;
 
   function announce() {
-    clearTimeout(timers.announce);
-    timers.announce = null;
+    clearTimeout(timer);
+    timer = null;
     news = true;
     textures.onChange();
   }
 
-  function saveLater() {
-    clearTimeout(timers.save);
-    // A sheet that cannot be written costs only time at the next opening.
-    timers.save = setTimeout(
-      () => sheets.save(() => stage.moving).catch(() => {}),
-      SAVE_AFTER_MS,
-    );
-  }
-
-  const held = createHeldImages(() => {
+  const held = createHeldImages(sheets, () => {
     if (stopped) return;
-    saveLater();
     if (held.isLoading())
-      timers.announce ??= setTimeout(announce, announceMs(items.length));
+      timer ??= setTimeout(announce, announceMs(items.length));
     else announce();
   });
 
   function needsPlan(view) {
-    if (awaited) return false;
+    if (!references) return false;
     if (!planned) return true;
     return stage.moving
       ? !contains(planned.near, view) &&
@@ -71,11 +56,12 @@ export function createTextures(stage) {
     if (needsPlan(view)) {
       items = stage.items().filter(({refId}) => refId);
       const density = densityOf(camera);
-      held.follow(planTextures(items, references, view, density), smallest);
+      held.follow(
+        planTextures(items, references, view, density),
+        smallestSize(references.size),
+      );
       planned = {camera, size, near: surroundings(view)};
       news = true;
-      opening = false;
-      saveLater();
     }
     if (!news) return [];
     news = false;
@@ -89,24 +75,18 @@ export function createTextures(stage) {
   return Object.assign(textures, {
     update,
     of: held.of,
-    isOpening: () => opening,
+    isOpening: () => !planned || held.isLoading(),
     replan() {
       planned = null;
     },
-    async setReferences(next) {
+    setReferences(next) {
       references = next;
-      awaited = next;
-      const present = [...next.values()].filter(Boolean);
-      smallest = smallestSize(next.size);
-      await sheets.load(present, smallest).catch(() => {});
-      if (stopped || awaited !== next) return;
-      awaited = null;
       planned = null;
-      announce();
+      sheets.plan([...next.values()].filter(Boolean), smallestSize(next.size));
     },
     dispose() {
       stopped = true;
-      Object.values(timers).forEach(clearTimeout);
+      clearTimeout(timer);
       sheets.stop();
       held.follow(new Map());
       forgetIdleImages();

@@ -40,6 +40,8 @@ export function createBridgeStorage(ask) {
       };
     },
 
+    readAll: async (path) => readUrl((await ask('stat', {path})).url),
+
     exists: (path) => ask('exists', {path}),
 
     async write(path, blob) {

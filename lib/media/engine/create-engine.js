@@ -20,10 +20,11 @@ export function createEngine({storage, maxMegapixels}) {
       stillWorking,
       stopIfCancelled,
       exists: storage.exists,
+      readAll: storage.readAll,
       writeInPieces: storage.writeInPieces,
       openFile: async (path) =>
         args.content && path === args.path
-          ? openFile(inMemory(args.content))
+          ? openFile(inMemory(new Uint8Array(args.content)))
           : openFile(await storage.open(path)),
       write(path, blob) {
         stopIfCancelled();

@@ -35,9 +35,8 @@ export function openFile({size, modified, url, read, readAll, hashInSlices}) {
   };
 }
 
-/** What `openFile` needs, for a small file whose bytes came with the job. */
-export function inMemory(buffer) {
-  const bytes = new Uint8Array(buffer);
+/** What `openFile` needs, for a small file whose bytes are at hand. */
+export function inMemory(bytes) {
   return {
     size: bytes.length,
     read: async (start, end) => bytes.subarray(start, end),

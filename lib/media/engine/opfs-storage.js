@@ -33,6 +33,7 @@ async function open(path) {
 /** The library folder as the browser's Workers reach it. */
 export const opfsStorage = {
   open,
+  readAll: readBytes,
   exists,
   write: (path, blob) => writeBytes(path, blob).catch(reportFullDisk),
   writeInPieces: (path, use) => writeInPieces(path, use).catch(reportFullDisk),

@@ -2,6 +2,7 @@ import {readManifest, unpackArchive, writeArchive} from './archive';
 import {fullSize, join} from './full-size';
 import {groupDuplicates} from './group-duplicates';
 import {hash, inspect} from './inspect';
+import {packSheet} from './pack-sheet';
 import {readText} from './read-text';
 import {preview, thumbnail} from './scaled-picture';
 import {sideFileNames} from './side-file-names';
@@ -22,6 +23,7 @@ export const JOBS = {
   region,
   fullSize,
   join,
+  packSheet,
   writePdf,
   writeArchive,
   readManifest,
