@@ -8,6 +8,7 @@ const {
   middle,
   stripedPicture,
 } = require('../support/board');
+const {leaveApp} = require('../support/database');
 const {removeStored, storedFiles} = require('../support/storage');
 
 let app;
@@ -20,12 +21,13 @@ async function openBoard(device, pictures) {
   await board.create();
 }
 
-async function reopen() {
+async function reopen(meanwhile) {
   // The list is read after every write before it, so all is saved once it shows.
   await app.button('Back').click();
   const card = () =>
     app.page.getByRole('button', {name: /^Untitled board, \d/});
   await card().waitFor();
+  await meanwhile?.();
   await app.restart();
   await app.openTab('Boards');
   await card().click();
@@ -172,9 +174,11 @@ test('a board seen from afar reopens from its sheets alone', async () => {
       expect.stringContaining('/board-sheets/'),
     ),
   );
-  await removeStored(app, 'originals');
-  await removeStored(app, 'cache/thumbnails');
-  await reopen();
+  await reopen(async () => {
+    await leaveApp(app);
+    await removeStored(app, 'originals');
+    await removeStored(app, 'cache/thumbnails');
+  });
   await board.shows('red', around(centre, 12, 12));
 });
 

@@ -18,14 +18,19 @@ async function runStatements(statements) {
   return answers;
 }
 
-/** Leaves the app, runs each `[sql, ...params]` on its library, and gives the rows of each. */
-async function runSql({page, origin}, statements) {
+/** Goes to an empty page of the app's origin, where its storage is in reach. */
+async function leaveApp({page, origin}) {
   const body = '<link rel="icon" href="/icon.svg">';
   await page.route(`${origin}/blank`, (route) =>
     route.fulfill({contentType: 'text/html', body}),
   );
   await page.goto(`${origin}/blank`);
-  return page.evaluate(runStatements, statements);
 }
 
-module.exports = {runSql};
+/** Leaves the app, runs each `[sql, ...params]` on its library, and gives the rows of each. */
+async function runSql(app, statements) {
+  await leaveApp(app);
+  return app.page.evaluate(runStatements, statements);
+}
+
+module.exports = {leaveApp, runSql};
