@@ -21,35 +21,50 @@ const EDITABLE = {
   editRecipe: (recipe) => recipe && JSON.stringify(recipe),
 };
 
-async function insert(tx, {folderId, parentId, palette, colorBins, ...facts}) {
+// Well within SQLite's 32,766 parameters a statement.
+const ROWS_A_STATEMENT = 200;
+
+function valuesOf({folderId, parentId, palette, colorBins, ...facts}) {
   const {columns, details} = splitFacts(facts);
+  return [
+    ...Object.values(columns),
+    ...hashHalves(facts.perceptualHash),
+    sortName(facts.fileName),
+    Date.now(),
+    JSON.stringify(palette ?? []),
+    JSON.stringify(details),
+    folderId ?? null,
+    parentId ?? null,
+  ];
+}
+
+// Many rows a statement, since each is a round trip that a busy import delays.
+async function insert(tx, references) {
   // The folder may have been deleted while its files were being read.
-  const [{seq}] = await tx.query(
+  const row = `(${GIVEN_COLUMNS.map(() => '?')}, ?, ?, ?, ?, ?, ?,
+    (SELECT id FROM folder WHERE id = ?), (SELECT id FROM reference WHERE id = ?))`;
+  await tx.exec(
     `INSERT INTO reference (${GIVEN_COLUMNS}, hashHigh, hashLow, sortName, addedAt, palette, details, folderId, parentId)
-    VALUES (${GIVEN_COLUMNS.map(() => '?')}, ?, ?, ?, ?, ?, ?,
-      (SELECT id FROM folder WHERE id = ?), (SELECT id FROM reference WHERE id = ?))
-    RETURNING seq`,
+    VALUES ${references.map(() => row)}`,
+    references.flatMap(valuesOf),
+  );
+  await tx.exec(
+    `INSERT INTO index_entry (seq, colorBins)
+    SELECT seq, value ->> 1 FROM json_each(?)
+    CROSS JOIN reference ON reference.id = value ->> 0`,
     [
-      ...Object.values(columns),
-      ...hashHalves(facts.perceptualHash),
-      sortName(facts.fileName),
-      Date.now(),
-      JSON.stringify(palette ?? []),
-      JSON.stringify(details),
-      folderId ?? null,
-      parentId ?? null,
+      JSON.stringify(
+        references.map(({id, colorBins}) => [id, colorBins ?? []]),
+      ),
     ],
   );
-  await tx.exec('INSERT INTO index_entry (seq, colorBins) VALUES (?, ?)', [
-    seq,
-    JSON.stringify(colorBins ?? []),
-  ]);
 }
 
 /** Adds the rows and claims their files from the stray list, all or nothing. */
 export const addReferences = (references) =>
   transaction(['library'], async (tx) => {
-    for (const reference of references) await insert(tx, reference);
+    for (let at = 0; at < references.length; at += ROWS_A_STATEMENT)
+      await insert(tx, references.slice(at, at + ROWS_A_STATEMENT));
     await reindex(
       tx,
       references.map(({id}) => id),
