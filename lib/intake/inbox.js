@@ -1,6 +1,7 @@
 // Native code leaves each shared file as a folder `<time>-<index>` that holds
 // `name` and `data`, and ends in `.part` until it is whole. "Open in" on iOS
 // leaves plain files. Neither goes before its row is saved.
+import {padNumbers} from '../basics/digits';
 import {createTurns} from '../basics/turns';
 import {
   entriesIn,
@@ -17,8 +18,7 @@ const ABANDONED_MS = 10 * 60 * 1000;
 
 const shareOf = ({name}) => parseInt(name, 10);
 const isPart = ({isFolder, name}) => isFolder && name.endsWith('.part');
-const sortKey = ({name}) =>
-  name.replace(/\d+/g, (digits) => digits.padStart(16, '0'));
+const sortKey = ({name}) => padNumbers(name);
 
 const discard = ({path}) => removeEntry(path).catch(() => {});
 

@@ -42,7 +42,8 @@ function tileIndexes(start, length, pixels, levelPixels) {
   return Array.from({length: end - first}, (_, index) => first + index);
 }
 
-function tilesIn(whole, {x, y, width, height}, level) {
+/** The pieces of one level that reach into a region. */
+export function tilesIn(whole, {x, y, width, height}, level) {
   const halved = levelSize(whole, level);
   const columns = tileIndexes(x, width, whole.width, halved.width);
   return tileIndexes(y, height, whole.height, halved.height).flatMap((row) =>

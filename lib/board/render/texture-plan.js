@@ -1,7 +1,8 @@
 // Which image each reference needs for its size on screen, within the budget.
 import {boundsOf, extentOf, overlaps} from '../../db';
-import {levelSize, PREVIEW_SIDE, TILE_SIDE, tileRect} from '../../media';
+import {PREVIEW_SIDE} from '../../media';
 import {displaySize} from '../../picture';
+import {tilesIn} from '../../picture/pieces';
 import {
   sideOf,
   TEXTURE_BUDGET,
@@ -42,26 +43,24 @@ function tilesInView(item, reference, view, pixels) {
   const tiled = reference.kind === 'image';
   if (!tiled || Math.min(pixels, longSide(shown)) <= PREVIEW_SIDE) return [];
   const level = Math.max(0, Math.floor(Math.log2(longSide(shown) / pixels)));
-  const whole = levelSize(shown, level);
   const picture = fitInside(item, shown.width / shown.height);
-  const across = picture.w / whole.width;
-  const down = picture.h / whole.height;
+  const scale = picture.w / shown.width;
   const seen = viewFrom(item, view);
-  const tiles = [];
-  for (let row = 0; row * TILE_SIDE < whole.height; row++) {
-    for (let column = 0; column * TILE_SIDE < whole.width; column++) {
-      const size = {level, column, row};
-      const {x, y, width, height} = tileRect(shown, size);
-      const box = {
-        x: picture.x + x * across,
-        y: picture.y + y * down,
-        w: width * across,
-        h: height * down,
-      };
-      if (overlaps(box, seen)) tiles.push({size, box});
-    }
-  }
-  return tiles;
+  const region = {
+    x: (seen.x - picture.x) / scale,
+    y: (seen.y - picture.y) / scale,
+    width: seen.w / scale,
+    height: seen.h / scale,
+  };
+  return tilesIn(shown, region, level).map(({size, rect}) => ({
+    size,
+    box: {
+      x: picture.x + rect.x * scale,
+      y: picture.y + rect.y * scale,
+      w: rect.width * scale,
+      h: rect.height * scale,
+    },
+  }));
 }
 
 /**

@@ -1,12 +1,10 @@
+import {localDateOf} from '../../basics/digits';
 import {FORMAT_VERSION, snapshotForExport} from '../../db';
 import {ARCHIVED_DATABASE, ImageDecoder} from '../../media';
 import {newStagingPath, remove} from '../../platform/files';
 import {whileImporting} from '../running-imports';
 
-function zipName(date) {
-  const local = new Date(date - date.getTimezoneOffset() * 60_000);
-  return `Reference Moodboard ${local.toISOString().slice(0, 10)}.zip`;
-}
+const zipName = (date) => `Reference Moodboard ${localDateOf(date)}.zip`;
 
 async function write(folder, {locked, signal, onProgress}) {
   const now = new Date();
