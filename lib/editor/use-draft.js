@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {updateReferences} from '../db';
 import {
@@ -11,12 +10,11 @@ import {
   recipeOf,
 } from '../picture';
 import {shareFile} from '../platform/share';
-import {saving} from '../ui/failures';
+import {explainExportFailure, saving} from '../ui/failures';
 import {showToast} from '../ui/overlays/toasts';
 
 /** The recipe being worked on. `busy` names the action that is under way. */
 export function useDraft(reference, onSaved) {
-  const {t} = useTranslation('editor');
   const [recipe, setRecipe] = useState(() => recipeOf(reference));
   const [busy, setBusy] = useState(null);
   const draft = {...reference, editRecipe: recipe};
@@ -48,7 +46,7 @@ export function useDraft(reference, onSaved) {
     exportCopy: run('export', () =>
       exportPicture(draft)
         .then(shareFile)
-        .catch((error) => showToast(t('exportFailed', {cause: error.message}))),
+        .catch((error) => showToast(explainExportFailure(error))),
     ),
   };
 }

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 
 import {LibraryError, MAX_NAME_LENGTH} from '../db';
-import {isDiskFull} from '../intake/causes';
+import {causeOf, isDiskFull} from '../intake/causes';
 import {showToast} from './overlays/toasts';
 
 /** Says why a change was not saved. */
@@ -11,6 +11,18 @@ export function explainFailure(error) {
   }
   const full = isDiskFull(error);
   return i18next.t(full ? 'ui:failure.storage-full' : 'ui:failure.not-saved');
+}
+
+const EXPORT_CAUSES = ['storage-full', 'unreadable', 'timeout', 'too-large'];
+
+/** Says why a file was not exported, shared or copied. */
+export function explainExportFailure(error) {
+  if (error.name === 'NotAllowedError')
+    return i18next.t('ui:failure.not-copied');
+  const {code} = causeOf(error);
+  return i18next.t(
+    `ui:notExported.${EXPORT_CAUSES.includes(code) ? code : 'other'}`,
+  );
 }
 
 /** Waits for a write. Resolves to true, or shows a toast and resolves to false. */

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ProgressBar, Text, useTheme} from 'react-native-paper';
 
-import {isStorageFull} from '../../platform/files';
 import Button from '../../ui/Button';
+import {explainExportFailure} from '../../ui/failures';
 import Sheet from '../../ui/overlays/Sheet';
 import Row from '../../ui/Row';
 import {FORMATS} from './export-board';
@@ -40,10 +40,7 @@ function Choices({items, onChoose}) {
 }
 
 function messagesOf({error, result}, t) {
-  if (error) {
-    const full = error.code === 'storage-full' || isStorageFull(error);
-    return [t(full ? 'storageFull' : 'failed', {cause: error.message})];
-  }
+  if (error) return [explainExportFailure(error)];
   const {reduced, incomplete} = result ?? {};
   return [
     reduced && t('reduced', reduced),

@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {exportPicture} from '../../../picture';
 import {copyImage} from '../../../platform/clipboard';
 import {shareFile} from '../../../platform/share';
+import {explainExportFailure} from '../../../ui/failures';
 import {showToast} from '../../../ui/overlays/toasts';
 import Row from '../../../ui/Row';
 import Spinner from '../../../ui/Spinner';
@@ -47,7 +48,7 @@ export default function SendRows({reference}) {
     if (running) return;
     setRunning(name);
     send()
-      .catch((error) => showToast(t('failed', {cause: error.message})))
+      .catch((error) => showToast(explainExportFailure(error)))
       .finally(() => setRunning(null));
   };
   return ways.map((way) => (
