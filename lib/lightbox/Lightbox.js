@@ -1,5 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ALL, updateReferences} from '../db';
@@ -25,16 +31,20 @@ export default function Lightbox({sequence, view, onClose}) {
   const navigation = useNavigation();
   const {reference} = sequence;
   const look = useLook();
-  const stage = useStage(sequence);
   const {putAway, remove} = useRemoval(sequence);
   const [panelName, setPanelName] = useState(null);
   const [panelProps, setPanelProps] = useState(null);
-  const [controlsShown, setControlsShown] = useState(true);
+  const [controlsWanted, setControlsWanted] = useState(true);
   const [slots] = useState(() => ({
     bar: createSlot(),
     overlay: createSlot(),
     still: createSlot(),
+    blank: createSlot(),
   }));
+  const blank = useSyncExternalStore(slots.blank.subscribe, slots.blank.get);
+  // With no picture to tap, there would be no way to bring them back.
+  const controlsShown = controlsWanted || Boolean(blank);
+  const stage = useStage(sequence, {controlsShown, blank});
   const viewerCommands = useRef({});
   useKeepAwake();
 
@@ -58,7 +68,7 @@ export default function Lightbox({sequence, view, onClose}) {
       ),
     grayscale: () => look.toggleAid('grayscale'),
     mirror: () => look.toggleAid('mirror'),
-    toggleControls: () => setControlsShown((shown) => !shown),
+    toggleControls: () => blank || setControlsWanted((shown) => !shown),
     // The Delete key must not bring a reference back from Trash.
     remove: () => !reference.trashedAt && remove(),
     close: onClose,

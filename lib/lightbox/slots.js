@@ -36,6 +36,12 @@ export function StageOverlay({children}) {
   return null;
 }
 
+/** Mounted beside a message that takes the picture's place. It turns the zoom off. */
+export function NoPicture() {
+  useFill('blank', true);
+  return null;
+}
+
 /** Tells the panels which frame or page the viewer has on stage. */
 export const useStillOnStage = (still) => useFill('still', still);
 

@@ -19,6 +19,9 @@ async function pixelAt(left, top) {
   return `#${pixel.toString('hex')}`;
 }
 
+// Of a 4:3 picture, between one row of controls above and one below.
+const fitWidth = (stageHeight) => ((stageHeight - 140) * 4) / 3;
+
 const pageLook = () =>
   app.page.evaluate(() => ({
     scheme: getComputedStyle(document.documentElement).colorScheme,
@@ -125,7 +128,7 @@ test('rotating keeps the picture, the zoom and half-typed text', async () => {
   await app.button('Info').click();
   await expectSheetTop(HEIGHT / 2);
   await app.touch.doubleTap({x: 150, y: 200});
-  await app.expectWidth(WIDTH * 2.5);
+  await app.expectWidth(fitWidth(HEIGHT / 2) * 2.5);
   const middle = async () => {
     const {width, height} = await app.page.getByTestId('stage').boundingBox();
     return placeOn(await app.restingBox(), {x: width / 2, y: height / 2});
@@ -136,7 +139,7 @@ test('rotating keeps the picture, the zoom and half-typed text', async () => {
   await field('Note').fill('The light on the');
 
   await app.page.setViewportSize({width: HEIGHT, height: WIDTH});
-  await app.expectWidth((HEIGHT - 340) * 2.5);
+  await app.expectWidth(fitWidth(WIDTH) * 2.5);
   expect((await app.panel('Info').boundingBox()).x).toBe(HEIGHT - 340);
   expect((await middle()).x).toBeCloseTo(before.x, 2);
   await app.expectShown('2.png');

@@ -7,10 +7,9 @@ const {
 
 const {width: WIDTH, height: HEIGHT} = PHONE.viewport;
 const MIDDLE = {x: WIDTH / 2, y: HEIGHT / 2};
-// As tall as the screen, so that zooming never has to recentre it.
-const app = setUpLightbox(PHONE, () =>
-  numberedPictures(4, WIDTH * 3, HEIGHT * 3),
-);
+const BELOW_TOP_BAR = 72;
+// It all but fills the room between the bars, so zooming never has to recentre it.
+const app = setUpLightbox(PHONE, () => numberedPictures(4, WIDTH * 3, 580 * 3));
 
 function expectSamePlace(before, after, point) {
   const [from, to] = [before, after].map((box) => placeOn(box, point));
@@ -88,7 +87,7 @@ describe('pan', () => {
     await app.touch.drag({x: 200, y: 100}, {x: 0, y: 500}, {fling: true});
     const {x, y} = await app.restingBox();
     expect(x).toBeCloseTo(0, 0);
-    expect(y).toBeCloseTo(0, 0);
+    expect(y).toBeCloseTo(BELOW_TOP_BAR, 0);
     await app.expectShown('2.png');
   });
 

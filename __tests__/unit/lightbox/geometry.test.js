@@ -1,3 +1,4 @@
+import {fittedIn, frameOf, NO_BARS} from '../../../lib/lightbox/stage/frame';
 import {
   refitted,
   toPicture,
@@ -13,15 +14,13 @@ import {
   restingPose,
   swipeSign,
 } from '../../../lib/lightbox/stage/swipes';
-import {fitInside, FITTED} from '../../../lib/picture/fit';
+import {FITTED} from '../../../lib/picture/fit';
 import {seededRandom} from '../../support/seeded-random';
 
 const PHOTO = {width: 4000, height: 3000};
-const frameOf = (width, height, content = PHOTO) => ({
-  stage: {width, height},
-  fit: fitInside(content, {width, height}),
-});
-const FRAME = frameOf(400, 800);
+const plainFrame = (width, height, content = PHOTO) =>
+  frameOf(content, {width, height}, NO_BARS);
+const FRAME = plainFrame(400, 800);
 const near = ({x, y}) => ({x: expect.closeTo(x, 6), y: expect.closeTo(y, 6)});
 
 test('a zoom or a pinch keeps the same spot under the fingers', () => {
@@ -47,6 +46,34 @@ test('a picture stops at its edges, and is centred where it is smaller', () => {
   });
 });
 
+describe('with bars', () => {
+  const STAGE = {width: 400, height: 800};
+  const BARS = {top: 70, bottom: 190};
+  const TALL = {width: 1000, height: 4000};
+  const edgesOf = ({fit}, {y, zoom}) =>
+    [-1, 1].map((side) => 400 + y + (side * fit.height * zoom) / 2);
+
+  test('a tall picture fits between them, and a wide one stays in the middle', () => {
+    const frame = frameOf(TALL, STAGE, BARS);
+    expect(edgesOf(frame, fittedIn(frame))).toEqual([70, 610]);
+    expect(fittedIn(frameOf(PHOTO, STAGE, BARS))).toEqual({
+      ...near(FITTED),
+      zoom: 1,
+    });
+  });
+
+  test('each edge of a zoomed picture can be brought clear of them', () => {
+    const frame = frameOf(TALL, STAGE, BARS);
+    const pulled = (y) =>
+      edgesOf(frame, withinEdges(frame, {x: 0, y, zoom: 3}));
+    expect([pulled(9000)[0], pulled(-9000)[1]]).toEqual([70, 610]);
+  });
+
+  test('a low stage is not given up to them', () => {
+    expect(frameOf(TALL, {width: 800, height: 400}, BARS).fit.height).toBe(400);
+  });
+});
+
 test('a pinch past a limit comes to rest at it', () => {
   const focus = {x: 100, y: 400};
   const rest = (zoom) => restingPose(FRAME, {x: 30, y: 30, zoom}, focus, 8);
@@ -55,7 +82,7 @@ test('a pinch past a limit comes to rest at it', () => {
 });
 
 test('rotating keeps the zoom and the middle of the view', () => {
-  const turned = frameOf(800, 400);
+  const turned = plainFrame(800, 400);
   const pose = {x: 150, y: -60, zoom: 4};
   expect(
     toPicture(turned, refitted(FRAME, turned, pose), {x: 400, y: 200}),
@@ -67,7 +94,7 @@ test('the zoom reaches past the pixels of a huge picture, and fills the stage wi
   expect(pixels).toBe(10);
   expect(max).toBeGreaterThan(pixels);
   const strip = {width: 8000, height: 1000};
-  expect(zoomStops(frameOf(400, 800, strip), strip, 2).closer).toBe(16);
+  expect(zoomStops(plainFrame(400, 800, strip), strip, 2).closer).toBe(16);
 });
 
 test.each([
@@ -93,10 +120,10 @@ test.each([
 });
 
 test('a fling coasts further when faster, and ends sooner at an edge', () => {
-  expect(coast(10, 20, 500)).toEqual({to: 10, duration: 0});
-  const free = coast(0, 1500, 500);
-  expect(free.to).toBeGreaterThan(coast(0, 500, 500).to);
-  const stopped = coast(0, 1500, 100);
+  expect(coast(10, 20, -500, 500)).toEqual({to: 10, duration: 0});
+  const free = coast(0, 1500, -500, 500);
+  expect(free.to).toBeGreaterThan(coast(0, 500, -500, 500).to);
+  const stopped = coast(0, 1500, -100, 100);
   expect(stopped.to).toBe(100);
   expect(stopped.duration).toBeLessThan(free.duration);
 });

@@ -57,7 +57,7 @@ export default function BottomBar({
   const compact = overSheet || cramped;
   const stacked = !oneRow && !compact;
   const actions = <Actions panels={panels} openPanel={openPanel} />;
-  const zoom = !viewerOf(reference).ownsGestures && !reference.missing && (
+  const zoom = !viewerOf(reference).ownsGestures && !stage.blank && (
     <ZoomButtons
       zoom={stage.settled.zoom}
       ownPixels={stage.stops.pixels}
@@ -68,7 +68,10 @@ export default function BottomBar({
   return (
     <View
       style={styles.bottom}
-      onLayout={({nativeEvent}) => raiseToasts(nativeEvent.layout.height)}>
+      onLayout={({nativeEvent: {layout}}) => {
+        raiseToasts(layout.height);
+        stage.measureBar('bottom', layout.height);
+      }}>
       {stacked && zoom && (
         <Animated.View
           style={[

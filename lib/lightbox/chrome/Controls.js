@@ -54,7 +54,11 @@ export default function Controls({shown, panels, ...props}) {
   return (
     <>
       <View style={[styles.controls, gone && styles.gone]}>
-        <Animated.View style={fading}>
+        <Animated.View
+          style={fading}
+          onLayout={({nativeEvent: {layout}}) =>
+            stage.measureBar('top', layout.height)
+          }>
           <TopBar
             sequence={sequence}
             panels={at('top')}

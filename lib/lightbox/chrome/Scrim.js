@@ -4,7 +4,7 @@ import {useTheme} from 'react-native-paper';
 
 import {Gradient} from '../../platform/gradient';
 
-const FADE_HEIGHT = 28;
+export const FADE_HEIGHT = 16;
 const styles = StyleSheet.create({
   fade: {
     position: 'absolute',

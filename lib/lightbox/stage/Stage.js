@@ -7,8 +7,7 @@ import {
 import {useTheme} from 'react-native-paper';
 import {useSharedValue} from 'react-native-reanimated';
 
-import {displaySize, fitInside, FITTED} from '../../picture';
-import {useAwaitsAccess} from '../../ui/links/use-link-status';
+import {FITTED} from '../../picture';
 import {useLightbox} from '../context';
 import {useSlot} from '../slots';
 import {viewerOf} from '../viewers';
@@ -53,9 +52,8 @@ export default function Stage({sequence, stage, onSwipeDown}) {
     onInfo: () => openPanel('info'),
   });
   // A press on Relink must not also hide the controls.
-  const absent = useAwaitsAccess(current) || current.missing;
   const taps = useTaps({
-    enabled: enabled && !absent,
+    enabled: enabled && !stage.blank,
     stage,
     onTap: () => run('toggleControls'),
   });
@@ -69,9 +67,7 @@ export default function Stage({sequence, stage, onSwipeDown}) {
 
   const renderPage = ({reference, offset}) => {
     const active = offset === 0;
-    const fit = active
-      ? frame.fit
-      : fitInside(displaySize(reference), frame.stage);
+    const {fit} = active ? frame : stage.frameFor(reference);
     return (
       <Page
         key={reference.id}

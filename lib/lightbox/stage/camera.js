@@ -7,10 +7,10 @@ import {coast} from './swipes';
 /** Reanimated skips these animations when the user asks for reduced motion. */
 export const GLIDE = {duration: 220, easing: Easing.out(Easing.cubic)};
 
-export const createCamera = () => ({
-  x: makeMutable(0),
-  y: makeMutable(0),
-  zoom: makeMutable(1),
+export const createCamera = ({x, y, zoom}) => ({
+  x: makeMutable(x),
+  y: makeMutable(y),
+  zoom: makeMutable(zoom),
 });
 
 export function poseOf({x, y, zoom}) {
@@ -41,8 +41,8 @@ export function fling(camera, frame, velocity, coasting) {
 
   const {x, y, zoom} = poseOf(camera);
   const limit = panLimits(frame, zoom);
-  const across = coast(x, velocity.x, limit.x);
-  const down = coast(y, velocity.y, limit.y);
+  const across = coast(x, velocity.x, -limit.x, limit.x);
+  const down = coast(y, velocity.y, limit.minY, limit.maxY);
   const longest = Math.max(across.duration, down.duration);
   const run = (leg) =>
     withTiming(leg.to, {...GLIDE, duration: leg.duration}, () => {

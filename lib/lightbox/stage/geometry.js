@@ -1,6 +1,7 @@
 // A pose is `{x, y, zoom}`: zoom 1 fits the picture, and x and y are the dp from
-// the stage's centre to the picture's. A frame is `{stage, fit}`, two sizes in dp.
-// Points are in dp from the stage's top left.
+// the stage's centre to the picture's. A frame is `{stage, fit, bars}`: two sizes,
+// and the dp that the bars cover at the `top` and `bottom`. Points are in dp from
+// the stage's top left.
 
 export function clamp(value, low, high) {
   'worklet';
@@ -8,14 +9,21 @@ export function clamp(value, low, high) {
   return Math.min(high, Math.max(low, value));
 }
 
-/** How far the picture can move each way before its edge comes on stage. */
-export function panLimits({stage, fit}, zoom) {
+/**
+ * How far the picture can move: `x` each way, and from `minY` to `maxY`. Every
+ * edge can be brought clear of the bars. A picture that has room between them
+ * rests as near the stage's middle as it can.
+ */
+export function panLimits({stage, fit, bars}, zoom) {
   'worklet';
 
-  return {
-    x: Math.max(0, (fit.width * zoom - stage.width) / 2),
-    y: Math.max(0, (fit.height * zoom - stage.height) / 2),
-  };
+  const x = Math.max(0, (fit.width * zoom - stage.width) / 2);
+  const overhang = (fit.height * zoom - stage.height) / 2;
+  const topClear = overhang + bars.top;
+  const bottomClear = -overhang - bars.bottom;
+  if (topClear > bottomClear) return {x, minY: bottomClear, maxY: topClear};
+  const y = clamp(0, topClear, bottomClear);
+  return {x, minY: y, maxY: y};
 }
 
 export function withinEdges(frame, {x, y, zoom}) {
@@ -24,7 +32,7 @@ export function withinEdges(frame, {x, y, zoom}) {
   const limit = panLimits(frame, zoom);
   return {
     x: clamp(x, -limit.x, limit.x),
-    y: clamp(y, -limit.y, limit.y),
+    y: clamp(y, limit.minY, limit.maxY),
     zoom,
   };
 }

@@ -43,11 +43,11 @@ export function swipeSign(distance, velocity) {
 }
 
 /** Where a flung picture stops along one axis, and after how many ms. */
-export function coast(from, velocity, limit) {
+export function coast(from, velocity, low, high) {
   'worklet';
 
   if (Math.abs(velocity) < MIN_COAST_SPEED) return {to: from, duration: 0};
-  const to = clamp(from + (velocity * COAST_SECONDS) / LAUNCH, -limit, limit);
+  const to = clamp(from + (velocity * COAST_SECONDS) / LAUNCH, low, high);
   return {to, duration: Math.abs((1000 * LAUNCH * (to - from)) / velocity)};
 }
 

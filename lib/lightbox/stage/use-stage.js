@@ -1,36 +1,22 @@
-import {useCallback, useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 
-import {displaySize, fitInside, FITTED} from '../../picture';
-import {createCamera, GLIDE, glideTo, jumpTo, poseOf} from './camera';
+import {displaySize} from '../../picture';
+import {glideTo, jumpTo, poseOf} from './camera';
+import {fittedIn, frameOf, sameLook} from './frame';
 import {clamp, refitted, withinEdges, zoomAbout, zoomStops} from './geometry';
+import {isZoomed} from './swipes';
+import {useBars} from './use-bars';
+import {useCameras} from './use-cameras';
 
 const ZOOM_STEP = 1.6;
+const NO_ZOOM = {pixels: 1, closer: 1, max: 1};
 
-/** One camera a page, so that a zoomed picture slides out as it was. */
-function useCameras({reference, pages}) {
-  const [cameras] = useState(() => new Map());
-  const ids = pages.map((page) => page.reference.id);
-  ids.forEach((id) => cameras.has(id) || cameras.set(id, createCamera()));
-  useEffect(() => {
-    cameras.forEach((_, id) => ids.includes(id) || cameras.delete(id));
-  });
-  useLayoutEffect(() => {
-    jumpTo(cameras.get(reference.id), FITTED);
-    const timer = setTimeout(
-      () =>
-        cameras.forEach(
-          (camera, id) => id === reference.id || jumpTo(camera, FITTED),
-        ),
-      GLIDE.duration,
-    );
-    return () => clearTimeout(timer);
-  }, [cameras, reference.id]);
-  return cameras;
-}
-
-/** The stage's size, and the camera on the current picture with its commands. */
-export function useStage(sequence) {
+/**
+ * The stage's size, and the camera on the current picture with its commands. A
+ * `blank` stage shows a message and no picture.
+ */
+export function useStage(sequence, {controlsShown, blank}) {
   const {id} = sequence.reference;
   const screen = useWindowDimensions();
   const [size, setSize] = useState({
@@ -38,29 +24,40 @@ export function useStage(sequence) {
     height: screen.height,
   });
   const [contentSize, setContentSize] = useState(null);
-  const cameras = useCameras(sequence);
+  const [bars, measureBar] = useBars(controlsShown);
+  const frameFor = (reference) => frameOf(displaySize(reference), size, bars);
+  const homeOf = (reference) => fittedIn(frameFor(reference));
+  const cameras = useCameras(sequence, {homeOf, size, bars});
   const camera = cameras.get(id);
   const content = contentSize ?? displaySize(sequence.reference);
-  const frame = {stage: size, fit: fitInside(content, size)};
-  const stops = zoomStops(frame, content, screen.scale);
+  const frame = frameOf(content, size, bars);
+  const stops = blank ? NO_ZOOM : zoomStops(frame, content, screen.scale);
 
   // Where the camera last came to rest, or is gliding to.
-  const [rest, setRest] = useState({id, pose: FITTED});
-  if (rest.id !== id) setRest({id, pose: FITTED});
-  const settled = rest.id === id ? rest.pose : FITTED;
+  const arrived = {id, pose: homeOf(sequence.reference)};
+  const [rest, setRest] = useState(arrived);
+  if (rest.id !== id) setRest(arrived);
+  const settled = (rest.id === id ? rest : arrived).pose;
   const settle = useCallback(
     (pose) => setRest((old) => (old.id === id ? {id, pose} : old)),
     [id],
   );
 
-  const before = useRef({id, frame});
+  const before = useRef({id, frame, bars, controlsShown});
   useLayoutEffect(() => {
     const last = before.current;
-    before.current = {id, frame};
+    before.current = {id, frame, bars, controlsShown};
     if (last.id !== id || JSON.stringify(last.frame) === JSON.stringify(frame))
       return;
-    const pose = refitted(last.frame, frame, poseOf(camera));
-    jumpTo(camera, pose);
+    const kept = sameLook(last.frame, frame, poseOf(camera));
+    // Showing or hiding the controls leaves a zoomed picture as it is.
+    const pose =
+      last.controlsShown !== controlsShown && isZoomed(settled)
+        ? withinEdges(frame, {...kept, zoom: Math.max(1, kept.zoom)})
+        : refitted(last.frame, frame, {...poseOf(camera), zoom: settled.zoom});
+    const glides = last.bars !== bars && last.frame.stage === size;
+    jumpTo(camera, glides ? kept : pose);
+    if (glides) glideTo(camera, pose);
     settle(pose);
   });
 
@@ -77,6 +74,9 @@ export function useStage(sequence) {
 
   return {
     frame,
+    frameFor,
+    measureBar,
+    blank,
     stops,
     cameras,
     camera,

@@ -7,6 +7,7 @@ import EmptyState from '../../ui/EmptyState';
 import AllowAccessButton from '../../ui/links/AllowAccessButton';
 import RelinkSheet from '../../ui/links/RelinkSheet';
 import {useMatches} from '../../ui/links/use-link-status';
+import {NoPicture} from '../slots';
 
 /** Takes a viewer's place while a linked file is missing, or `awaitsAccess`. */
 export default function AbsentFile({reference, active, awaitsAccess}) {
@@ -19,6 +20,7 @@ export default function AbsentFile({reference, active, awaitsAccess}) {
         icon={mdiLockOutline}
         title={t('awaitingTitle')}
         hint={t('awaiting')}>
+        {active && <NoPicture />}
         {active && <AllowAccessButton primary />}
       </EmptyState>
     );
@@ -28,6 +30,7 @@ export default function AbsentFile({reference, active, awaitsAccess}) {
       icon={mdiLinkVariantOff}
       title={t('missingTitle')}
       hint={t(count > 0 ? 'matchesHint' : 'missingHint', {count})}>
+      {active && <NoPicture />}
       {active && (
         <Button primary onPress={() => setRelinking(true)}>
           {t('relink')}

@@ -25,6 +25,7 @@ test.each([
   const faults = [];
   async function audit(state, text) {
     await app.page.getByText(text).last().waitFor();
+    await app.button('Zoom in').waitFor({state: 'detached'});
     await app.page.mouse.move(5, 300);
     const name = `${size} ${state}`;
     const found = await auditScreen(app.page, {name, excusePicture: false});
@@ -36,6 +37,11 @@ test.each([
   desk.move('Refs/hand.jpg', 'Refs/Final/left hand.jpg');
   await comeBack(app);
   await audit('missing file', 'File is missing');
+  await app.button('More').click();
+  await audit('more of a missing file', 'Moves to Trash');
+  for (const useless of ['Share', 'Export copy', 'Study aids'])
+    expect(await app.button(useless).count()).toBe(0);
+  await app.button('Done').click();
   await app.button('Relink').click();
   await audit('relink', '2 files are identical');
   await willPick(app, [desk.at('other.jpg')]);

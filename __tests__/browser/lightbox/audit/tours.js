@@ -9,6 +9,11 @@ const click = async (app, ...names) => {
 };
 const shown = (app, text) => app.page.getByText(text).last().waitFor();
 const field = (app, name) => app.page.getByRole('textbox', {name});
+// A message in the picture's place leaves nothing to zoom.
+async function inPlaceOfPicture(app, text) {
+  await shown(app, text);
+  await app.button('Zoom in').waitFor({state: 'detached'});
+}
 const sharp = (app) =>
   app.page.getByTestId('current-page').getByTestId('preview').waitFor();
 
@@ -169,7 +174,7 @@ const video = {
 const pdf = {
   file: (shade) => `${shade}.pdf`,
   steps: {
-    password: (app) => field(app, 'Password').waitFor(),
+    password: (app) => inPlaceOfPicture(app, 'Unlock'),
     'wrong password': async (app) => {
       await field(app, 'Password').fill('guess');
       await click(app, 'Unlock');
@@ -210,19 +215,19 @@ const FAILURE_TOURS = {
   'missing codec': {
     file: () => 'prores.mov',
     needsFfmpeg: true,
-    steps: {'missing codec': (app) => shown(app, "can't play")},
+    steps: {'missing codec': (app) => inPlaceOfPicture(app, "can't play")},
   },
   unreadable: {
     file: () => 'damaged.png',
     steps: {
-      unreadable: (app) => shown(app, "Couldn't read file"),
+      unreadable: (app) => inPlaceOfPicture(app, "Couldn't read file"),
       'nothing similar': async (app) => {
         await click(app, 'Similar');
         await shown(app, 'Nothing similar');
       },
       'failed export': async (app) => {
         await click(app, 'More', 'Export copy');
-        await holdToast(app, "Couldn't");
+        await holdToast(app, "Couldn't export: the file is damaged or gone.");
       },
     },
     leave: dropToast,

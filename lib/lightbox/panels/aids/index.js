@@ -9,7 +9,7 @@ export default {
   place: 'bottom',
   icon: mdiCircleHalfFull,
   Content: AidsPanel,
-  when: ({kind}) => kind !== 'model3d',
+  when: ({kind, missing}) => kind !== 'model3d' && !missing,
   marked: ({aids}) => hasAids(aids),
   strings,
 };

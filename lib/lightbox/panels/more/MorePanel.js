@@ -36,7 +36,7 @@ export default function MorePanel({reference}) {
 
   return (
     <View style={styles.rows}>
-      <SendRows reference={reference} />
+      {!reference.missing && <SendRows reference={reference} />}
       {!trashedAt && (
         <>
           <Row

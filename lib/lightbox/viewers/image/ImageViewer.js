@@ -8,7 +8,8 @@ export default function ImageViewer(props) {
   const {reference, active} = props;
   const [error, setError] = useState(null);
   const [paused, setPaused] = useState(false);
-  if (error) return <Unreadable onRetry={() => setError(null)} />;
+  if (error)
+    return <Unreadable active={active} onRetry={() => setError(null)} />;
   return (
     <>
       <PictureView {...props} paused={paused} onError={setError} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import Button from '../../../ui/Button';
 import EmptyState from '../../../ui/EmptyState';
+import {NoPicture} from '../../slots';
 import Unreadable from '../Unreadable';
 
 export default function ModelFailure({error: {code, details}, onRetry}) {
@@ -16,6 +17,7 @@ export default function ModelFailure({error: {code, details}, onRetry}) {
       icon={mdiCubeOffOutline}
       title={t('model3d.noWebgl.title')}
       hint={t('model3d.noWebgl.hint')}>
+      <NoPicture />
       <Button onPress={onRetry}>{t('ui:retry')}</Button>
     </EmptyState>
   );

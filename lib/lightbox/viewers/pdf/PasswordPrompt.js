@@ -9,6 +9,7 @@ import Button from '../../../ui/Button';
 import TextField from '../../../ui/fields/TextField';
 import Icon from '../../../ui/Icon';
 import {RADIUS} from '../../../ui/theme';
+import {NoPicture} from '../../slots';
 
 const BELOW_TOP_BAR = 104;
 const styles = StyleSheet.create({
@@ -35,6 +36,7 @@ export default function PasswordPrompt({wrong, onSubmit}) {
   const submit = () => onSubmit(typed.current);
   return (
     <View style={[styles.place, {paddingTop: insets.top + BELOW_TOP_BAR}]}>
+      <NoPicture />
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ import {
 import {VideoPlayer} from '../../../platform/video-player';
 import EmptyState from '../../../ui/EmptyState';
 import {useViewerCommands} from '../../context';
-import {ViewerBar} from '../../slots';
+import {NoPicture, ViewerBar} from '../../slots';
 import Still from '../Still';
 import Unreadable from '../Unreadable';
 import {useSaveCapture} from '../use-save-capture';
@@ -53,8 +53,9 @@ export default function Clip({stills, ...view}) {
       <EmptyState
         icon={mdiFilmstripOff}
         title={t('video.noCodec.title', {codec: reference.codec})}
-        hint={t('video.noCodec.hint')}
-      />
+        hint={t('video.noCodec.hint')}>
+        <NoPicture />
+      </EmptyState>
     );
   }
   const near = still && (!playable || Math.abs(still.number - number) <= NEAR);
