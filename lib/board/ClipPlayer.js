@@ -15,11 +15,12 @@ const ignore = () => {};
 
 function Player({stage, reference, place}) {
   const {t} = useTranslation('board');
-  const url = useOriginalUrl(reference);
-  const fail = () => {
+  const fail = (message) => {
     stage.update({playing: null});
-    showToast(t('clipFailed', {name: reference.fileName}));
+    const name = reference.fileName;
+    showToast(t(reference.missing ? 'clipMissing' : message, {name}));
   };
+  const url = useOriginalUrl(reference, () => fail('clipUnreadable'));
   return (
     <View style={[styles.clip, place]}>
       {url && (
@@ -31,7 +32,7 @@ function Player({stage, reference, place}) {
           onReady={ignore}
           onTime={ignore}
           onEnd={ignore}
-          onError={fail}
+          onError={() => fail('clipFailed')}
         />
       )}
     </View>

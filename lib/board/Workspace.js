@@ -5,9 +5,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useWide} from '../ui/use-wide';
 import BoardCanvas from './BoardCanvas';
+import DragLayer from './drag/DragLayer';
 import {contains} from './geometry';
 import {placeAt, placeInView} from './place';
-import TileDrag from './tray/TileDrag';
 import Tray from './tray/Tray';
 import {useIncomingFiles} from './use-incoming-files';
 import {useStageValue} from './use-stage-value';
@@ -16,16 +16,18 @@ const styles = {fill: {flex: 1}, beside: {flexDirection: 'row-reverse'}};
 
 function placing(stage, canvasRef) {
   const place = (references) => placeInView(stage, references);
-  const drop = (references, inWindow, onMiss) =>
+  const drop = (land, inWindow, onMiss) =>
     canvasRef.current.measureInWindow((x, y, w, h) => {
       if (contains({x, y, w, h}, inWindow)) {
-        placeAt(stage, references, {x: inWindow.x - x, y: inWindow.y - y});
-      } else onMiss?.(references);
+        land(stage, {x: inWindow.x - x, y: inWindow.y - y});
+      } else onMiss?.();
     });
-  const receive = (references, inWindow) =>
-    inWindow && canvasRef.current
-      ? drop(references, inWindow, place)
-      : place(references);
+  const receive = (references, inWindow) => {
+    const land = (_, point) => placeAt(stage, references, point);
+    if (inWindow && canvasRef.current)
+      drop(land, inWindow, () => place(references));
+    else place(references);
+  };
   return {place, drop, receive};
 }
 
@@ -43,7 +45,7 @@ function Workspace({stage}) {
   const typing = useStageValue(stage, () => Boolean(stage.typing));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <TileDrag onDrop={drop}>
+      <DragLayer onDrop={drop}>
         <View role="main" style={[styles.fill, wide && styles.beside]}>
           <View style={[styles.fill, {backgroundColor: colors.ground}]}>
             <BoardCanvas
@@ -55,7 +57,7 @@ function Workspace({stage}) {
           {/* A phone has no room for the tray, the keyboard and a note. */}
           <Tray hidden={typing && !wide} onPlace={place} />
         </View>
-      </TileDrag>
+      </DragLayer>
     </KeyboardAvoidingView>
   );
 }

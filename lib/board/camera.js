@@ -1,11 +1,13 @@
 // A camera is {x, y, zoom}: the board point at the middle of the screen, and
 // screen points per board unit. `size` is the canvas's {width, height}.
 import {boundsOf} from '../db';
-import {centreOf, contains, grow} from './geometry';
+import {centreOf, contains} from './geometry';
 
 const MIN_ZOOM = 0.05;
 const MAX_ZOOM = 8;
 const MARGIN = 24;
+// The tool bar floats over the top of the canvas, and the zoom over its bottom.
+const CONTROLS_ROOM = 64;
 
 export const clampZoom = (zoom) => Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
 
@@ -36,8 +38,16 @@ export function carry(camera, size, from, to, factor = 1) {
   return {x: held.x - offset.x, y: held.y - offset.y, zoom};
 }
 
-const zoomToHold = (size, {w, h}, margin) =>
-  Math.min((size.width - 2 * margin) / w, (size.height - 2 * margin) / h);
+/** The middle of the canvas, clear of its edges and its controls. */
+const clearPart = ({width, height}) => ({
+  width: width - 2 * MARGIN,
+  height: Math.max(height - 2 * CONTROLS_ROOM, height / 2),
+});
+
+function zoomToHold(size, {w, h}) {
+  const {width, height} = clearPart(size);
+  return Math.min(width / w, height / h);
+}
 
 /** The boxes of the screenful, at the smallest zoom, that has the most of them. */
 function busiestPlace(size, boxes) {
@@ -67,16 +77,15 @@ function busiestPlace(size, boxes) {
 /** Shows every box or, when they are too far apart, the place with the most. */
 export function fit(size, boxes) {
   if (boxes.length === 0) return {x: 0, y: 0, zoom: 1};
-  const zoom = zoomToHold(size, boundsOf(boxes), MARGIN);
+  const zoom = zoomToHold(size, boundsOf(boxes));
   const shown = zoom < MIN_ZOOM ? busiestPlace(size, boxes) : boxes;
   return {...centreOf(boundsOf(shown)), zoom: clampZoom(zoom)};
 }
 
 /** Zooms out just enough to show `box` beside what is on screen now. */
 export function reveal(camera, size, box) {
-  const visible = visibleBox(camera, size);
-  if (contains(visible, box)) return camera;
-  const both = boundsOf([visible, grow(box, MARGIN / camera.zoom)]);
-  const zoom = zoomToHold(size, both, 0);
+  if (contains(visibleBox(camera, size), box)) return camera;
+  const both = boundsOf([visibleBox(camera, clearPart(size)), box]);
+  const zoom = zoomToHold(size, both);
   return zoom < MIN_ZOOM ? fit(size, [box]) : {...centreOf(both), zoom};
 }

@@ -7,14 +7,29 @@ import {addItems, selectItems, withoutConnectors} from './changes';
 import {centreOf} from './geometry';
 import {NOTE_SIDE, paletteSize} from './items';
 
+// The tallest that a new note is, against a picture of the usual height.
+const NOTE_IN_PICTURES = 1.5;
+
 const referenceFields = (reference) => ({
   type: 'reference',
   refId: reference.id,
   ...startingSize(aspectOf(reference)),
 });
 
-/** For what must be as readable at this zoom as it is at 100%. */
-const atZoom = ({camera: {zoom}}, {w, h}) => ({w: w / zoom, h: h / zoom});
+/**
+ * The size of a note or palette: as readable at this zoom as at 100%, but when
+ * zoomed far out, not so large that it dwarfs the pictures.
+ */
+function atZoom(stage, {w, h}) {
+  const heights = stage
+    .items()
+    .flatMap((item) => (item.type === 'reference' ? item.h : []))
+    .sort((a, b) => a - b);
+  const usual = heights[Math.floor(heights.length / 2)] ?? Infinity;
+  const most = Math.max(1, (NOTE_IN_PICTURES * usual) / NOTE_SIDE);
+  const scale = Math.min(1 / stage.camera.zoom, most);
+  return {w: w * scale, h: h * scale};
+}
 
 function add(stage, fields, boxes, stepKey) {
   const placed = fields.map((item, index) => ({...item, ...boxes[index]}));
@@ -37,26 +52,28 @@ function addInView(stage, fields, {near = stage.camera, stepKey} = {}) {
 export const placeInView = (stage, references) =>
   addInView(stage, references.map(referenceFields));
 
+const addAt = (stage, fields, {point, stepKey}) =>
+  add(stage, fields, packBoxes(fields, [], stage.toBoard(point)), stepKey);
+
 /** Packs references around a point of the canvas. */
-export function placeAt(stage, references, point) {
-  const fields = references.map(referenceFields);
-  add(stage, fields, packBoxes(fields, [], stage.toBoard(point)));
-}
+export const placeAt = (stage, references, point) =>
+  addAt(stage, references.map(referenceFields), {point});
+
+/** An item that was dropped at a `point` goes there, and any other to a free spot. */
+const addOne = (stage, item, where) =>
+  (where.point ? addAt : addInView)(stage, [item], where)[0];
 
 /** Adds a note and starts typing in it. The two are one undo step. */
-export function placeNote(stage) {
+export function placeNote(stage, point) {
   const stepKey = newId();
   const size = atZoom(stage, {w: NOTE_SIDE, h: NOTE_SIDE});
   const note = {type: 'note', text: '', colors: [NOTE_PAPERS[0]], ...size};
-  const [{id}] = addInView(stage, [note], {stepKey});
+  const {id} = addOne(stage, note, {point, stepKey});
   stage.update({typing: {id, stepKey}});
 }
 
-export function placePalette(stage, colors, besideItem) {
-  const palette = {
-    type: 'palette',
-    colors,
-    ...atZoom(stage, paletteSize(colors)),
-  };
-  addInView(stage, [palette], {near: besideItem && centreOf(besideItem)});
+export function placePalette(stage, colors, {beside, point} = {}) {
+  const size = atZoom(stage, paletteSize(colors));
+  const near = beside && centreOf(beside);
+  addOne(stage, {type: 'palette', colors, ...size}, {near, point});
 }

@@ -49,6 +49,7 @@ export default function IconButton({
           timer.current = setTimeout(() => setExplained(true), HOVER_MS);
         }}
         onHoverOut={hideTooltip}
+        onPressIn={hideTooltip}
         onPress={(event) => {
           hideTooltip();
           onPress?.(event);

@@ -120,7 +120,12 @@ test('the wheel zooms about the pointer from 5% to 800%, and Fit shows everythin
   await eventually(async () => expect(await board.zoom()).toBe('800%'));
 
   await app.button('Fit').click();
-  await board.shows('red', around(middle(area), area.h - 48, area.h - 48));
+  const side = area.h - 128;
+  const fitted = await board.shows('red', around(middle(area), side, side));
+  const toolBar = await app.button('Note').boundingBox();
+  const zoomBar = await app.button('Fit').boundingBox();
+  expect(fitted.y).toBeGreaterThan(toolBar.y + toolBar.height);
+  expect(fitted.y + fitted.h).toBeLessThan(zoomBar.y);
 });
 
 test('a drag is one undo step, and a removal can be undone', async () => {

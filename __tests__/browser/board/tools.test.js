@@ -1,4 +1,4 @@
-/* eslint jest/expect-expect: ["error", {"assertFunctionNames": ["expect", "board.shows", "holds", "drawsAndErases", "connectsAndArranges"]}] */
+/* eslint jest/expect-expect: ["error", {"assertFunctionNames": ["expect", "board.shows", "holds", "drawsAndErases", "dropsFromBars", "connectsAndArranges"]}] */
 const {eventually, launchApp, PHONE, TABLET} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
 const {
@@ -8,6 +8,7 @@ const {
   middle,
   shifted,
 } = require('../support/board');
+const {comeBack, createDesk, link} = require('../support/links');
 const {describeWithFfmpeg, makeVideo} = require('../support/videos');
 
 const GREEN = '#28a03c';
@@ -77,6 +78,40 @@ async function placeBoth() {
   return boxes;
 }
 
+async function dragFrom(device, locator, to) {
+  const {x, y, width, height} = await locator.boundingBox();
+  await board.drag(device, [{x: x + width / 2, y: y + height / 2}, to]);
+}
+
+async function dropsFromBars(device) {
+  await press('Pick several');
+  await board.tile('red').click();
+  await board.tile('blue').click();
+  await dragFrom(device, board.tile('blue'), at(0, -80));
+  await board.shows('red', around(at(-68, -80), 120, 240));
+  await board.shows('blue', around(at(68, -80), 120, 240));
+  await press('Undo');
+
+  await dragFrom(device, app.button('Palette'), at(-100, 60));
+  await press('Add colour');
+  await pickGreen();
+  await app.button(`Remove ${GREEN}`).waitFor();
+  await press('Done');
+  await board.shows('green', around(at(-100, 60), 56, 80));
+
+  await dragFrom(device, app.button('Note'), at(60, -90));
+  await app.page.getByRole('textbox', {name: 'Note text'}).fill('Dropped');
+  await press('Done');
+  await holds('2 items');
+  await press('Undo');
+  await press('Redo');
+  await app.page.mouse.dblclick(centre.x + 60, centre.y - 90);
+  expect(
+    await app.page.getByRole('textbox', {name: 'Note text'}).inputValue(),
+  ).toBe('Dropped');
+  await press('Done');
+}
+
 async function drawsAndErases(device) {
   await press('Pen');
   await board.drag(device, [at(-100, -50), at(100, -50)]);
@@ -121,6 +156,8 @@ describe('on a phone', () => {
   onBoards(PHONE);
 
   test('a finger draws and erases', () => drawsAndErases('touch'));
+  test('a finger drags in several picks, a palette and a note', () =>
+    dropsFromBars('touch'));
   test('a finger connects, selects and moves', () =>
     connectsAndArranges('touch'));
 
@@ -181,6 +218,9 @@ describe('on a tablet', () => {
     connectsAndArranges(device),
   );
 
+  test('a mouse drags in several picks, a palette and a note', () =>
+    dropsFromBars('mouse'));
+
   test.each(['before', 'after'])(
     'a palm that lands %s the stylus draws nothing',
     async (when) => {
@@ -208,6 +248,42 @@ describe('on a tablet', () => {
       await holds('1 item');
     },
   );
+
+  test('keys alone select one item after another, and move it', async () => {
+    const [red, blue] = await placeBoth();
+    const keys = async (...names) => {
+      for (const name of names) await app.page.keyboard.press(name);
+    };
+    await keys('Escape', '.', 'Delete');
+    await holds('1 item');
+    await board.shows('blue', blue);
+    await keys(
+      'Control+z',
+      'Escape',
+      '.',
+      '.',
+      ',',
+      ',',
+      'ArrowDown',
+      'ArrowDown',
+      'Escape',
+    );
+    await holds('2 items');
+    await board.shows('blue', shifted(blue, 0, 8));
+    await board.shows('red', red);
+  });
+
+  test('a note added far out does not dwarf the pictures', async () => {
+    await board.tile('red').click();
+    for (let step = 0; step < 6; step++) await press('Zoom out');
+    await press('Note');
+    await press('Done');
+    await press('Fit');
+    const {h} = await board.area();
+    await eventually(async () =>
+      expect((await board.find('red')).h).toBeGreaterThan(h / 4),
+    );
+  });
 
   test('keys draw a shape, and Shift selects', async () => {
     const {keyboard, mouse} = app.page;
@@ -285,6 +361,28 @@ describe('on a tablet', () => {
       }
       await press('Play');
       await player.waitFor({state: 'detached'});
+    });
+
+    test('one whose file has gone says so', async () => {
+      const desk = createDesk();
+      desk.put(makeVideo('run.mp4'));
+      await press('Back');
+      await app.openTab('Library');
+      await link(app, 'Files', [desk.at('run.mp4')]);
+      await press('Done');
+      await board.create();
+      await board.tray().getByRole('button', {name: 'run.mp4'}).click();
+      desk.remove();
+      await press('Play');
+      await app.page.getByText("Couldn't read run.mp4").waitFor();
+
+      await comeBack(app);
+      await app.button('Relink missing run.mp4').waitFor();
+      await press('Play');
+      await app.page.getByText('its file is missing').waitFor();
+      expect(await app.button('Play').getAttribute('aria-pressed')).toBe(
+        'false',
+      );
     });
   });
 

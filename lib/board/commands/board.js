@@ -5,10 +5,12 @@ import {
   mdiRedo,
   mdiSelectAll,
   mdiSelectOff,
+  mdiSkipNextOutline,
+  mdiSkipPreviousOutline,
   mdiUndo,
 } from '@mdi/js';
 
-import {carry, fit} from '../camera';
+import {carry, fit, reveal} from '../camera';
 import {selectItems} from '../changes';
 import {redo, undo} from '../edits';
 import {extentOf} from '../items';
@@ -25,6 +27,27 @@ const selecting = (itemsOf) => (stage) => {
   stage.chooseTool('select');
   selectItems(stage, itemsOf(stage));
 };
+
+/** Goes through the items and groups in drawing order, for those who cannot point. */
+const stepping = (icon, key, step) => ({
+  icon,
+  keys: [key],
+  enabled: (stage) => stage.items().length,
+  run: selecting((stage) => {
+    const stops = [
+      ...new Map(
+        stage.items().map((item) => [item.groupId ?? item.id, item]),
+      ).values(),
+    ];
+    const selected = new Set(stage.board().selection);
+    const at = stops.findIndex(({id}) => selected.has(id));
+    const item = stops.at(
+      at < 0 ? Math.min(step, 0) : (at + step) % stops.length,
+    );
+    stage.look(reveal(stage.camera, stage.size, extentOf(item)));
+    return [item];
+  }),
+});
 
 export const BOARD_COMMANDS = {
   undo: {
@@ -51,6 +74,8 @@ export const BOARD_COMMANDS = {
     keys: ['mod+a'],
     run: selecting((stage) => stage.items()),
   },
+  selectNext: stepping(mdiSkipNextOutline, '.', 1),
+  selectPrevious: stepping(mdiSkipPreviousOutline, ',', -1),
   deselect: {
     icon: mdiSelectOff,
     keys: ['Escape', 'v'],

@@ -13,11 +13,12 @@ export const COMMANDS = {
 export const isEnabled = (name, stage) =>
   Boolean(COMMANDS[name].enabled?.(stage) ?? true);
 
-export function runCommand(name, stage) {
+/** `point` is where on the canvas its button was dragged to, if it was. */
+export function runCommand(name, stage, point) {
   // Not during a drag, whose items could be undone from under it.
   if (!stage.ready() || stage.dragging() || !isEnabled(name, stage)) return;
   if (stage.typing) stage.update({typing: null});
-  COMMANDS[name].run(stage);
+  COMMANDS[name].run(stage, point);
   stage.settle();
 }
 

@@ -83,7 +83,8 @@ export const SELECTION_COMMANDS = {
     icon: mdiEyedropperVariant,
     ...onLone(
       (stage, item) => paletteOf(stage, item).length,
-      (stage, item) => placePalette(stage, paletteOf(stage, item), item),
+      (stage, item) =>
+        placePalette(stage, paletteOf(stage, item), {beside: item}),
     ),
   },
   recolour: {

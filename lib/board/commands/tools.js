@@ -37,6 +37,6 @@ export const TOOL_COMMANDS = {
   note: {icon: mdiNoteOutline, keys: ['n'], run: placeNote},
   palette: {
     icon: mdiPaletteOutline,
-    run: (stage) => stage.update({sheet: {name: 'palette'}}),
+    run: (stage, point) => stage.update({sheet: {name: 'palette', point}}),
   },
 };

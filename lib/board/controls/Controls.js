@@ -36,7 +36,12 @@ function Controls({stage, clearance}) {
       </View>
       {typing ? <NoteBar stage={stage} /> : <Cluster stage={stage} />}
       {sheet?.name === 'palette' && (
-        <PaletteSheet stage={stage} item={sheet.item} onClose={closeSheet} />
+        <PaletteSheet
+          stage={stage}
+          item={sheet.item}
+          point={sheet.point}
+          onClose={closeSheet}
+        />
       )}
       {sheet?.name === 'colour' && (
         <ColourPicker

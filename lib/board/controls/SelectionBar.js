@@ -19,7 +19,14 @@ const BUTTONS = [
   'duplicate',
   'remove',
 ];
-const STACKING = ['toFront', 'forward', 'backward', 'toBack'];
+const ROWS = [
+  'selectNext',
+  'selectPrevious',
+  'toFront',
+  'forward',
+  'backward',
+  'toBack',
+];
 const NUDGES = ['left', 'up', 'down', 'right'];
 const styles = {
   bar: {maxWidth: '100%', flexWrap: 'wrap'},
@@ -37,7 +44,7 @@ export default function SelectionBar({stage}) {
       <Menu icon={mdiDotsHorizontal} label={t('arrange')}>
         {(close) => (
           <>
-            <CommandRows names={STACKING} stage={stage} onChosen={close} />
+            <CommandRows names={ROWS} stage={stage} onChosen={close} />
             <View style={styles.nudges}>
               {NUDGES.map((name) => (
                 <CommandButton key={name} optional name={name} stage={stage} />

@@ -8,6 +8,7 @@ import {SHAPES} from '../tools/shape';
 import {useStageValue} from '../use-stage-value';
 import Card from './Card';
 import CommandRows from './CommandRows';
+import ItemButton from './ItemButton';
 
 export default function ToolBar({stage}) {
   const {t} = useTranslation('board');
@@ -16,8 +17,8 @@ export default function ToolBar({stage}) {
   return (
     <Card>
       <CommandButton name="marquee" stage={stage} />
-      <CommandButton name="note" stage={stage} />
-      <CommandButton name="palette" stage={stage} />
+      <ItemButton name="note" stage={stage} />
+      <ItemButton name="palette" stage={stage} />
       <Menu
         icon={shaping ? COMMANDS[tool].icon : mdiShapeOutline}
         label={t('shapes')}

@@ -16,8 +16,8 @@ import {placePalette} from '../place';
 
 const styles = {colours: {flexDirection: 'row', flexWrap: 'wrap', gap: 8}};
 
-/** Picks the colours of a new palette, or of the palette `item`. */
-export default function PaletteSheet({stage, item, onClose}) {
+/** Picks the colours of a new palette, perhaps dropped at `point`, or of the palette `item`. */
+export default function PaletteSheet({stage, item, point, onClose}) {
   const {t} = useTranslation('board');
   const [colors, setColors] = useState(item?.colors ?? []);
   const [picking, setPicking] = useState(false);
@@ -36,7 +36,7 @@ export default function PaletteSheet({stage, item, onClose}) {
   }
   const save = () => {
     onClose();
-    if (!item) placePalette(stage, colors);
+    if (!item) placePalette(stage, colors, {point});
     else if (colors !== item.colors) replaceItems(stage, [{...item, colors}]);
   };
   const actions = (

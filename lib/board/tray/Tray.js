@@ -20,7 +20,7 @@ import IconButton from '../../ui/IconButton';
 import {useWide} from '../../ui/use-wide';
 import TileStrip, {STRIP_PICTURE_HEIGHT} from './TileStrip';
 import TrayTile from './TrayTile';
-import {usePicking} from './use-picking';
+import {TakeContext, usePicking} from './use-picking';
 
 const GAP = 8;
 const styles = {
@@ -138,7 +138,9 @@ export default function Tray({hidden, onPlace}) {
       {open && wide && search(styles.search)}
       {open && (
         <View style={wide ? styles.fill : {height: stripHeight}}>
-          <References text={text} picking={picking} />
+          <TakeContext value={picking.take}>
+            <References text={text} picking={picking} />
+          </TakeContext>
         </View>
       )}
     </View>

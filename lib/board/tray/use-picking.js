@@ -1,4 +1,7 @@
-import {useMemo, useState} from 'react';
+import {createContext, useMemo, useState} from 'react';
+
+/** Gives the tiles `take`, which the grid between does not know. */
+export const TakeContext = createContext(null);
 
 /**
  * A tap on a tile places it, or picks it while several are being picked. `picked`
@@ -18,6 +21,12 @@ export function usePicking(onPlace) {
       stop,
       start: () => setPicked(new Map()),
       press: (reference) => (picked ? toggle(reference) : onPlace([reference])),
+      /** What a drag of this tile carries: all that are picked, if it is one. */
+      take(reference) {
+        if (!picked?.has(reference.id)) return [reference];
+        stop();
+        return [...picked.values()];
+      },
       place() {
         onPlace([...picked.values()]);
         stop();

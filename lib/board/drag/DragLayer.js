@@ -1,51 +1,53 @@
 import {createContext, useMemo, useRef, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 
-import Thumbnail from '../../ui/grid/Thumbnail';
-
-const SIDE = 120;
+export const GHOST_SIDE = 120;
 const styles = StyleSheet.create({
   fill: {flex: 1},
   ghost: {
     position: 'absolute',
-    left: -SIDE / 2,
-    top: -SIDE / 2,
+    left: -GHOST_SIDE / 2,
+    top: -GHOST_SIDE / 2,
+    width: GHOST_SIDE,
+    height: GHOST_SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
     opacity: 0.8,
     pointerEvents: 'none',
   },
 });
 
-/** `{start(reference), move(point), end(reference, point)}`, in window points. */
-export const TileDragContext = createContext(null);
+/** `{start(ghost), move(point), end(land, point)}`, in window points. */
+export const DragContext = createContext(null);
 
-/** Shows a dragged tile's picture over its children, and says where it is dropped. */
-export default function TileDrag({onDrop, children}) {
+/** Shows what is dragged over its children, and calls `onDrop(land, point)`. */
+export default function DragLayer({onDrop, children}) {
   const frame = useRef(null);
-  const [dragged, setDragged] = useState(null);
+  const [ghost, setGhost] = useState(null);
   const [position] = useState(() => new Animated.ValueXY());
   const drag = useMemo(
     () => ({
-      start(reference) {
+      start(shown) {
         frame.current.measureInWindow((x, y) =>
           position.setOffset({x: -x, y: -y}),
         );
-        setDragged(reference);
+        setGhost(shown);
       },
       move: (point) => position.setValue(point),
-      end(reference, point) {
-        setDragged(null);
-        if (point) onDrop([reference], point);
+      end(land, point) {
+        setGhost(null);
+        if (point) onDrop(land, point);
       },
     }),
     [onDrop, position],
   );
   return (
     <View ref={frame} collapsable={false} style={styles.fill}>
-      <TileDragContext value={drag}>{children}</TileDragContext>
-      {dragged && (
+      <DragContext value={drag}>{children}</DragContext>
+      {ghost && (
         <Animated.View
           style={[styles.ghost, {transform: position.getTranslateTransform()}]}>
-          <Thumbnail reference={dragged} width={SIDE} height={SIDE} />
+          {ghost}
         </Animated.View>
       )}
     </View>
