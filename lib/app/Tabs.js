@@ -6,7 +6,9 @@ import {
   mdiViewDashboardOutline,
 } from '@mdi/js';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useNavigationState} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -17,6 +19,8 @@ import {PracticeScreen, ProgressScreen, ReminderHost} from '../practice';
 import {SettingsScreen} from '../settings';
 import Icon from '../ui/Icon';
 import {TAB_BAR_HEIGHT} from '../ui/theme';
+
+const styles = {scene: {flex: 1}};
 
 const Tab = createBottomTabNavigator();
 
@@ -33,6 +37,20 @@ const tabIcon = (icon) =>
     return <Icon name={icon} color={color} />;
   };
 
+/** A browser keeps the other tabs on the page, where Tab would go through them. */
+function Scene({route, children}) {
+  const open = useNavigationState(
+    ({routes, index}) => routes[index].key === route.key,
+  );
+  return (
+    <View inert={!open} style={styles.scene}>
+      {children}
+    </View>
+  );
+}
+
+const inScene = ({route, children}) => <Scene route={route}>{children}</Scene>;
+
 export default function Tabs() {
   const {t} = useTranslation('app');
   const {colors} = useTheme();
@@ -40,6 +58,7 @@ export default function Tabs() {
   return (
     <>
       <Tab.Navigator
+        screenLayout={inScene}
         screenOptions={{
           headerShown: false,
           tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},

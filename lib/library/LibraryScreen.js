@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {HAS_KEYBOARD} from '../platform/keys';
 import {selectOpenFolderId} from '../state/library-view';
 import {useReferenceList} from '../state/use-reference-list';
 import EmptyState from '../ui/EmptyState';
@@ -130,6 +131,7 @@ export default function LibraryScreen({navigation}) {
             <TileGrid
               references={list.references}
               rowHeight={ROW_HEIGHTS[tileSize][wide ? 'wide' : 'narrow']}
+              arrowKeys={HAS_KEYBOARD}
               clearance={FAB_CLEARANCE}
               resetKey={list.shownKey}
               selected={selection.selected}

@@ -44,7 +44,17 @@ export const captionHeight = (fontScale) =>
   CAPTION_GAP + Math.ceil(2 * LINE_HEIGHT * fontScale);
 
 /** `selected` is undefined unless the grid is in multi-select. */
-function Tile({reference, width, height, selected, onPress, onLongPress, ref}) {
+function Tile({
+  reference,
+  width,
+  height,
+  selected,
+  onPress,
+  onLongPress,
+  onKey,
+  tabIndex,
+  ref,
+}) {
   const {t} = useTranslation('ui');
   const {colors, fonts} = useTheme();
   const {fontFamily} = fonts.bodySmall;
@@ -64,6 +74,8 @@ function Tile({reference, width, height, selected, onPress, onLongPress, ref}) {
       aria-pressed={selected}
       accessibilityState={{selected}}
       onPress={(event) => onPress(reference, event?.nativeEvent)}
+      tabIndex={tabIndex}
+      onKeyDown={onKey && ((event) => onKey(reference, event))}
       onLongPress={onLongPress && (() => onLongPress(reference))}
       style={({pressed}) => [styles.tile, {width}, pressed && styles.pressed]}>
       {missing ? <View style={styles.missing}>{thumbnail}</View> : thumbnail}
@@ -90,12 +102,15 @@ function Tile({reference, width, height, selected, onPress, onLongPress, ref}) {
     </Pressable>
   );
   if (!missing) return tile;
-  // Beside the tile, since one button can't hold another.
+  // Beside the tile, since one button can't hold another. In multi-select the
+  // tick box has its corner.
   return (
     <View>
       {tile}
       {/* Tiles are reused, and an open Relink must not pass to the next file. */}
-      <MissingBadge key={reference.id} reference={reference} />
+      {selected === undefined && (
+        <MissingBadge key={reference.id} reference={reference} />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {aspectOf} from '../../picture';
 import {moveFocusTo} from '../../platform/focus';
 import {justifiedRows} from './justified-rows';
 import Tile, {captionHeight} from './Tile';
+import {useArrowKeys} from './use-arrow-keys';
 import {useSettled} from './use-settled';
 
 const GAP = 8;
@@ -32,14 +33,16 @@ function layOut(references, width, rowHeight, fontScale) {
 /**
  * A virtualised grid of uncropped tiles. It goes back to the top when `resetKey`
  * changes. The tile of `revealId` is brought into view and focused, and then
- * `onRevealed` is called. `TileComponent` can wrap the tile, to drag it.
+ * `onRevealed` is called. `TileComponent` can wrap the tile, to drag it. With
+ * `arrowKeys`, Tab stops at one tile and the arrows reach the rest.
  */
 function TileGrid({
   references,
   rowHeight = 120,
   clearance = 0,
   resetKey,
-  revealId,
+  revealId: askedId,
+  arrowKeys,
   TileComponent = Tile,
   selected,
   onPress,
@@ -56,6 +59,13 @@ function TileGrid({
       box.width ? layOut(references, box.width, rowHeight, fontScale) : [],
     [references, box.width, rowHeight, fontScale],
   );
+
+  const keys = useArrowKeys(rows);
+  const revealId = keys.targetId ?? askedId;
+  const [lastFocused, setLastFocused] = useState(null);
+  const stopId = references.some(({id}) => id === lastFocused)
+    ? lastFocused
+    : references[0]?.id;
 
   // Another view is one screenful until typing rests or a scroll begins, so
   // that rows which nobody sees never hold up the next key.
@@ -83,10 +93,15 @@ function TileGrid({
   const focusRevealed = (view) => {
     if (!view) return undefined;
     // After the closing screen has handed the focus back to where it came from.
-    const timer = setTimeout(() => {
-      moveFocusTo(view);
-      onRevealed();
-    }, 50);
+    const timer = setTimeout(
+      () => {
+        moveFocusTo(view);
+        setLastFocused(revealId);
+        if (keys.targetId) keys.arrived();
+        else onRevealed();
+      },
+      keys.targetId ? 0 : 50,
+    );
     return () => clearTimeout(timer);
   };
 
@@ -101,6 +116,8 @@ function TileGrid({
           width={widths[column]}
           height={height}
           selected={selected?.has(reference.id)}
+          tabIndex={arrowKeys && reference.id !== stopId ? -1 : 0}
+          onKey={arrowKeys ? keys.onKey : undefined}
           onPress={onPress}
           onLongPress={onLongPress}
         />
