@@ -6,7 +6,13 @@ import TextField from '../ui/fields/TextField';
 const styles = {field: {flexGrow: 1, flexBasis: 120, gap: 4}};
 
 /** A labelled whole number. `onChange` gets 0 for no text, and -1 for no number. */
-export default function NumberField({label, value, error, onChange}) {
+export default function NumberField({
+  label,
+  value,
+  placeholder = '',
+  error,
+  onChange,
+}) {
   const {colors} = useTheme();
   return (
     <View style={styles.field}>
@@ -18,7 +24,7 @@ export default function NumberField({label, value, error, onChange}) {
       </Text>
       <TextField
         label={label}
-        placeholder=""
+        placeholder={placeholder}
         inputMode="numeric"
         defaultValue={value > 0 ? String(value) : ''}
         error={error}

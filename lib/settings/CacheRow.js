@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
+import Hint from '../ui/Hint';
 import {clearPictureCache, pictureCacheSize} from '../picture';
 import Button from '../ui/Button';
 import {formatBytes} from '../ui/format-bytes';
@@ -58,7 +59,7 @@ export default function CacheRow() {
           {t('clear')}
         </Button>
       </View>
-      <Text variant="bodyMedium">{t('hint')}</Text>
+      <Hint>{t('hint')}</Hint>
     </>
   );
 }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
+import Hint from '../ui/Hint';
 import {retryFailedReads} from '../db';
 import {MAX_TEXT} from '../media';
 import {changeSettings} from '../state/settings';
@@ -47,7 +48,7 @@ export default function IndexingSection() {
           dispatch(changeSettings({indexOnlyCharging}))
         }
       />
-      <Text variant="bodyMedium">{t('hint', MAX_TEXT)}</Text>
+      <Hint>{t('hint', MAX_TEXT)}</Hint>
     </Section>
   );
 }

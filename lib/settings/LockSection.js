@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
+import Hint from '../ui/Hint';
 import {checkDeviceLock} from '../platform/device-lock';
 import {onResume} from '../platform/resume';
 import {lockNow, useLockState} from '../state/lock';
@@ -39,7 +40,7 @@ export default function LockSection() {
         onChange={setLockEnabled}
       />
       {status !== 'ready' && <Text variant="bodyMedium">{t(status)}</Text>}
-      <Text variant="bodyMedium">{t('hint')}</Text>
+      <Hint>{t('hint')}</Hint>
       {state === 'unlocked' && (
         <Button style={styles.button} onPress={lockNow}>
           {t('now')}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
+import Hint from '../ui/Hint';
 import {changeSettings} from '../state/settings';
 import SwitchRow from '../ui/fields/SwitchRow';
 import Section from '../ui/Section';
@@ -20,7 +20,7 @@ export default function PrivacySection() {
           onChange={(value) => dispatch(changeSettings({[name]: value}))}
         />
       ))}
-      <Text variant="bodyMedium">{t('hint')}</Text>
+      <Hint>{t('hint')}</Hint>
     </Section>
   );
 }

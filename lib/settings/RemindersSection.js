@@ -6,6 +6,7 @@ import {
   openReminderSettings,
   REMINDS_ONLY_WHILE_OPEN,
 } from '../platform/reminders';
+import Hint from '../ui/Hint';
 import Button from '../ui/Button';
 import Section from '../ui/Section';
 import {
@@ -27,9 +28,7 @@ export default function RemindersSection() {
   return (
     <Section title={t('title')}>
       <Text variant="bodyMedium">{t(allowed ? 'on' : 'off')}</Text>
-      {REMINDS_ONLY_WHILE_OPEN && (
-        <Text variant="bodyMedium">{t('whileOpen')}</Text>
-      )}
+      {REMINDS_ONLY_WHILE_OPEN && <Hint>{t('whileOpen')}</Hint>}
       {!allowed && refused && (
         <Text role="alert" variant="bodyMedium">
           {t('refused')}

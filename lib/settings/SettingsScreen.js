@@ -3,12 +3,12 @@ import {ScrollView} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 
+import Hint from '../ui/Hint';
 import {changeSettings} from '../state/settings';
 import Choice from '../ui/fields/Choice';
 import {PAGE} from '../ui/page-style';
 import Screen from '../ui/Screen';
 import Section from '../ui/Section';
-import IndexingSection from './IndexingSection';
 import LockSection from './LockSection';
 import PrivacySection from './PrivacySection';
 import RemindersSection from './RemindersSection';
@@ -36,11 +36,10 @@ export default function SettingsScreen() {
             value={theme}
             onChange={(value) => dispatch(changeSettings({theme: value}))}
           />
-          <Text variant="bodyMedium">{t('theme.hint')}</Text>
+          <Hint>{t('theme.hint')}</Hint>
         </Section>
         <LockSection />
         <StorageSection />
-        <IndexingSection />
         <PrivacySection />
         <RemindersSection />
       </ScrollView>

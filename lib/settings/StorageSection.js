@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
+import Hint from '../ui/Hint';
 import Section from '../ui/Section';
 import ExportButton from './backup/ExportButton';
 import RestoreButton from './backup/RestoreButton';
 import CacheRow from './CacheRow';
+import IndexingSection from './IndexingSection';
 
 const styles = {
   // The buttons' own padding then lines their words up with the text.
@@ -19,8 +20,9 @@ export default function StorageSection() {
       <Section title={t('cache.title')}>
         <CacheRow />
       </Section>
+      <IndexingSection />
       <Section title={t('data.title')}>
-        <Text variant="bodyMedium">{t('data.hint')}</Text>
+        <Hint>{t('data.hint')}</Hint>
         <View style={styles.buttons}>
           <ExportButton />
           <RestoreButton />

@@ -21,12 +21,23 @@ const styles = {
   label: {flexShrink: 1},
 };
 
-export default function Chip({icon, swatch, trailingIcon, children, ...props}) {
+export default function Chip({
+  icon,
+  swatch,
+  trailingIcon,
+  style,
+  children,
+  ...props
+}) {
   const {colors} = useTheme();
   const borderColor = props.selected ? colors.accent : colors.divider;
   return (
     <Touchable
-      style={[styles.chip, {backgroundColor: colors.raised, borderColor}]}
+      style={[
+        styles.chip,
+        {backgroundColor: colors.raised, borderColor},
+        style,
+      ]}
       {...props}>
       {swatch && (
         <View

@@ -35,6 +35,7 @@ function Goal({metric, done, target}) {
       <View style={styles.field}>
         <NumberField
           label={t(metric)}
+          placeholder={t('none')}
           value={target}
           error={invalid && t('invalid')}
           onChange={change}

@@ -9,6 +9,7 @@ import {listPracticeDays, listPracticeSessions} from '../../db';
 import {onResume} from '../../platform/resume';
 import {useQuery} from '../../state/use-query';
 import Heading from '../../ui/Heading';
+import Hint from '../../ui/Hint';
 import {PAGE} from '../../ui/page-style';
 import Screen from '../../ui/Screen';
 import Section from '../../ui/Section';
@@ -41,7 +42,7 @@ export default function ProgressScreen() {
         <Text testID="streak" variant="headlineSmall">
           {t('streak.days', {count: streakOf(days, today)})}
         </Text>
-        <Text variant="bodyMedium">{t('streak.hint')}</Text>
+        <Hint>{t('streak.hint')}</Hint>
       </Section>
       <Section title={t('goals.title')}>
         <Goals week={weekOf(days, today)} />
@@ -58,9 +59,7 @@ export default function ProgressScreen() {
         data={sessions}
         renderItem={({item}) => <HistoryRow session={item} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <Text variant="bodyMedium">{t('history.none')}</Text>
-        }
+        ListEmptyComponent={<Hint>{t('history.none')}</Hint>}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />

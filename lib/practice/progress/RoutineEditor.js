@@ -18,7 +18,9 @@ import {parseTime} from './calendar';
 import {WEEKDAYS} from './weekdays';
 
 const styles = {
-  days: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  days: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+  // A week fits one row on a phone.
+  day: {flexGrow: 1, paddingHorizontal: 4},
   delete: {marginRight: 'auto'},
 };
 
@@ -83,6 +85,7 @@ export default function RoutineEditor({routine, onClose}) {
             {WEEKDAYS.map((day) => (
               <Chip
                 key={day}
+                style={styles.day}
                 role="checkbox"
                 aria-checked={days.includes(day)}
                 selected={days.includes(day)}

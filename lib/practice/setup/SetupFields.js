@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native-paper';
 
+import Hint from '../../ui/Hint';
 import Choice from '../../ui/fields/Choice';
 import Section from '../../ui/Section';
 import AidFields from './AidFields';
@@ -29,7 +29,7 @@ export default function SetupFields({
             value !== type && onChange({type: value, ...PRESETS[value]})
           }
         />
-        <Text variant="bodyMedium">{t(`about.${type}`)}</Text>
+        <Hint>{t(`about.${type}`)}</Hint>
       </Section>
       <Section title={t('source.title')}>
         <SourceField

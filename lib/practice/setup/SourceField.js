@@ -14,7 +14,7 @@ async function listSources() {
     smart: await listSmartFolders(),
   };
   return Object.entries(lists).flatMap(([kind, rows]) =>
-    rows.map(({id, name}) => ({kind, id, name})),
+    rows.map(({id, name, depth}) => ({kind, id, name, depth})),
   );
 }
 
@@ -26,6 +26,7 @@ export default function SourceField({scope, paused, onChange}) {
   const sources = [{kind: 'all'}, {kind: 'favourites'}, ...data];
   const options = sources.map((source) => ({
     value: keyOf(source),
+    depth: source.depth,
     label: source.id
       ? t(`source.${source.kind}`, {name: source.name})
       : t(`ui:scope.${source.kind}`),

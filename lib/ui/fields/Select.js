@@ -1,18 +1,21 @@
-import {mdiChevronDown} from '@mdi/js';
+import {mdiCheck, mdiChevronDown} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useTheme} from 'react-native-paper';
 
 import Button from '../Button';
 import Chip from '../Chip';
+import Icon from '../Icon';
 import Sheet from '../overlays/Sheet';
 import Row from '../Row';
 
 const styles = {rows: {marginHorizontal: -8}};
 
-/** Picks one of any number of `options`, each `{value, label}`, in a dialog. */
+/** Picks one of any number of `options`, each `{value, label, depth}`, in a dialog. */
 export default function Select({label, options, value, onChange}) {
   const {t} = useTranslation('ui');
+  const {colors} = useTheme();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const close = () => setOpen(false);
@@ -35,7 +38,13 @@ export default function Select({label, options, value, onChange}) {
               <Row
                 key={String(option.value)}
                 label={option.label}
+                depth={option.depth}
                 selected={option === chosen}
+                trailing={
+                  option === chosen && (
+                    <Icon name={mdiCheck} size={20} color={colors.accent} />
+                  )
+                }
                 onPress={() => {
                   close();
                   onChange(option.value);

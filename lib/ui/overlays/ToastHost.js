@@ -28,6 +28,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: RADIUS,
     backgroundColor: darkTheme.colors.raised,
+    // A shadow alone does not part it from a dark panel's chips.
+    borderWidth: 1,
+    borderColor: darkTheme.colors.outline,
     ...SHADOW,
   },
   message: {flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12},
