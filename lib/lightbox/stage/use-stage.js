@@ -61,7 +61,8 @@ export function useStage(sequence, {controlsShown, blank}) {
     settle(pose);
   });
 
-  const middle = {x: size.width / 2, y: size.height / 2};
+  // The bars can hold the picture's middle off the stage's.
+  const middle = {x: size.width / 2, y: size.height / 2 + fittedIn(frame).y};
   const zoomTo = (zoom, point = middle) => {
     const allowed = clamp(zoom, Math.min(1, stops.pixels), stops.max);
     const pose = withinEdges(
