@@ -13,7 +13,7 @@ import {PaperProvider} from 'react-native-paper';
 import {mounted} from 'react-native-webview';
 
 import {LightboxContext} from '../../lib/lightbox/context';
-import {createSlot, useSlot} from '../../lib/lightbox/slots';
+import {createSlots, useSlot} from '../../lib/lightbox/slots';
 import ModelViewer from '../../lib/lightbox/viewers/model/ModelViewer';
 import model3d from '../../lib/lightbox/viewers/model/strings.json';
 import {libraryFolder, urlOf, writeBase64} from '../../lib/platform/files';
@@ -39,7 +39,7 @@ const lightbox = {
   reference,
   look: {surround: 'blackSurround'},
   run: jest.fn(),
-  slots: {bar: createSlot()},
+  slots: createSlots(),
   viewerCommands: {current: {}},
 };
 

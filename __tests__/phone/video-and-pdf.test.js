@@ -18,10 +18,11 @@ import {
   updateReferences,
 } from '../../lib/db';
 import {LightboxContext} from '../../lib/lightbox/context';
-import {createSlot, useSlot} from '../../lib/lightbox/slots';
+import {createSlots, useSlot} from '../../lib/lightbox/slots';
 import {createCamera} from '../../lib/lightbox/stage/camera';
 import {viewerOf} from '../../lib/lightbox/viewers';
 import {ImageDecoder, MediaError} from '../../lib/media';
+import {FITTED} from '../../lib/picture';
 import {libraryFolder, writeBytes} from '../../lib/platform/files';
 import DarkScope from '../../lib/ui/DarkScope';
 import {resetPhone, storedFiles} from '../support/intake';
@@ -55,9 +56,9 @@ async function show(kind, format, changes = {}, aids = {}) {
   await updateReferences(['a'], {note: '', ...changes});
   const [reference] = await getReferences(['a']);
   const {Viewer} = viewerOf(reference);
-  const slots = {bar: createSlot(), overlay: createSlot(), still: createSlot()};
+  const slots = createSlots();
   const lightbox = {reference, slots, viewerCommands: {}, setContentSize() {}};
-  const view = {stage: SIZE, fit: SIZE, camera: createCamera(), aids};
+  const view = {stage: SIZE, fit: SIZE, camera: createCamera(FITTED), aids};
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <DarkScope>

@@ -19,7 +19,7 @@ import Controls from './chrome/Controls';
 import {LightboxContext} from './context';
 import {PANELS} from './panels';
 import {keyMap} from './shortcuts';
-import {createSlot} from './slots';
+import {createSlots} from './slots';
 import Stage from './stage/Stage';
 import {useStage} from './stage/use-stage';
 import {useLook} from './use-look';
@@ -35,12 +35,7 @@ export default function Lightbox({sequence, view, onClose}) {
   const [panelName, setPanelName] = useState(null);
   const [panelProps, setPanelProps] = useState(null);
   const [controlsWanted, setControlsWanted] = useState(true);
-  const [slots] = useState(() => ({
-    bar: createSlot(),
-    overlay: createSlot(),
-    still: createSlot(),
-    blank: createSlot(),
-  }));
+  const [slots] = useState(createSlots);
   const blank = useSyncExternalStore(slots.blank.subscribe, slots.blank.get);
   // With no picture to tap, there would be no way to bring them back.
   const controlsShown = controlsWanted || Boolean(blank);

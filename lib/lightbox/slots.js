@@ -6,7 +6,12 @@ import {View} from 'react-native';
 import {createObservable} from '../basics/observable';
 import {useLightbox} from './context';
 
-export const createSlot = () => createObservable(null);
+export const createSlots = () => ({
+  bar: createObservable(null),
+  overlay: createObservable(null),
+  still: createObservable(null),
+  blank: createObservable(null),
+});
 
 export function useSlot(name) {
   const slot = useLightbox().slots[name];
