@@ -21,7 +21,8 @@ export function makeSurface(width, height) {
 /** Draws a list of [verb, ...numbers]. The library's own way copies it three times. */
 export function drawCommands(canvas, commands, paint) {
   const numbers = [];
-  for (const command of commands) numbers.push(...command);
+  for (const command of commands)
+    for (let at = 0; at < command.length; at++) numbers.push(command[at]);
   const path = globalThis.CanvasKit.Path.MakeFromCmds(numbers);
   canvas.ref.drawPath(path, paint.ref);
   path.delete();

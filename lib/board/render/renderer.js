@@ -7,6 +7,12 @@ import {createTextures} from './textures';
 
 const pictureOf = (reference) => reference && imageKey(reference, 'thumbnail');
 
+// One that is only now read looks the same until its picture comes.
+const looksDiffer = (before, after) =>
+  before === undefined
+    ? after === null
+    : pictureOf(before) !== pictureOf(after);
+
 /**
  * Draws a stage with `show.settled(picture, place)` and `show.live(picture)`, at
  * most once a frame and only on change.
@@ -69,7 +75,7 @@ export function createRenderer(stage, colors, show) {
     /** Maps a reference's id to it, or to null when it is missing. */
     setReferences(next) {
       const differs = ({refId}) =>
-        pictureOf(scene.references.get(refId)) !== pictureOf(next.get(refId));
+        looksDiffer(scene.references.get(refId), next.get(refId));
       damage(stage.items().filter(differs));
       scene.references = next;
       textures.setReferences(next);
