@@ -1,7 +1,7 @@
 import {createChannel} from './channel';
 import {createFrameLane} from './frame-lane.web';
 
-const MAX_BACKGROUND_WORKERS = 4;
+const MOST_CORES = 4;
 
 /** A Worker that starts with its first job, and again after it was stopped. */
 function createWorkerLane() {
@@ -60,7 +60,7 @@ function createLane() {
   };
 }
 
-export const lanes = Array.from(
-  {length: Math.min(navigator.hardwareConcurrency, MAX_BACKGROUND_WORKERS) + 1},
-  createLane,
-);
+// One more than the cores, since a job also waits for its files.
+const backgroundLanes = Math.min(navigator.hardwareConcurrency, MOST_CORES) + 1;
+
+export const lanes = Array.from({length: backgroundLanes + 1}, createLane);

@@ -129,7 +129,7 @@ export const copyIn = ({blob, bytes}, path) => writeBytes(path, blob ?? bytes);
 export const copyToJournalled = ({blob, bytes}, path) =>
   writeInWorker({path, blob: blob ?? new Blob([bytes]), inPlace: true});
 
-export {startWriter as warmUpCopying} from './write-in-worker.web';
+export {startWriters as warmUpCopying} from './write-in-worker.web';
 
 /** A stored file as a source for `copyIn`. */
 export async function sourceAt(path) {
