@@ -7,6 +7,7 @@ import {
   restoreReferences,
   trashReferences,
 } from '../../../lib/db';
+import {ImageDecoder} from '../../../lib/media';
 import {acquireImage, peekImage} from '../../../lib/picture/skia-images';
 import {TEXTURE_BUDGET, textureBytes} from '../../../lib/picture/texture-sizes';
 import {openStage} from '../../support/board';
@@ -24,6 +25,9 @@ const RED = '#c82828';
 const PATIENT = {timeout: 30_000};
 
 beforeAll(() => {
+  jest
+    .spyOn(ImageDecoder, 'packSheet')
+    .mockRejectedValue(new Error('No engine'));
   const surface = Skia.Surface.Make(400, 300);
   surface.getCanvas().clear(Skia.Color(RED));
   const png = surface.makeImageSnapshot().encodeToBytes();

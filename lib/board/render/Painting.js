@@ -2,6 +2,7 @@ import {SkiaPictureView} from '@shopify/react-native-skia';
 import {useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {MosaicView, placeMosaic} from '../../platform/mosaic';
 import {placePicture} from '../../platform/place-picture';
 import {createRenderer} from './renderer';
 import {OVERSCAN} from './screenful';
@@ -19,17 +20,20 @@ const styles = {
 const IN_PLACE = {x: 0, y: 0, scale: 1};
 
 const showingIn =
-  (view) =>
-  (picture, place = IN_PLACE) =>
-    view.current && placePicture(view.current, picture, place);
+  (view, put) =>
+  (shown, place = IN_PLACE) =>
+    view.current && put(view.current, shown, place);
 
-/** The Skia views of a stage. Give it a new `key` with new `colors`. */
+/** The two views of a stage. Give it a new `key` with new `colors`. */
 export default function Painting({stage, references, colors}) {
   const settled = useRef(null);
   const live = useRef(null);
   const renderer = useRef(null);
   useEffect(() => {
-    const show = {settled: showingIn(settled), live: showingIn(live)};
+    const show = {
+      settled: showingIn(settled, placeMosaic),
+      live: showingIn(live, placePicture),
+    };
     renderer.current = createRenderer(stage, colors, show);
     return renderer.current.stop;
   }, [stage, colors]);
@@ -38,7 +42,7 @@ export default function Painting({stage, references, colors}) {
   }, [stage, colors, references]);
   return (
     <>
-      <SkiaPictureView ref={settled} style={styles.settled} />
+      <MosaicView ref={settled} style={styles.settled} />
       <SkiaPictureView ref={live} style={StyleSheet.absoluteFill} />
     </>
   );

@@ -1,10 +1,10 @@
-import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
+import {Skia} from '@shopify/react-native-skia';
 
 import {beginImage} from '../../picture/skia/surface';
 import {grow} from '../geometry';
 
 export const CELL_SIDE = 256;
-const PIXELS = {x: 0, y: 0, width: CELL_SIDE, height: CELL_SIDE};
+const PIXELS = {width: CELL_SIDE, height: CELL_SIDE};
 // Soft edges and hairlines reach a little past an item's extent.
 const SPILL_PIXELS = 2;
 
@@ -23,15 +23,10 @@ export function createCell(column, row, density, source) {
   // `paintedAt` is 0 until the first painting, and `wrong` means edited since the last.
   const cell = {box, reach, density, paintedAt: 0, wrong: false};
 
-  function draw(canvas, rect, exact) {
-    const filter = exact ? FilterMode.Nearest : FilterMode.Linear;
-    canvas.drawImageRectOptions(image, PIXELS, rect, filter, MipmapMode.None);
-  }
-
   function begin() {
     job.surface = beginImage(PIXELS);
     const {canvas} = job.surface;
-    if (job.onTop && image) draw(canvas, PIXELS, true);
+    if (job.onTop && image) canvas.drawImage(image, 0, 0);
     else canvas.clear(Skia.Color(source.ground));
     canvas.scale(density, density);
     canvas.translate(-box.x, -box.y);
@@ -43,8 +38,8 @@ export function createCell(column, row, density, source) {
   }
 
   return Object.assign(cell, {
-    draw,
-    isEmpty: () => !image,
+    /** Null where the board is bare. */
+    image: () => image,
     isPending: () => stale || Boolean(job),
 
     /** A better picture has come. What is under way is finished first. */

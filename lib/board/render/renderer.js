@@ -14,7 +14,7 @@ const looksDiffer = (before, after) =>
     : pictureOf(before) !== pictureOf(after);
 
 /**
- * Draws a stage with `show.settled(picture, place)` and `show.live(picture)`, at
+ * Draws a stage with `show.settled(mosaic, place)` and `show.live(picture, place)`, at
  * most once a frame and only on change.
  */
 export function createRenderer(stage, colors, show) {

@@ -1,10 +1,12 @@
 import {visibleBox} from '../camera';
 import {contains, grow} from '../geometry';
 import {createRaster} from './raster';
-import {areaOf, densityOf, placeOf, recordCells} from './screenful';
+import {areaOf, densityOf, placeOf, mosaicOf} from './screenful';
 
 const SLICE_MS = {opening: 50, resting: 10, moving: 5};
 const PROGRESS_MS = 250;
+// A frame that has painted for longer leaves the showing to the next.
+const LIGHT_WORK_MS = 4;
 const BACKDROP_SHARE = 1 / 4;
 // Zoomed out further than this, a gesture would need too many sharp cells.
 const SHARP_DOWN_TO = 0.7;
@@ -30,10 +32,10 @@ export function createSettledLayer(stage, source, show) {
       ...(whole ? [] : backdrop.cellsToShow(area)),
       ...sharp.cellsToShow(area, {evenWrong: true}),
     ];
-    const picture = recordCells(stage, cells, whole ? null : source.ground);
-    show(picture);
-    shown?.picture.dispose();
-    shown = {camera, size, area, picture, whole};
+    const mosaic = mosaicOf(stage, cells, whole ? null : source.ground);
+    show(mosaic);
+    shown?.mosaic.dispose();
+    shown = {camera, size, area, mosaic, whole};
     placedFor = camera;
     changedAt = null;
     sharp.trim(area);
@@ -69,7 +71,8 @@ export function createSettledLayer(stage, source, show) {
     if (sharp.density !== density && !(moving && shown))
       sharp.setDensity(density);
     const resting = opening ? SLICE_MS.opening : SLICE_MS.resting;
-    const deadline = performance.now() + (moving ? SLICE_MS.moving : resting);
+    const start = performance.now();
+    const deadline = start + (moving ? SLICE_MS.moving : resting);
     const follows = density >= sharp.density * SHARP_DOWN_TO;
     const wanted = follows ? source.filledPart(areaOf(stage)) : undefined;
     const covered = coversView();
@@ -79,19 +82,23 @@ export function createSettledLayer(stage, source, show) {
     const ready = !sharp.isPending(wanted);
     const needsBackdrop =
       !follows && !(shown.whole && source.fitsIn(shown.area));
+    const waitsToShow = changedAt !== null && !needsBackdrop;
     const more =
       ready &&
-      (!moving || needsBackdrop) &&
-      workOnBackdrop(deadline, needsBackdrop);
+      (needsBackdrop || !moving) &&
+      (waitsToShow || workOnBackdrop(deadline, needsBackdrop));
 
-    const overdue = performance.now() - changedAt > PROGRESS_MS;
-    if (!covered || (changedAt !== null && (ready || overdue))) compose(wanted);
+    const now = performance.now();
+    const due = ready && (now - start < LIGHT_WORK_MS || needsBackdrop);
+    const overdue = now - changedAt > PROGRESS_MS;
+    if (!covered || (changedAt !== null && (due || overdue))) compose(wanted);
     else if (placedFor !== camera) {
-      show(shown.picture, placeOf(shown, camera));
+      show(shown.mosaic, placeOf(shown, camera));
       placedFor = camera;
     }
     if (ready && !source.isOpening()) opening = false;
-    return {current: ready && follows, busy: !ready || more};
+    const done = ready && changedAt === null;
+    return {current: done && follows, busy: !done || more};
   }
 
   const both =
@@ -106,7 +113,7 @@ export function createSettledLayer(stage, source, show) {
     refresh: both('refresh'),
     dispose() {
       both('dispose')();
-      shown?.picture.dispose();
+      shown?.mosaic.dispose();
     },
   };
 }
