@@ -61,3 +61,17 @@ export function turn(point, about, degrees) {
   const [dx, dy] = [point.x - about.x, point.y - about.y];
   return {x: about.x + dx * cos - dy * sin, y: about.y + dx * sin + dy * cos};
 }
+
+/** Where a piece of a picture `width` pixels wide lies, when the picture fills `box`. */
+export function pieceIn(box, {width}, {size, rect}) {
+  const unit = box.w / width;
+  return {
+    size,
+    box: {
+      x: box.x + rect.x * unit,
+      y: box.y + rect.y * unit,
+      w: rect.width * unit,
+      h: rect.height * unit,
+    },
+  };
+}

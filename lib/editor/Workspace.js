@@ -5,7 +5,14 @@ import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
-import {editedSize, NO_EDITS, orient, unorient, usePicture} from '../picture';
+import {
+  editedSize,
+  fitInside,
+  NO_EDITS,
+  orient,
+  unorient,
+  usePicture,
+} from '../picture';
 import EmptyState from '../ui/EmptyState';
 import {TARGET} from '../ui/theme';
 import {withSkia} from '../ui/with-skia';
@@ -42,14 +49,11 @@ export default function Workspace({reference, recipe, onChange}) {
 
   const {crop, ...steps} = recipe;
   const whole = editedSize(original, {...recipe, crop: NO_EDITS.crop});
-  const scale = Math.min(
-    (room.width - 2 * MARGIN) / whole.width,
-    (room.height - 2 * MARGIN) / whole.height,
-  );
-  const size = {
-    width: Math.ceil(whole.width * scale),
-    height: Math.ceil(whole.height * scale),
-  };
+  const fit = fitInside(whole, {
+    width: room.width - 2 * MARGIN,
+    height: room.height - 2 * MARGIN,
+  });
+  const size = {width: Math.ceil(fit.width), height: Math.ceil(fit.height)};
   const at = {
     left: Math.round((room.width - size.width) / 2),
     top: Math.round((room.height - size.height) / 2),
@@ -67,7 +71,7 @@ export default function Workspace({reference, recipe, onChange}) {
           hint={t('unreadableHint')}
         />
       )}
-      {!error && scale > 0 && (
+      {!error && fit.width > 0 && (
         <>
           <View
             testID="editor-picture"

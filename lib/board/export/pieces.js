@@ -1,7 +1,7 @@
 import {THUMBNAIL_SIDE} from '../../media';
 import {aspectOf, displaySize, hasTiles} from '../../picture';
 import {piecesFor, rectOf} from '../../picture/pieces';
-import {fitInside} from '../geometry';
+import {fitInside, pieceIn} from '../geometry';
 
 /**
  * The cached pictures that show an item's edited reference at `density` pixels a
@@ -18,15 +18,7 @@ function piecesOf(item, reference, density) {
   const unit = box.w / shown.width;
   const tiles = piecesFor(shown, rectOf(shown), unit * density)
     .filter(({size}) => typeof size === 'object')
-    .map(({size, rect}) => ({
-      size,
-      box: {
-        x: box.x + rect.x * unit,
-        y: box.y + rect.y * unit,
-        w: rect.width * unit,
-        h: rect.height * unit,
-      },
-    }));
+    .map((piece) => pieceIn(box, shown, piece));
   return {whole, tiles};
 }
 

@@ -8,7 +8,7 @@ import {
   TEXTURE_BUDGET,
   textureBytes,
 } from '../../picture/texture-sizes';
-import {centreOf, cornersOf, fitInside, grow, turn} from '../geometry';
+import {centreOf, cornersOf, fitInside, grow, pieceIn, turn} from '../geometry';
 
 /** Smallest first. */
 export const SIZES = [16, 32, 64, 128, 256, 'thumbnail', 'preview'];
@@ -52,15 +52,9 @@ function tilesInView(item, reference, view, pixels) {
     width: seen.w / scale,
     height: seen.h / scale,
   };
-  return tilesIn(shown, region, level).map(({size, rect}) => ({
-    size,
-    box: {
-      x: picture.x + rect.x * scale,
-      y: picture.y + rect.y * scale,
-      w: rect.width * scale,
-      h: rect.height * scale,
-    },
-  }));
+  return tilesIn(shown, region, level).map((piece) =>
+    pieceIn(picture, shown, piece),
+  );
 }
 
 /**
