@@ -9,8 +9,7 @@ const TILE_FOLDER = 'cache/tiles';
 export const EXPORT_FOLDER = 'cache/exports';
 export const PICTURE_FOLDERS = [THUMBNAIL_FOLDER, PREVIEW_FOLDER, TILE_FOLDER];
 
-export const thumbnailPath = (hash, folder = THUMBNAIL_FOLDER) =>
-  `${folder}/${hash}.img`;
+export const thumbnailPath = (hash) => `${THUMBNAIL_FOLDER}/${hash}.img`;
 
 export const previewPath = (hash) => `${PREVIEW_FOLDER}/${hash}.img`;
 

@@ -10,8 +10,7 @@ const isJpeg = (bytes) => bytes[0] === 0xff;
 async function shrink(bytes, size) {
   const image = await decodeWhole(bytes);
   try {
-    const width = image.displayWidth ?? image.width;
-    if (width < size.width * WORTH_SHRINKING) return bytes;
+    if (image.width < size.width * WORTH_SHRINKING) return bytes;
     const canvas = createCanvas(size);
     const context = canvas.getContext('2d');
     context.imageSmoothingQuality = 'high';

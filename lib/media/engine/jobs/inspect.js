@@ -57,17 +57,13 @@ async function lookAt(source) {
   };
 }
 
-export const inspect = ({thumbnailFolder}, job) =>
+export const inspect = (args, job) =>
   withSource(job, async (source, {file, format, kind}) => {
     // First, because a decoder may take the file's bytes for its own.
     const contentHash = await hashFile(file, job);
     const picture = source.decode && (await lookAt(source));
     const key = source.facts?.pictureKey ?? contentHash;
-    await writeNew(
-      thumbnailPath(key, thumbnailFolder),
-      picture?.thumbnail,
-      job,
-    );
+    await writeNew(thumbnailPath(key), picture?.thumbnail, job);
     await writeNew(previewPath(key), picture?.preview, job);
     return {
       kind,

@@ -25,7 +25,7 @@ const decodeLevel = (wanted, job) =>
     const size = levelSize({width, height}, level);
     let decoded = await source.decode(size);
     // Scaled once here, so that a tile is only a copy.
-    if (level > 0 || decoded.image.displayWidth) {
+    if (level > 0) {
       const {image} = decoded;
       decoded = {image: paint(decoded, size)};
       release(image);
