@@ -82,23 +82,28 @@ export const writeInPieces = async (path, use) =>
   });
 
 /** Resolves to the bytes, if they were few enough to be read in one go. */
-async function fill(access, blob, flush) {
-  let slice;
-  for (let at = 0; at < blob.size; at += SLICE_BYTES) {
-    slice = await blob.slice(at, at + SLICE_BYTES).arrayBuffer();
-    writeAll(access, slice);
+async function fill(access, blob) {
+  // Even a slice of the whole costs a round trip to the browser's own process.
+  if (blob.size <= SLICE_BYTES) {
+    const bytes = await blob.arrayBuffer();
+    writeAll(access, bytes);
+    return bytes;
   }
-  if (flush) access.flush();
-  return blob.size <= SLICE_BYTES ? slice : undefined;
+  for (let at = 0; at < blob.size; at += SLICE_BYTES) {
+    writeAll(access, await blob.slice(at, at + SLICE_BYTES).arrayBuffer());
+  }
+  return undefined;
 }
 
 /** Workers only: writes straight to a new path, so a kill leaves half a file. */
 export async function writeInPlace(path, blob, {flush} = {}) {
   const handle = await fileAt(path, {create: true});
   try {
-    const content = await withAccess(handle, (access) =>
-      fill(access, blob, flush),
-    );
+    const content = await withAccess(handle, async (access) => {
+      const bytes = await fill(access, blob);
+      if (flush) access.flush();
+      return bytes;
+    });
     return {handle, content};
   } catch (error) {
     // What can't be removed now goes at the next start.

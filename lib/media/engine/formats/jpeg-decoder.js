@@ -17,7 +17,9 @@ async function decodeScaled(data, {width, height}) {
     transfer: data.length === data.buffer.byteLength ? [data.buffer] : [],
   });
   try {
-    return (await decoder.decode()).image;
+    const {image} = await decoder.decode();
+    // A canvas copies a frame before it draws it, and a bitmap it does not.
+    return await createImageBitmap(image).finally(() => image.close());
   } finally {
     decoder.close();
   }

@@ -1,6 +1,9 @@
 const GRID = 32;
 const WAVES = 8;
 
+// Its luma, in thousandths of a grey level.
+const WHITE = 255000;
+
 // In grey levels. Weaker waves are compression noise.
 const NOISE = 0.02;
 const FLAT = 0.1;
@@ -14,32 +17,44 @@ const COSINES = Array.from({length: WAVES}, (_, wave) =>
 
 const onWhite = (value, alpha) => 255 - (255 - value) * alpha * (1 / 255);
 
-/** Calls `add(pixel, cell, share)` for each overlap of a pixel and a cell. */
-function overlaps(length, add) {
+/** Each overlap of a pixel and a cell, along a side of this length. */
+function overlaps(length) {
+  const found = [];
   for (let pixel = 0; pixel < length; pixel++) {
     const from = (pixel * GRID) / length;
     const to = ((pixel + 1) * GRID) / length;
     for (let cell = Math.floor(from); cell < to; cell++) {
-      add(pixel, cell, Math.min(to, cell + 1) - Math.max(from, cell));
+      const share = Math.min(to, cell + 1) - Math.max(from, cell);
+      found.push({pixel, cell, share});
     }
+  }
+  return found;
+}
+
+// Whole pixels and whole numbers, since this loop is most of the hash's time.
+function addGreys(band, pixels, share) {
+  const scale = share / WHITE;
+  for (let x = 0; x < band.length; x++) {
+    const abgr = pixels[x];
+    const luma =
+      299 * (abgr & 255) +
+      587 * ((abgr >> 8) & 255) +
+      114 * ((abgr >> 16) & 255);
+    band[x] += (255 * WHITE - (WHITE - luma) * (abgr >>> 24)) * scale;
   }
 }
 
 /** The grid's rows of grey, each cell the mean of the area that it covers. */
 function averageByArea({data, width, height}) {
+  const pixels = new Int32Array(data.buffer);
   const bands = Array.from({length: GRID}, () => new Float64Array(width));
-  overlaps(height, (y, cell, share) => {
-    const band = bands[cell];
-    for (let x = 0, i = y * width * 4; x < width; x++, i += 4) {
-      const luma = 0.299 * data[i] + 0.587 * data[i + 1] + 0.114 * data[i + 2];
-      band[x] += onWhite(luma, data[i + 3]) * share;
-    }
-  });
+  for (const {pixel: y, cell, share} of overlaps(height)) {
+    addGreys(bands[cell], pixels.subarray(y * width), share);
+  }
+  const across = overlaps(width);
   return bands.map((band) => {
     const row = new Float64Array(GRID);
-    overlaps(width, (x, cell, share) => {
-      row[cell] += band[x] * share;
-    });
+    for (const {pixel, cell, share} of across) row[cell] += band[pixel] * share;
     return row;
   });
 }
