@@ -1,8 +1,9 @@
 import {mdiImageBrokenVariant} from '@mdi/js';
-import {Image, View} from 'react-native';
+import {View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {displaySize, fitInside, usePicture} from '../../picture';
+import {PlainImage} from '../../platform/plain-image';
 import Icon from '../Icon';
 import {RADIUS} from '../theme';
 
@@ -32,16 +33,17 @@ export default function Thumbnail({reference, width, height}) {
         <Icon name={mdiImageBrokenVariant} color={colors.secondaryText} />
       )}
       {url && (
-        <Image
-          // A phone would stretch the last picture over the box while this loads.
+        <PlainImage
+          // The last picture would be stretched over the box while this loads.
           key={url}
-          source={{uri: url}}
-          resizeMode="stretch"
-          fadeDuration={0}
-          style={[
-            {width: Math.ceil(fit.width), height: Math.ceil(fit.height)},
-            reference.hasAlpha && {backgroundColor: colors.pictureBacking},
-          ]}
+          url={url}
+          style={{
+            width: Math.ceil(fit.width),
+            height: Math.ceil(fit.height),
+            backgroundColor: reference.hasAlpha
+              ? colors.pictureBacking
+              : undefined,
+          }}
         />
       )}
     </View>
