@@ -32,23 +32,27 @@ export default function Overlay({
   useLayer(onClose, {modal});
   const coverProps = useOpenOverlay(modal);
   const trapFocus = useFocusTrap();
+  // The card and the backdrop fade apart, so that a card with none is all that
+  // each frame has to blend.
   return (
     <Portal>
-      <Fade {...coverProps} style={styles.fill}>
+      <View {...coverProps} style={styles.fill}>
         {modal && (
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={[
-              StyleSheet.absoluteFill,
-              dim ? {backgroundColor: colors.backdrop} : STOPS_GESTURES,
-            ]}
-          />
+          <Fade style={StyleSheet.absoluteFill}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={[
+                StyleSheet.absoluteFill,
+                dim ? {backgroundColor: colors.backdrop} : STOPS_GESTURES,
+              ]}
+            />
+          </Fade>
         )}
         <KeyboardAvoidingView behavior="padding" style={styles.frame}>
           <View style={[styles.frame, frameStyle]}>
-            <View
+            <Fade
               ref={modal ? trapFocus : undefined}
               role="dialog"
               aria-label={label}
@@ -56,10 +60,10 @@ export default function Overlay({
               onAccessibilityEscape={onClose}
               style={[styles.card, {backgroundColor: colors.panel}, style]}>
               {children}
-            </View>
+            </Fade>
           </View>
         </KeyboardAvoidingView>
-      </Fade>
+      </View>
     </Portal>
   );
 }
