@@ -32,27 +32,25 @@ export default function Overlay({
   useLayer(onClose, {modal});
   const coverProps = useOpenOverlay(modal);
   const trapFocus = useFocusTrap();
-  // The card and the backdrop fade apart, so that a card with none is all that
-  // each frame has to blend.
+  // With no backdrop, only the card fades, so no frame blends the whole screen.
+  const [Cover, Card] = modal ? [Fade, View] : [View, Fade];
   return (
     <Portal>
-      <View {...coverProps} style={styles.fill}>
+      <Cover {...coverProps} style={styles.fill}>
         {modal && (
-          <Fade style={StyleSheet.absoluteFill}>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              style={[
-                StyleSheet.absoluteFill,
-                dim ? {backgroundColor: colors.backdrop} : STOPS_GESTURES,
-              ]}
-            />
-          </Fade>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[
+              StyleSheet.absoluteFill,
+              dim ? {backgroundColor: colors.backdrop} : STOPS_GESTURES,
+            ]}
+          />
         )}
         <KeyboardAvoidingView behavior="padding" style={styles.frame}>
           <View style={[styles.frame, frameStyle]}>
-            <Fade
+            <Card
               ref={modal ? trapFocus : undefined}
               role="dialog"
               aria-label={label}
@@ -60,10 +58,10 @@ export default function Overlay({
               onAccessibilityEscape={onClose}
               style={[styles.card, {backgroundColor: colors.panel}, style]}>
               {children}
-            </Fade>
+            </Card>
           </View>
         </KeyboardAvoidingView>
-      </View>
+      </Cover>
     </Portal>
   );
 }
