@@ -72,3 +72,25 @@ describe('colours', () => {
     });
   });
 });
+
+// Similar, Duplicates and the colour search compare new values with stored ones.
+test('a picture gets the values that libraries already hold for it', () => {
+  const picture = draw(
+    (x, y) => [
+      255 * x,
+      255 * y * y,
+      128 + 127 * Math.sin(9 * x * y),
+      255 - 200 * x * y,
+    ],
+    509,
+    383,
+  );
+  const {colorBins, palette} = measureColors(picture);
+  expect(perceptualHash(picture)).toBe('aa3f346a50685060');
+  expect(palette.join(' ')).toBe(
+    '#642fe7 #c311ce #28179e #3bafd5 #ce5c36 #99bf44',
+  );
+  expect(colorBins.filter(Boolean).join(' ')).toBe(
+    '125 26 25 36 14 31 10 27 49 94 5 48 1 7 11 19 7 7 8 8 1 37 99 12 17 14 3 27 4 18 4 1 7 13 36 72 35 3 7 7 6 3 1 3 10',
+  );
+});

@@ -1,4 +1,4 @@
-import {findPalette} from './palette';
+import {findPalette, meansOf} from './palette';
 
 const CELLS = 16 ** 3;
 
@@ -6,16 +6,18 @@ const CELLS = 16 ** 3;
 const MANY_PIXELS = 100000;
 
 /** The mean colour and share of each cell of a 16 × 16 × 16 RGB cube in use. */
-function histogram({data, width, height}) {
-  const step = width * height > MANY_PIXELS ? 12 : 4;
+function histogram({data}) {
+  const pixels = new Int32Array(data.buffer);
+  const step = pixels.length > MANY_PIXELS ? 3 : 1;
   const sums = new Float64Array(CELLS * 4);
   let total = 0;
-  for (let i = 0; i < data.length; i += step) {
-    const red = data[i];
-    const green = data[i + 1];
-    const blue = data[i + 2];
+  for (let i = 0; i < pixels.length; i += step) {
+    const abgr = pixels[i];
+    const red = abgr & 255;
+    const green = (abgr >> 8) & 255;
+    const blue = (abgr >> 16) & 255;
     // A pixel counts as much as it shows.
-    const alpha = data[i + 3];
+    const alpha = abgr >>> 24;
     const at = (((red >> 4) << 8) | (green & 0xf0) | (blue >> 4)) * 4;
     sums[at] += red * alpha;
     sums[at + 1] += green * alpha;
@@ -23,31 +25,17 @@ function histogram({data, width, height}) {
     sums[at + 3] += alpha;
     total += alpha;
   }
-  const cells = [];
-  for (let at = 0; at < sums.length; at += 4) {
-    const weight = sums[at + 3];
-    if (weight > 0) {
-      const rgb = [
-        sums[at] / weight,
-        sums[at + 1] / weight,
-        sums[at + 2] / weight,
-      ];
-      cells.push({rgb, share: weight / total});
-    }
-  }
-  return cells;
+  return meansOf(sums, total);
 }
 
-const binOf = ([red, green, blue]) =>
+const binOf = ({red, green, blue}) =>
   (red >> 6) * 16 + (green >> 6) * 4 + (blue >> 6);
 
 /** The per-mille share of each of 64 RGB bins, and the main colours. */
 export function measureColors(pixels) {
   const cells = histogram(pixels);
   const bins = new Array(64).fill(0);
-  cells.forEach(({rgb, share}) => {
-    bins[binOf(rgb)] += share;
-  });
+  for (const cell of cells) bins[binOf(cell)] += cell.share;
   return {
     colorBins: bins.map((share) => Math.round(share * 1000)),
     palette: findPalette(cells),
