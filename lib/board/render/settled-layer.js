@@ -64,38 +64,48 @@ export function createSettledLayer(stage, source, show) {
     return false;
   }
 
-  /** One frame's work. Returns whether the view is `current`, and if it is `busy`. */
-  function frame() {
+  /** Paints the view's sharp cells. `wanted` is undefined when they can't follow. */
+  function workOnSharp(deadline) {
     const {camera, moving} = stage;
     const density = densityOf(camera);
     if (sharp.density !== density && !(moving && shown))
       sharp.setDensity(density);
-    const resting = opening ? SLICE_MS.opening : SLICE_MS.resting;
-    const start = performance.now();
-    const deadline = start + (moving ? SLICE_MS.moving : resting);
     const follows = density >= sharp.density * SHARP_DOWN_TO;
     const wanted = follows ? source.filledPart(areaOf(stage)) : undefined;
-    const covered = coversView();
-
     if (sharp.work(wanted, deadline) || (!moving && shown?.camera !== camera))
       changedAt ??= performance.now();
-    const ready = !sharp.isPending(wanted);
+    return {follows, wanted, ready: !sharp.isPending(wanted)};
+  }
+
+  /** Shows what has changed when that is `due`, and else moves what is shown. */
+  function present(wanted, due) {
+    const showsChange =
+      changedAt !== null &&
+      (due || performance.now() - changedAt > PROGRESS_MS);
+    if (showsChange || !coversView()) compose(wanted);
+    else if (placedFor !== stage.camera) {
+      show(shown.mosaic, placeOf(shown, stage.camera));
+      placedFor = stage.camera;
+    }
+  }
+
+  /** One frame's work. Returns whether the view is `current`, and if it is `busy`. */
+  function frame() {
+    const resting = opening ? SLICE_MS.opening : SLICE_MS.resting;
+    const start = performance.now();
+    const deadline = start + (stage.moving ? SLICE_MS.moving : resting);
+
+    const {follows, wanted, ready} = workOnSharp(deadline);
     const needsBackdrop =
       !follows && !(shown.whole && source.fitsIn(shown.area));
     const waitsToShow = changedAt !== null && !needsBackdrop;
     const more =
       ready &&
-      (needsBackdrop || !moving) &&
+      (needsBackdrop || !stage.moving) &&
       (waitsToShow || workOnBackdrop(deadline, needsBackdrop));
+    const light = performance.now() - start < LIGHT_WORK_MS;
+    present(wanted, ready && (light || needsBackdrop));
 
-    const now = performance.now();
-    const due = ready && (now - start < LIGHT_WORK_MS || needsBackdrop);
-    const overdue = now - changedAt > PROGRESS_MS;
-    if (!covered || (changedAt !== null && (due || overdue))) compose(wanted);
-    else if (placedFor !== camera) {
-      show(shown.mosaic, placeOf(shown, camera));
-      placedFor = camera;
-    }
     if (ready && !source.isOpening()) opening = false;
     const done = ready && changedAt === null;
     return {current: done && follows, busy: !done || more};
