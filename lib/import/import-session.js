@@ -8,7 +8,7 @@ import {forgetOnLock} from '../state/lock';
 import {recordImport} from '../state/reporting';
 
 // The sheet shares its thread with the grid, so it is not drawn for each file.
-const REDRAW_MS = 200;
+const REDRAW_MS = 400;
 
 const shown = createObservable({snapshot: null, counts: null});
 const starts = createObservable(0);

@@ -18,7 +18,7 @@ import {planItem, takeIn} from './take-in';
 
 // Each commit moves every tile of the grid, which takes time from the import
 // and unsettles a user who is scrolling. So only the first screenful comes quickly.
-const restAfter = (commits) => (commits === 1 ? 1000 : 3000);
+const restAfter = (commits) => (commits === 1 ? 1000 : 5000);
 
 // A folder is made when its first file is ready, so that a tree of other
 // things leaves no empty folders.

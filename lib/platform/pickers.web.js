@@ -13,7 +13,10 @@ export function chooseFiles(options) {
       resolve(
         [...input.files].map((blob) => ({
           name: blob.name,
-          size: blob.size,
+          // Asking blocks the page for a look at the disk, so not for all at once.
+          get size() {
+            return blob.size;
+          },
           blob,
         })),
       );
