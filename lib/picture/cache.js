@@ -1,5 +1,5 @@
 import {ImageDecoder, previewPath, thumbnailPath, tilePath} from '../media';
-import {exists} from '../platform/files';
+import {sourceAt} from '../platform/files';
 import {withBaker} from './baker';
 import {isEdited, recipeKey} from './recipe';
 import {createSharedJobs} from './shared-jobs';
@@ -22,8 +22,15 @@ const decode = ({uri, sideFiles}, size, path, signal) =>
     ? ImageDecoder[size](uri, path, {sideFiles, signal, urgent: true})
     : ImageDecoder.tile(uri, size, path, {signal, urgent: true});
 
+/** Rejects unless the picture is there. A kill or a power cut can leave it empty. */
+export async function storedPicture(path) {
+  const source = await sourceAt(path);
+  if (source.size === 0) throw new Error(`Empty picture: ${path}`);
+  return source;
+}
+
 async function ensure(path, make, signal) {
-  const build = async (stop) => (await exists(path)) || make(path, stop);
+  const build = (stop) => storedPicture(path).catch(() => make(path, stop));
   await share(path, build, signal);
   return path;
 }

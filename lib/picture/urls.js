@@ -1,9 +1,9 @@
 // URLs of cached pictures, shared by their users. Recent ones are kept, so that
 // a tile that comes back has its picture in its first frame.
 import {createObservable} from '../basics/observable';
-import {releaseUrl, urlOf} from '../platform/files';
+import {releaseUrl, urlOfSource} from '../platform/files';
 import {forgetOnLock} from '../state/lock';
-import {ensurePicture, picturePath} from './cache';
+import {ensurePicture, picturePath, storedPicture} from './cache';
 
 const MAX_IDLE = 400;
 const entries = new Map();
@@ -23,7 +23,9 @@ forgetOnLock(() => idle.forEach(forget));
 // A frame or a page has no file, and brings its own pictures (see stills.js).
 const loadUrl = (reference, size, path, signal) =>
   reference.loadUrl?.(size) ??
-  urlOf(path).catch(() => ensurePicture(reference, size, signal).then(urlOf));
+  storedPicture(path)
+    .catch(() => ensurePicture(reference, size, signal).then(storedPicture))
+    .then(urlOfSource);
 
 /** Counts the times that every URL was dropped. Their users then ask again. */
 export const {get: getUrlRound, subscribe: subscribeToUrlRound} = round;

@@ -123,11 +123,9 @@ export async function releaseSource({uri, temporary}) {
   if (temporary && (await fs.exists(uri))) await fs.unlink(uri);
 }
 
-export async function urlOf(path) {
-  const file = await readablePath(path);
-  if (!(await fs.exists(file))) throw new Error(`No such file: ${path}`);
-  return fileUrl(file);
-}
+export const urlOfSource = ({uri}) => fileUrl(uri);
+
+export const urlOf = (path) => sourceAt(path).then(urlOfSource);
 
 // A file URL holds nothing to release.
 export function releaseUrl() {}

@@ -112,11 +112,32 @@ export async function writeInPlace(path, blob, {flush} = {}) {
   }
 }
 
+async function fillIfEmpty(access, blob) {
+  if (access.getSize() > 0) return;
+  await fill(access, blob).catch((error) => {
+    access.truncate(0);
+    throw error;
+  });
+}
+
+/**
+ * Gives a small file its content, unless it has some. That is one write with no
+ * staging, so a kill leaves the file whole or empty.
+ */
+export const writeOnce = (path, blob) =>
+  onPage
+    ? writeInWorker({path, blob, how: 'once'})
+    : inTurn(path, async () =>
+        withAccess(await fileAt(path, {create: true}), (access) =>
+          fillIfEmpty(access, blob),
+        ),
+      );
+
 /** Takes bytes or a Blob. The page hands the job to a Worker. */
 export async function writeBytes(path, bytes, {flush} = {}) {
   const blob = bytes instanceof Blob ? bytes : new Blob([bytes]);
   if (onPage) {
-    await writeInWorker({path, blob});
+    await writeInWorker({path, blob, how: 'staged'});
     return;
   }
   await staging.stage(async (staged) => {
@@ -132,7 +153,7 @@ export const copyIn = ({blob, bytes}, path) => writeBytes(path, blob ?? bytes);
  * no staging. Resolves to a small file's bytes, to save reading it again.
  */
 export const copyToJournalled = ({blob, bytes}, path) =>
-  writeInWorker({path, blob: blob ?? new Blob([bytes]), inPlace: true});
+  writeInWorker({path, blob: blob ?? new Blob([bytes]), how: 'inPlace'});
 
 export {startWriters as warmUpCopying} from './write-in-worker.web';
 
@@ -163,7 +184,9 @@ export async function readBytes(path, start = 0, end = undefined) {
   );
 }
 
-export const urlOf = async (path) => URL.createObjectURL(await blobOf(path));
+export const urlOfSource = ({blob}) => URL.createObjectURL(blob);
+
+export const urlOf = (path) => sourceAt(path).then(urlOfSource);
 
 export const releaseUrl = (url) => URL.revokeObjectURL(url);
 

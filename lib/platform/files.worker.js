@@ -1,10 +1,11 @@
-import {writeBytes, writeInPlace} from './files.web';
+import {writeBytes, writeInPlace, writeOnce} from './files.web';
 
-// Flushed, because a row will say that the file is there.
-onmessage = async ({data: {id, path, blob, inPlace}}) => {
+const WRITES = {staged: writeBytes, inPlace: writeInPlace, once: writeOnce};
+
+// A file that can't be made again is flushed, because a row will say it is there.
+onmessage = async ({data: {id, path, blob, how}}) => {
   try {
-    const write = inPlace ? writeInPlace : writeBytes;
-    const content = (await write(path, blob, {flush: true}))?.content;
+    const content = (await WRITES[how](path, blob, {flush: true}))?.content;
     postMessage({id, content}, content ? [content] : []);
   } catch ({name, message}) {
     postMessage({id, error: {name, message}});

@@ -98,7 +98,7 @@ function markMoment({step, delayMs}) {
   let steps = 0;
   window.moment = new Promise((resolve) => {
     Worker.prototype.postMessage = function count(message, transfer) {
-      const isStep = message.inPlace || message.method === 'inspect';
+      const isStep = message.how === 'inPlace' || message.method === 'inspect';
       if (isStep && steps++ === step) setTimeout(resolve, delayMs);
       postMessage.call(this, message, transfer);
     };

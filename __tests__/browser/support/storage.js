@@ -44,12 +44,31 @@ const storedHashes = async ({page}) =>
     ...(await hashesIn(page, 'staging')),
   }).sort();
 
-const removeStored = ({page}, path) =>
-  page.evaluate(async (names) => {
-    let folder = await navigator.storage.getDirectory();
-    for (const name of names.slice(0, -1))
-      folder = await folder.getDirectoryHandle(name);
-    await folder.removeEntry(names.at(-1), {recursive: true});
-  }, path.split('/'));
+const harmStored =
+  (how) =>
+  ({page}, path) =>
+    page.evaluate(
+      async ({names, empty}) => {
+        let folder = await navigator.storage.getDirectory();
+        for (const name of names.slice(0, -1))
+          folder = await folder.getDirectoryHandle(name);
+        if (empty) {
+          const file = await folder.getFileHandle(names.at(-1));
+          await (await file.createWritable()).close();
+        } else {
+          await folder.removeEntry(names.at(-1), {recursive: true});
+        }
+      },
+      {names: path.split('/'), ...how},
+    );
 
-module.exports = {hashesIn, removeStored, storedFiles, storedHashes};
+const removeStored = harmStored({empty: false});
+const emptyStored = harmStored({empty: true});
+
+module.exports = {
+  emptyStored,
+  hashesIn,
+  removeStored,
+  storedFiles,
+  storedHashes,
+};

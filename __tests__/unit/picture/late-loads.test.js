@@ -1,7 +1,8 @@
 import {waitFor} from '@testing-library/react-native';
 
-import {ImageDecoder, MediaError} from '../../../lib/media';
+import {ImageDecoder, MediaError, previewPath} from '../../../lib/media';
 import {acquireUrl} from '../../../lib/picture/urls';
+import {writeBytes} from '../../../lib/platform/files';
 
 const photo = (name) => ({kind: 'image', uri: name, contentHash: name});
 let jobs;
@@ -43,4 +44,12 @@ test('a picture is made until its last user leaves, and again for the next', asy
   expect(stillWanted()).toEqual([]);
   want(photo('shared'));
   await waitFor(() => expect(stillWanted()).toEqual(['shared']));
+});
+
+test('a picture that a crash left empty is made again, and a whole one is not', async () => {
+  await writeBytes(previewPath('whole'), Buffer.from('picture'));
+  await writeBytes(previewPath('empty'), Buffer.alloc(0));
+  const releases = ['whole', 'empty'].map(photo).map(want);
+  await waitFor(() => expect(stillWanted()).toEqual(['empty']));
+  releases.forEach((release) => release());
 });

@@ -27,6 +27,16 @@ export function createBridgeStorage(ask) {
     return bytes;
   }
 
+  async function write(path, blob) {
+    const ticket = ++lastTicket;
+    let end = 0;
+    do {
+      const base64 = await toBase64(blob.slice(end, end + CHUNK_BYTES));
+      end += CHUNK_BYTES;
+      await ask('write', {ticket, path, base64, last: end >= blob.size});
+    } while (end < blob.size);
+  }
+
   return {
     async open(path) {
       const {size, modified, url} = await ask('stat', {path});
@@ -44,14 +54,10 @@ export function createBridgeStorage(ask) {
 
     exists: (path) => ask('exists', {path}),
 
-    async write(path, blob) {
-      const ticket = ++lastTicket;
-      let end = 0;
-      do {
-        const base64 = await toBase64(blob.slice(end, end + CHUNK_BYTES));
-        end += CHUNK_BYTES;
-        await ask('write', {ticket, path, base64, last: end >= blob.size});
-      } while (end < blob.size);
+    write,
+
+    async writeOnce(path, blob) {
+      if (!(await ask('exists', {path}))) await write(path, blob);
     },
 
     async writeInPieces(path, use) {

@@ -30,6 +30,10 @@ export function createEngine({storage, maxMegapixels}) {
         stopIfCancelled();
         return storage.write(path, blob);
       },
+      writeOnce(path, blob) {
+        stopIfCancelled();
+        return storage.writeOnce(path, blob);
+      },
     };
   }
 

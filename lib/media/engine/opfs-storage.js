@@ -6,6 +6,7 @@ import {
   readBytes,
   writeBytes,
   writeInPieces,
+  writeOnce,
 } from '../../platform/files.web';
 import {reportFullDisk} from '../full-disk';
 
@@ -36,5 +37,6 @@ export const opfsStorage = {
   readAll: readBytes,
   exists,
   write: (path, blob) => writeBytes(path, blob).catch(reportFullDisk),
+  writeOnce: (path, blob) => writeOnce(path, blob).catch(reportFullDisk),
   writeInPieces: (path, use) => writeInPieces(path, use).catch(reportFullDisk),
 };

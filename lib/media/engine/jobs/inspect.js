@@ -34,13 +34,6 @@ async function draw(source) {
   return {canvas, preview: await encodeDetail(image, source)};
 }
 
-// Replacing an exact duplicate's picture would break the URL on screen.
-async function writeNew(path, blob, job) {
-  if (blob && !(await job.exists(path))) {
-    await job.write(path, blob);
-  }
-}
-
 async function lookAt(source) {
   const {canvas, preview} = await draw(source);
   const pixels = pixelsOf(canvas);
@@ -63,8 +56,10 @@ export const inspect = (args, job) =>
     const contentHash = await hashFile(file, job);
     const picture = source.decode && (await lookAt(source));
     const key = source.facts?.pictureKey ?? contentHash;
-    await writeNew(thumbnailPath(key), picture?.thumbnail, job);
-    await writeNew(previewPath(key), picture?.preview, job);
+    // Once, since replacing an exact duplicate's picture would break the URL on screen.
+    if (picture) await job.writeOnce(thumbnailPath(key), picture.thumbnail);
+    if (picture?.preview)
+      await job.writeOnce(previewPath(key), picture.preview);
     return {
       kind,
       format,
