@@ -1,3 +1,5 @@
+const sharp = require('sharp');
+
 const {makeLettering, makeTextPdf} = require('../support/lettering');
 const {describeSamples, readSample} = require('../support/samples');
 const {HOST_NAMES, setUpEngine} = require('./support/engine');
@@ -13,11 +15,20 @@ const readerOf = (engine) => async (file) => {
 };
 
 describe.each(HOST_NAMES)('in %s', (host) => {
-  const read = readerOf(setUpEngine(host));
+  const engine = setUpEngine(host);
+  const read = readerOf(engine);
 
   test('a picture is read', async () => {
     const file = makeLettering('a.png', 'Trapezius and deltoid');
     expect(await read(file)).toEqual(['Trapezius', 'and', 'deltoid']);
+  });
+
+  test('a TIFF whose preview a crash left empty is read from the file', async () => {
+    const {buffer} = await makeLettering('a.png', 'Trapezius');
+    const path = await engine.store(await sharp(buffer).tiff().toBuffer());
+    await engine.write('cache/previews/abc.img', Buffer.alloc(0));
+    const options = {name: 'a.tif', contentHash: 'abc'};
+    expect(await engine.call('readText', path, options)).toMatch('Trapezius');
   });
 
   test('a PDF gives its text layer and its scanned pages', async () => {

@@ -51,11 +51,15 @@ async function readPages(source, words, job) {
   if (pagesRead === 0) throw failure;
 }
 
+// A kill can leave a cached picture empty.
+const hasContent = async (path, job) =>
+  (await job.exists(path)) && (await job.openFile(path)).size > 0;
+
 /** The words in a picture or a PDF. A PDF with a password gives none. */
 export const readText = ({contentHash}, job) =>
   withSource(job, async (source, {kind}) => {
     const preview = contentHash && previewPath(contentHash);
-    if (source.slow && preview && (await job.exists(preview))) {
+    if (source.slow && preview && (await hasContent(preview, job))) {
       return readText({}, {...job, args: {path: preview}});
     }
     if (source.refusal) return '';
