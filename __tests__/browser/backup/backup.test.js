@@ -9,7 +9,7 @@ const {eventually, launchApp, PHONE} = require('../support/app');
 const {seriousViolations} = require('../support/axe');
 const {picture} = require('../support/imports');
 const {addDeviceLock} = require('../support/lock');
-const {hashesIn} = require('../support/storage');
+const {expectNothingStaged, hashesIn} = require('../support/storage');
 const {
   chooseZip,
   exportLibrary,
@@ -46,9 +46,7 @@ test('an exported library restores into an empty app with the same rows and file
   const {'library.db': database, ...listed} = manifestOf(unzip(zip)).files;
   expect(Object.keys(hashes)).toHaveLength(5);
   expect(listed).toEqual(hashes);
-  await eventually(async () =>
-    expect(await hashesIn(app.page, 'staging')).toEqual({}),
-  );
+  await expectNothingStaged(app);
   expect(app.problems).toEqual([]);
 
   await app.close();

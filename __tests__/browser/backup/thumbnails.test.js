@@ -3,13 +3,13 @@ const {picture} = require('../support/imports');
 const {plainPicture} = require('../support/lightbox');
 const {tinyModel} = require('../support/models');
 const {makePdf} = require('../support/pdfs');
-const {hashesIn} = require('../support/storage');
+const {storedFiles} = require('../support/storage');
 const {HAS_FFMPEG, makeVideo} = require('../support/videos');
 
 let app;
 afterEach(() => app.close());
 
-const cached = async () => Object.keys(await hashesIn(app.page, 'cache'));
+const cached = () => storedFiles(app, 'cache');
 
 async function expectPicture(name) {
   const image = app.tile(name).locator('img');

@@ -1,4 +1,5 @@
 // The library folder, as the tests read and harm it behind the app's back.
+const {eventually} = require('./app');
 
 /** Each file under a top folder by its path: its SHA-256 when `hashed`, or else null. */
 const walk = (page, top, hashed) =>
@@ -37,12 +38,15 @@ const storedFiles = async ({page}, top) =>
 /** The SHA-256 of each file under a top folder, by path. */
 const hashesIn = (page, top) => walk(page, top, true);
 
-/** The SHA-256 of each stored original or half-written file, sorted. */
-const storedHashes = async ({page}) =>
-  Object.values({
-    ...(await hashesIn(page, 'originals')),
-    ...(await hashesIn(page, 'staging')),
-  }).sort();
+/** Cached pictures pass through staging at any time. What stays there is a fault. */
+const expectNothingStaged = (app) =>
+  eventually(async () => expect(await storedFiles(app, 'staging')).toEqual([]));
+
+/** The SHA-256 of each stored original, sorted. Fails if a file is left half written. */
+async function storedHashes(app) {
+  await expectNothingStaged(app);
+  return Object.values(await hashesIn(app.page, 'originals')).sort();
+}
 
 const harmStored =
   (how) =>
@@ -67,6 +71,7 @@ const emptyStored = harmStored({empty: true});
 
 module.exports = {
   emptyStored,
+  expectNothingStaged,
   hashesIn,
   removeStored,
   storedFiles,
