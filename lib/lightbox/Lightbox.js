@@ -43,7 +43,7 @@ export default function Lightbox({sequence, view, onClose}) {
   const viewerCommands = useRef({});
   useKeepAwake();
 
-  const panels = PANELS.filter(({when}) => when?.(reference) ?? true);
+  const panels = PANELS.filter(({when}) => when?.(reference, {blank}) ?? true);
   const panel = panels.find(({name}) => name === panelName);
   const overSheet = !useWide() && Boolean(panel);
   const closePanel = () => setPanelName(null);

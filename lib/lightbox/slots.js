@@ -41,7 +41,7 @@ export function StageOverlay({children}) {
   return null;
 }
 
-/** Mounted beside a message that takes the picture's place. It turns the zoom off. */
+/** Mounted beside a message that takes the picture's place. It turns off zoom and aids. */
 export function NoPicture() {
   useFill('blank', true);
   return null;

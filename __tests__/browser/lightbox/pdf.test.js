@@ -71,6 +71,7 @@ test('a protected PDF asks, and leaves only a saved page on disk', async () => {
   await app.tile('private.pdf').click();
   await enter('Password', 'ochre');
   await app.page.getByText('Wrong password. Try again.').waitFor();
+  expect(await app.button('Study aids').count()).toBe(0);
   const cached = async () =>
     (await storedFiles(app, 'cache')).filter(
       (path) => !/previews\/\w{64}\./.test(path),
@@ -79,6 +80,7 @@ test('a protected PDF asks, and leaves only a saved page on disk', async () => {
   await enter('Password', 'umber');
   await app.button('Next page').click();
   await expectPage(2);
+  await app.button('Study aids').waitFor();
   expect(await cached()).toEqual(before);
   expect(
     await app.page.evaluate(() => JSON.stringify(localStorage)),

@@ -15,7 +15,8 @@ import similar from './similar';
  * - one of `Content`, shown in the side panel or sheet (`scrolls: false` when it
  *   brings its own list); `route`, opened with `{id}`; and `Control`, which is
  *   drawn in the button's place, as for a menu
- * - optionally `when(reference)`, and `marked(look)` to tint its button
+ * - optionally `when(reference, {blank})`, where `blank` says that a message has
+ *   taken the picture's place, and `marked(look)` to tint its button
  * `Content` and `Control` are given the `reference`, and stay mounted while paging.
  */
 export const PANELS = [

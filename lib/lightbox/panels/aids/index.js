@@ -9,7 +9,7 @@ export default {
   place: 'bottom',
   icon: mdiCircleHalfFull,
   Content: AidsPanel,
-  when: ({kind, missing}) => kind !== 'model3d' && !missing,
+  when: ({kind}, {blank}) => kind !== 'model3d' && !blank,
   marked: ({aids}) => hasAids(aids),
   strings,
 };
