@@ -1,11 +1,6 @@
-export const acceptsDrops = true;
+import {sourceOfFile} from './file-source.web';
 
-const sourceOf = (blob, folders) => ({
-  name: blob.name,
-  size: blob.size,
-  blob,
-  folders,
-});
+export const acceptsDrops = true;
 
 const byName = (a, b) =>
   a.name.localeCompare(b.name, undefined, {numeric: true});
@@ -25,7 +20,7 @@ async function sourcesIn(entry, folders) {
       const blob = await new Promise((resolve, reject) => {
         entry.file(resolve, reject);
       });
-      return [sourceOf(blob, folders)];
+      return [sourceOfFile(blob, {folders})];
     }
     const children = (await childrenOf(entry.createReader())).sort(byName);
     const inside = [...folders, entry.name];
@@ -51,13 +46,14 @@ function addressIn(transfer) {
 
 // The items are only readable during the event, so nothing is awaited first.
 async function sourcesOf(transfer) {
+  const sourceUrl = addressIn(transfer);
   const found = [...transfer.items]
     .filter(({kind}) => kind === 'file')
     .map((item) => {
       const entry = item.webkitGetAsEntry();
       return entry?.isDirectory
         ? sourcesIn(entry, [])
-        : [{...sourceOf(item.getAsFile(), []), sourceUrl: addressIn(transfer)}];
+        : [sourceOfFile(item.getAsFile(), {folders: [], sourceUrl})];
     });
   return (await Promise.all(found)).flat();
 }

@@ -1,4 +1,5 @@
 import {duringSystemUi} from './away';
+import {sourceOfFile} from './file-source.web';
 
 // Systems that have no media type for these would grey them out.
 const GALLERY_TYPES =
@@ -10,16 +11,7 @@ export function chooseFiles(options) {
     const input = document.createElement('input');
     const finish = () => {
       input.remove();
-      resolve(
-        [...input.files].map((blob) => ({
-          name: blob.name,
-          // Asking blocks the page for a look at the disk, so not for all at once.
-          get size() {
-            return blob.size;
-          },
-          blob,
-        })),
-      );
+      resolve([...input.files].map((blob) => sourceOfFile(blob)));
     };
     Object.assign(input, {type: 'file', multiple: true, hidden: true}, options);
     input.addEventListener('change', finish);
