@@ -41,7 +41,7 @@ export function StageOverlay({children}) {
   return null;
 }
 
-/** Mounted beside a message that takes the picture's place. It turns off zoom and aids. */
+/** Mounted beside a message that takes the picture's place. It hides what needs one. */
 export function NoPicture() {
   useFill('blank', true);
   return null;

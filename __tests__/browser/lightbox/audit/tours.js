@@ -12,7 +12,8 @@ const field = (app, name) => app.page.getByRole('textbox', {name});
 // A message in the picture's place leaves nothing to zoom.
 async function inPlaceOfPicture(app, text) {
   await shown(app, text);
-  await app.button('Zoom in').waitFor({state: 'detached'});
+  for (const name of ['Zoom in', 'Study aids', 'Edit'])
+    await app.button(name).waitFor({state: 'detached'});
 }
 const sharp = (app) =>
   app.page.getByTestId('current-page').getByTestId('preview').waitFor();

@@ -7,6 +7,6 @@ export default {
   place: 'bottom',
   icon: mdiCropRotate,
   route: 'Editor',
-  when: ({kind, missing}) => kind === 'image' && !missing,
+  when: ({kind}, {blank}) => kind === 'image' && !blank,
   strings,
 };
