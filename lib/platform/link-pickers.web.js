@@ -1,4 +1,5 @@
 import {duringSystemUi} from './away';
+import {sourceOfFile} from './file-source.web';
 import {handleOfLink} from './linked-files.web';
 import {chooseFiles} from './pickers.web';
 import {isSystemFolder} from './read-tree';
@@ -36,9 +37,10 @@ export async function pickFolder() {
     .sort((a, b) =>
       pathOf(a).localeCompare(pathOf(b), undefined, {numeric: true}),
     )
-    .map((source) => ({
-      ...source,
-      folders: pathOf(source).split('/').slice(0, -1),
-    }))
+    .map((source) =>
+      sourceOfFile(source.blob, {
+        folders: pathOf(source).split('/').slice(0, -1),
+      }),
+    )
     .filter(({folders}) => !folders.slice(1).some(isSystemFolder));
 }
